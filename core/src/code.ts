@@ -1,0 +1,15 @@
+export const CODE_LENGTH = 6;
+/** Letters and digits without O, 0, I and 1, which people confuse. */
+export const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+export const APP_SCHEME = 'puppypottylog';
+
+export function inviteLink(code: string): string {
+  return `${APP_SCHEME}://join?code=${code}`;
+}
+
+/** The code in what someone typed, pasted or scanned: any case, with spaces or hyphens, or an invite link. */
+export function normalizeCode(input: string): string {
+  const text = input.normalize('NFKC');
+  const inLink = /[?&]code=([\w-]+)/i.exec(text)?.[1];
+  return (inLink ?? text).replace(/[^\p{L}\p{N}]/gu, '').toUpperCase();
+}

@@ -1,0 +1,8 @@
+import { MINUTE } from './time';
+
+export const MAX_NAME_LENGTH = 30;
+export const MAX_NOTE_LENGTH = 200;
+export const MAX_BATCH_ENTRIES = 500;
+export const MAX_BODY_BYTES = 1024 * 1024;
+/** How far past the server's clock a phone's time may be. */
+export const MAX_CLOCK_LEAD = 5 * MINUTE;

@@ -1,0 +1,32 @@
+import type { Entry, EntryType } from './records';
+
+/** At one instant a dog first ends a session, then wakes, eats, goes potty, and only then settles again. */
+const RANK_AT_ONE_INSTANT: Record<EntryType, number> = {
+  nap_end: 0,
+  crate_out: 0,
+  wake: 1,
+  meal: 2,
+  water: 2,
+  walk: 2,
+  pee: 3,
+  poop: 3,
+  nap_start: 4,
+  crate_in: 4,
+};
+
+type Ordered = Pick<Entry, 'id' | 'type' | 'occurredAt'>;
+
+/** Compares by code unit, so that every phone and the server agree whatever their language. */
+export function compareText(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b);
+}
+
+export function oldestFirst(a: Ordered, b: Ordered): number {
+  return (
+    a.occurredAt - b.occurredAt || RANK_AT_ONE_INSTANT[a.type] - RANK_AT_ONE_INSTANT[b.type] || compareText(a.id, b.id)
+  );
+}
+
+export function newestFirst(a: Ordered, b: Ordered): number {
+  return oldestFirst(b, a);
+}

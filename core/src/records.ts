@@ -1,0 +1,78 @@
+/** The records that a family shares. Times are milliseconds since 1970; `api.ts` turns them into ISO text. */
+
+export const ENTRY_TYPES = [
+  'pee',
+  'poop',
+  'meal',
+  'water',
+  'nap_start',
+  'nap_end',
+  'crate_in',
+  'crate_out',
+  'walk',
+  'wake',
+] as const;
+export type EntryType = (typeof ENTRY_TYPES)[number];
+
+export const OUTCOMES = ['outside', 'accident', 'none'] as const;
+export type Outcome = (typeof OUTCOMES)[number];
+
+export const SEEDED_SPOT_NAMES = ['Living room', 'Bedroom', 'Entryway', 'Kitchen'] as const;
+
+export interface Family {
+  id: string;
+  code: string;
+  createdAt: number;
+  createdBy: string;
+}
+
+export interface Member {
+  id: string;
+  familyId: string;
+  displayName: string;
+  joinedAt: number;
+  removed: boolean;
+}
+
+export interface Dog {
+  id: string;
+  familyId: string;
+  name: string;
+  /** `YYYY-MM-DD` */
+  birthDate: string | null;
+  /** `#RRGGBB` */
+  color: string;
+  createdAt: number;
+  updatedAt: number;
+  deletedAt: number | null;
+}
+
+export interface Spot {
+  id: string;
+  familyId: string;
+  name: string;
+  sortOrder: number;
+  updatedAt: number;
+  deletedAt: number | null;
+}
+
+/** What happened, to which dog and when: the part of an entry that a member can change. */
+export interface EntryFacts {
+  dogId: string;
+  type: EntryType;
+  outcome: Outcome;
+  spotId: string | null;
+  note: string | null;
+  occurredAt: number;
+}
+
+export interface Entry extends EntryFacts {
+  id: string;
+  loggedBy: string;
+  updatedAt: number;
+  deleted: boolean;
+}
+
+export function isPotty(entry: { type: EntryType }): boolean {
+  return entry.type === 'pee' || entry.type === 'poop';
+}
