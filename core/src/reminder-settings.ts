@@ -35,4 +35,29 @@ export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
 export interface Snooze {
   at: number;
   until: number;
+  /** The last potty known when it was asked for. Any later one ends the snooze, also a backdated one. */
+  lastPottyAt?: number;
+}
+
+export const SNOOZE_MINUTES = 15;
+export const OVERNIGHT_MINUTES = [120, 180, 240] as const;
+
+export const MIN_INTERVAL_MINUTES = 5;
+export const MAX_INTERVAL_MINUTES = 720;
+export const INTERVAL_MESSAGE = `Enter a whole number of minutes from ${MIN_INTERVAL_MINUTES} to ${MAX_INTERVAL_MINUTES}`;
+
+/** Reads "90", " 90 min" or full-width digits. Null for anything else, or outside the limits. */
+export function parseInterval(text: string): number | null {
+  const minutes = Number(/^(\d+)\s*(?:m|mins?|minutes?)?$/i.exec(text.normalize('NFKC').trim())?.[1]);
+  return minutes >= MIN_INTERVAL_MINUTES && minutes <= MAX_INTERVAL_MINUTES ? minutes : null;
+}
+
+/** General guidance: an hour for each month of age, from one hour to four. */
+export function intervalForAge(months: number): number {
+  return Math.min(4, Math.max(1, months)) * 60;
+}
+
+/** Another dog's choices. Off duty stays as it is: it is about today, not about the dog. */
+export function copySettings(from: ReminderSettings, onto: ReminderSettings): ReminderSettings {
+  return { ...from, offDutyUntil: onto.offDutyUntil };
 }
