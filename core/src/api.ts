@@ -16,7 +16,7 @@ export const id = z.guid({ error: 'An id must be a uuid' }).toLowerCase();
 
 export const instant = z.codec(
   z.iso.datetime({ offset: true, error: 'A time must be ISO 8601, like 2026-06-10T14:00:00.000Z' }),
-  z.number(),
+  z.number().min(0, 'A time cannot be before 1970'),
   { decode: (text) => Date.parse(text), encode: (milliseconds) => new Date(milliseconds).toISOString() },
 );
 

@@ -1,0 +1,127 @@
+import fastifyCompress from '@fastify/compress';
+import fastifyCors from '@fastify/cors';
+import fastifyWebsocket from '@fastify/websocket';
+import { MAX_BODY_BYTES } from '@potty/core/limits';
+import { DAY, MINUTE, SECOND } from '@potty/core/time';
+import Fastify, { LogController, type FastifyInstance, type FastifyRequest, type FastifyServerOptions } from 'fastify';
+import type { Context } from './context';
+import type { Database } from './database/database';
+import { loadIdentity } from './database/identity';
+import { authenticate } from './http/auth';
+import { errorHandler, invalid, notFound } from './http/errors';
+import { isPageVisit, serveWebApp } from './http/web-app';
+import { DEFAULT_TIMINGS, type HubTimings } from './hub/connection';
+import { Hub, hubRoutes } from './hub/hub';
+import { MAX_MESSAGE_LENGTH } from './hub/protocol';
+import { dogRoutes } from './resources/dogs';
+import { entryRoutes } from './resources/entries';
+import { familyRoutes, newcomerRoutes } from './resources/families';
+import { memberRoutes } from './resources/members';
+import { spotRoutes } from './resources/spots';
+import { syncRoutes } from './resources/sync';
+
+export interface ServerOptions {
+  /** Stays open when the server closes. */
+  database: Database;
+  now?: () => number;
+  /** The folder of the web build. Without it, only the API is served. */
+  webRoot?: string;
+  /** The addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
+  trustedProxies?: string[];
+  logger?: FastifyServerOptions['logger'];
+  hubTimings?: Partial<HubTimings>;
+}
+
+/** Smaller replies fit a few packets anyway. */
+const COMPRESS_FROM_BYTES = 4096;
+/** How long requests under way may take to finish once the server is closing. */
+const CLOSING_GRACE = 3 * SECOND;
+
+/** Every body is JSON, whatever its declared type: clients label an empty one in all sorts of ways. */
+async function parseBody(_request: FastifyRequest, text: string): Promise<unknown> {
+  try {
+    return text === '' ? undefined : JSON.parse(text);
+  } catch {
+    throw invalid('The body is not valid JSON');
+  }
+}
+
+function apiRoutes(api: FastifyInstance, context: Context, hub: Hub): void {
+  api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+  api.get('/health', async () => {
+    await context.database.queries.selectFrom('server').select('id').execute();
+    return { status: 'ok' };
+  });
+  newcomerRoutes(api, context);
+
+  api.register(async (members) => {
+    members.decorateRequest('caller');
+    members.addHook('onRequest', authenticate(context));
+    for (const routes of [familyRoutes, memberRoutes, dogRoutes, spotRoutes, entryRoutes, syncRoutes]) {
+      routes(members, context);
+    }
+    hubRoutes(members, hub);
+  });
+}
+
+export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
+  const { database, now = () => Date.now(), webRoot } = options;
+  const context: Context = { database, now, identity: await loadIdentity(database, now()) };
+  const hub = new Hub(context, { ...DEFAULT_TIMINGS, ...options.hubTimings });
+  const onError = errorHandler(context);
+
+  const app = Fastify({
+    logger: options.logger ?? false,
+    // A request's address can hold a token.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: options.trustedProxies ?? false,
+    bodyLimit: MAX_BODY_BYTES,
+    connectionTimeout: MINUTE,
+    requestTimeout: 2 * MINUTE,
+    frameworkErrors: onError,
+  });
+  app.setErrorHandler(onError);
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'string' }, parseBody);
+
+  app.register(fastifyWebsocket, {
+    options: { maxPayload: MAX_MESSAGE_LENGTH },
+    errorHandler: (_error, socket) => socket.terminate(),
+    preClose: async () => hub.closeAll(),
+  });
+  // Any origin may call: access comes from a token that a page must hold itself, never from a cookie.
+  app.register(fastifyCors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['retry-after'],
+    maxAge: DAY / SECOND,
+    strictPreflight: false,
+  });
+  app.register(fastifyCompress, {
+    encodings: ['br', 'gzip'],
+    threshold: COMPRESS_FROM_BYTES,
+    globalDecompression: false,
+  });
+  app.register(async (api) => apiRoutes(api, context, hub));
+  if (webRoot) serveWebApp(app, webRoot);
+  app.setNotFoundHandler(async (request, reply) => {
+    if (webRoot && isPageVisit(request)) return reply.sendFile('index.html');
+    throw notFound('There is nothing at this address');
+  });
+
+  const stopListening = database.listen({
+    onNotice: (notice) => hub.deliver(notice),
+    async onGap() {
+      context.identity = await loadIdentity(database, now());
+      await hub.catchUp();
+    },
+  });
+  let cutOff: NodeJS.Timeout | undefined;
+  app.addHook('preClose', async () => {
+    stopListening();
+    cutOff = setTimeout(() => app.server.closeAllConnections(), CLOSING_GRACE);
+  });
+  app.addHook('onClose', async () => clearTimeout(cutOff));
+
+  await app.ready();
+  return app;
+}

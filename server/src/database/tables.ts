@@ -1,0 +1,73 @@
+import type { Dog, Entry, Family, Member, Spot } from '@potty/core/records';
+import type { Kysely } from 'kysely';
+
+/** SQLite has no booleans, so both databases store 0 or 1. */
+export type Flag = 0 | 1;
+
+export function flag(value: boolean): Flag {
+  return value ? 1 : 0;
+}
+
+interface Stamped {
+  familyId: string;
+  /** The server's stamp for the row's last change. Unique within a family, and increasing in commit order. */
+  changedAt: number;
+}
+
+export interface ServerRow {
+  id: string;
+  epoch: string;
+  restoredAt: number | null;
+  /** Where the data lived when the epoch was chosen. Finding it anywhere else means that it was restored. */
+  placement: string;
+}
+
+export interface FamilyRow extends Family {
+  lastChangeAt: number;
+  /** The stamp of the last change to a member, dog or spot, so that most syncs need not look at them. */
+  rosterChangedAt: number;
+  nextSerial: number;
+}
+
+export interface MemberRow extends Omit<Member, 'removed'>, Stamped {
+  removed: Flag;
+  /** Null for a former member known only as the author of entries that were put back. */
+  tokenHash: string | null;
+  /** Lets a join be repeated after the family's code has changed. */
+  joinedWithCode: string | null;
+  /** The stamp of the join, which orders members even when the clock does not. */
+  seniority: number;
+}
+
+export interface DogRow extends Dog, Stamped {}
+export interface SpotRow extends Spot, Stamped {}
+
+export interface EntryRow extends Omit<Entry, 'deleted'>, Stamped {
+  deleted: Flag;
+  serial: number;
+  /** Whether it ever belonged to another dog, under which a phone may still hold it. */
+  moved: Flag;
+}
+
+/** All that is left of an entry that went with its dog: enough to judge a late upload of it. Never synced. */
+export type DroppedEntryRow = Pick<EntryRow, 'familyId' | 'id' | 'serial' | 'loggedBy' | 'updatedAt'>;
+
+export interface AttemptsRow {
+  bucket: string;
+  /** A JSON array of the times that still count. */
+  times: string;
+  expiresAt: number;
+}
+
+export interface Tables {
+  server: ServerRow;
+  families: FamilyRow;
+  members: MemberRow;
+  dogs: DogRow;
+  spots: SpotRow;
+  entries: EntryRow;
+  droppedEntries: DroppedEntryRow;
+  attempts: AttemptsRow;
+}
+
+export type Queries = Kysely<Tables>;

@@ -1,0 +1,67 @@
+import type { ErrorReply } from '@potty/core/api';
+import { MAX_BODY_BYTES } from '@potty/core/limits';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type * as z from 'zod';
+import type { Context } from '../context';
+
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly retryAfterSeconds?: number,
+  ) {
+    super(message);
+  }
+}
+
+export const invalid = (message: string): ApiError => new ApiError(400, 'invalid', message);
+export const forbidden = (message: string): ApiError => new ApiError(403, 'forbidden', message);
+export const notFound = (message: string): ApiError => new ApiError(404, 'not_found', message);
+
+/** The first problem, with the field it is in. */
+export function describeProblem({ issues: [issue] }: z.ZodError): string {
+  return issue!.path.length > 0 ? `${issue!.message} (${issue!.path.join('.')})` : issue!.message;
+}
+
+export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (!result.success) throw invalid(describeProblem(result.error));
+  return result.data;
+}
+
+/** Network failures, PostgreSQL's classes for connections, resources and shutdown, and SQLite's busy or full disk. */
+const OUTAGE_CODE = /^(E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_)|08|53|57|SQLITE_(BUSY|FULL|IOERR))/;
+/** `pg` gives these failures no code. */
+const OUTAGE_MESSAGE = /Connection terminated|not queryable|timeout exceeded when trying to connect/;
+
+function toApiError(error: FastifyError | ApiError): ApiError {
+  if (error instanceof ApiError) return error;
+  const { statusCode = 500, code = '', message } = error;
+  if (statusCode === 413) return new ApiError(413, 'too_large', `A body can be at most ${MAX_BODY_BYTES / 2 ** 20} MB`);
+  // Fastify's own message would repeat the address, which can hold a token.
+  if (code === 'FST_ERR_BAD_URL' || code === 'FST_ERR_MAX_PARAM_LENGTH') return invalid('The address is not valid');
+  if (statusCode < 500) return invalid(message);
+  if (OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message)) {
+    return new ApiError(503, 'unavailable', "The server's database is not available. Try again shortly", 1);
+  }
+  return new ApiError(500, 'internal', 'Something went wrong on the server');
+}
+
+export function errorHandler(context: Context) {
+  return (error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply): void => {
+    const { status, code, message, retryAfterSeconds } = toApiError(error);
+    if (status >= 500) {
+      // Only the route and the stack: the address can hold a token, and a database error the values of a row.
+      request.log.error({ route: `${request.method} ${request.routeOptions.url}`, stack: error.stack }, message);
+    }
+    const body: ErrorReply = { code, message };
+    if (status === 401) {
+      body.serverId = context.identity.serverId;
+      body.epoch = context.identity.epoch;
+      reply.header('www-authenticate', 'Bearer');
+    }
+    if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+    reply.code(status).send(body);
+  };
+}

@@ -1,0 +1,61 @@
+/** Limits by address. They are counted in the database, so they hold across processes and restarts. */
+import { isIPv6 } from 'node:net';
+import { MINUTE, SECOND } from '@potty/core/time';
+import type { Context } from '../context';
+import type { Announce } from '../database/database';
+import type { Queries } from '../database/tables';
+import { ApiError } from './errors';
+
+export interface Limit {
+  what: string;
+  perMinute: number;
+}
+
+export const WRONG_CODES: Limit = { what: 'wrong codes', perMinute: 10 };
+export const NEW_FAMILIES: Limit = { what: 'new families', perMinute: 60 };
+
+/** One IPv6 customer holds a whole /64, so that counts as one address. Some proxies append a port. */
+export function networkOf(forwarded: string): string {
+  const address = forwarded.replace(/^\[(.*)\](?::\d+)?$/, '$1').replace(/%.*/, '');
+  const ipv4 = /^(?:::ffff:)?(\d+\.\d+\.\d+\.\d+)(?::\d+)?$/i.exec(address)?.[1];
+  if (ipv4) return ipv4;
+  if (!isIPv6(address)) return 'unknown';
+  const canonical = new URL(`http://[${address}]`).hostname.slice(1, -1);
+  const [head = [], tail = []] = canonical.split('::').map((half) => half.split(':').filter(Boolean));
+  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
+  return `${groups.slice(0, 4).join(':')}::/64`;
+}
+
+/**
+ * Runs `work` in a transaction unless the address has used up the limit. `work` calls `count` to use one attempt.
+ * An address's attempts run one at a time, so sending many at once gains nothing.
+ */
+export async function writeWithinLimit<T>(
+  { database, now }: Context,
+  limit: Limit,
+  address: string,
+  work: (trx: Queries, announce: Announce, count: () => Promise<void>) => Promise<T>,
+): Promise<T> {
+  const time = now();
+  const bucket = `${limit.what} ${networkOf(address)}`;
+  const expiresAt = time + MINUTE;
+  await database.queries.deleteFrom('attempts').where('expiresAt', '<=', time).execute();
+
+  return database.write(async (trx, announce) => {
+    const locked = await trx
+      .insertInto('attempts')
+      .values({ bucket, times: '[]', expiresAt })
+      .onConflict((conflict) => conflict.column('bucket').doUpdateSet({ expiresAt }))
+      .returning('times')
+      .executeTakeFirstOrThrow();
+    const recent = (JSON.parse(locked.times) as number[]).filter((attempt) => Math.abs(time - attempt) < MINUTE);
+    if (recent.length >= limit.perMinute) {
+      const seconds = Math.ceil((Math.min(...recent) + MINUTE - time) / SECOND);
+      throw new ApiError(429, 'rate_limited', `Too many ${limit.what}. Try again in ${seconds} s`, seconds);
+    }
+    return work(trx, announce, async () => {
+      const times = JSON.stringify([...recent, time]);
+      await trx.updateTable('attempts').set({ times }).where('bucket', '=', bucket).execute();
+    });
+  });
+}

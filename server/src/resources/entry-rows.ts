@@ -1,0 +1,32 @@
+import type { EntryRow, Queries } from '../database/tables';
+
+/** Keeps a statement's parameters within what both databases take. */
+const ROWS_PER_STATEMENT = 500;
+
+const CHANGEABLE = [
+  'dogId',
+  'type',
+  'outcome',
+  'spotId',
+  'note',
+  'occurredAt',
+  'updatedAt',
+  'deleted',
+  'moved',
+  'changedAt',
+] as const satisfies (keyof EntryRow)[];
+
+/** Adds or replaces entries. Each id may appear once. */
+export async function storeEntries(trx: Queries, rows: EntryRow[]): Promise<void> {
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    await trx
+      .insertInto('entries')
+      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
+      .onConflict((conflict) =>
+        conflict
+          .columns(['familyId', 'id'])
+          .doUpdateSet(({ ref }) => Object.fromEntries(CHANGEABLE.map((name) => [name, ref(`excluded.${name}`)]))),
+      )
+      .execute();
+  }
+}

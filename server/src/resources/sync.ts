@@ -1,0 +1,98 @@
+import { syncQuery, type syncReply } from '@potty/core/api';
+import { newestFirst } from '@potty/core/order';
+import { ENTRY_TYPES, type Dog } from '@potty/core/records';
+import type { FastifyInstance } from 'fastify';
+import type * as z from 'zod';
+import type { Context } from '../context';
+import type { EntryRow, MemberRow, Queries } from '../database/tables';
+import { familyOf, type Caller } from '../http/auth';
+import { parse } from '../http/errors';
+import { iso, serverStamp, showDog, showEntry, showFamily, showMember, showSpot } from '../http/replies';
+import { dogsChangedAfter } from './dogs';
+import { spotsChangedAfter } from './spots';
+
+export const PAGE_SIZE = 1000;
+/** As many as Home's feed shows. */
+const FEED_LENGTH = 5;
+const BEFORE_EVERYTHING = -1;
+
+type Page = Omit<z.input<typeof syncReply>, keyof ReturnType<typeof serverStamp>>;
+
+function membersChangedAfter(trx: Queries, familyId: string, since: number): Promise<MemberRow[]> {
+  return trx
+    .selectFrom('members')
+    .selectAll()
+    .where('familyId', '=', familyId)
+    .where('changedAt', '>', since)
+    .orderBy('seniority')
+    .execute();
+}
+
+/** What Home needs of a dog: its latest entry of each type, and its latest few of all. */
+async function latestEntriesOf(trx: Queries, dog: Dog): Promise<EntryRow[]> {
+  const latestByType: EntryRow[][] = [];
+  for (const type of ENTRY_TYPES) {
+    const latest = await trx
+      .selectFrom('entries')
+      .selectAll()
+      .where('familyId', '=', dog.familyId)
+      .where('dogId', '=', dog.id)
+      .where('deleted', '=', 0)
+      .where('type', '=', type)
+      .orderBy('occurredAt', 'desc')
+      .orderBy('id', 'desc')
+      .limit(FEED_LENGTH)
+      .execute();
+    latestByType.push(latest);
+  }
+  const feed = latestByType.flat().sort(newestFirst).slice(0, FEED_LENGTH);
+  return [...new Set([...feed, ...latestByType.flatMap((latest) => latest.slice(0, 1))])];
+}
+
+async function readPage(trx: Queries, caller: Caller, since: number): Promise<Page> {
+  const family = await familyOf(trx, caller);
+  const changed = trx.selectFrom('entries').where('familyId', '=', family.id).where('changedAt', '>', since);
+  const found = await changed
+    .selectAll()
+    .orderBy('changedAt')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  const hasMore = found.length > PAGE_SIZE;
+  const entries = found.slice(0, PAGE_SIZE);
+  const cursor = hasMore ? entries.at(-1)!.changedAt : family.lastChangeAt;
+  const { total } = hasMore
+    ? await changed.select(({ fn }) => fn.countAll<number>().as('total')).executeTakeFirstOrThrow()
+    : { total: entries.length };
+
+  // These run ahead of the cursor, so that no entry arrives before its dog, spot or author.
+  const rosterChanged = family.rosterChangedAt > since;
+  const members = rosterChanged ? await membersChangedAfter(trx, family.id, since) : [];
+  const dogs = rosterChanged ? await dogsChangedAfter(trx, family.id, since) : [];
+  const spots = rosterChanged ? await spotsChangedAfter(trx, family.id, since) : [];
+
+  if (hasMore && since === BEFORE_EVERYTHING) {
+    for (const dog of dogs.filter(({ deletedAt }) => deletedAt === null)) {
+      entries.push(...(await latestEntriesOf(trx, dog)).filter((entry) => entry.changedAt > cursor));
+    }
+  }
+
+  return {
+    cursor: iso(cursor),
+    hasMore,
+    total,
+    memberId: caller.memberId,
+    family: showFamily(family),
+    members: members.map(showMember),
+    dogs: dogs.map(showDog),
+    spots: spots.map(showSpot),
+    entries: entries.map(showEntry),
+  };
+}
+
+export function syncRoutes(app: FastifyInstance, context: Context): void {
+  app.get('/sync', async ({ query, caller }): Promise<z.input<typeof syncReply>> => {
+    const { since = BEFORE_EVERYTHING } = parse(syncQuery, query);
+    const page = await context.database.read((trx) => readPage(trx, caller, since));
+    return { ...page, ...serverStamp(context) };
+  });
+}
