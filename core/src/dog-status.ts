@@ -91,7 +91,7 @@ function kindOf(input: ReminderInput, plan: ReminderPlan | null, sessions: OpenS
   if (isOverdue(input, sessions)) return 'due';
   if (sessions.length > 0) return sessions.some(({ kind }) => kind === 'nap') ? 'napping' : 'crated';
   if (!plan && !settings.hourlyOn && !settings.mealOn) return 'off';
-  if (plan ? plan.movedBy === 'offDuty' : (settings.offDutyUntil ?? now) > now) return 'offDuty';
+  if ((settings.offDutyUntil ?? now) > now && (!plan || plan.movedBy)) return 'offDuty';
   if (plan) return plan.movedBy === 'night' || plan.reason === 'overnight' ? 'night' : 'counting';
   return lastPotty(state) ? 'awaitingMeal' : 'empty';
 }

@@ -1,0 +1,147 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { entry, moveToZone } from '../test/reminder-scene';
+import { dogState, openSession } from './dog-state';
+import { dogStatus } from './dog-status';
+import { dogStatusText, MAX_LINE_LENGTH } from './dog-status-text';
+import { ENTRY_TYPES } from './records';
+import { planReminder, startSnooze } from './reminder-plan';
+import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from './reminder-settings';
+import { formatClock, MINUTE } from './time';
+
+/** Around clock changes of an hour, of half an hour and at midnight, and in zones with odd offsets. */
+const MOMENTS = [
+  ['America/New_York', '2026-03-08T07:00Z'],
+  ['America/Chicago', '2026-11-01T07:00Z'],
+  ['Europe/Berlin', '2026-03-29T01:00Z'],
+  ['Europe/Berlin', '2026-10-25T01:00Z'],
+  ['America/Santiago', '2026-09-06T04:00Z'],
+  ['America/Santiago', '2026-04-05T03:00Z'],
+  ['Australia/Lord_Howe', '2026-10-03T15:30Z'],
+  ['Asia/Kathmandu', '2026-06-10T00:00Z'],
+  ['Pacific/Kiritimati', '2026-12-31T10:00Z'],
+] as const;
+
+const minutes = (min: number, max: number) => fc.noBias(fc.integer({ min, max }));
+const timeOfDay = (from: number, to: number) =>
+  minutes(from * 4, to * 4 - 1).map((q) => new Date(q * 15 * MINUTE).toISOString().slice(11, 16));
+
+function worlds(nightEdge: fc.Arbitrary<string>) {
+  return fc
+    .record({
+      moment: fc.constantFrom(...MOMENTS),
+      offset: minutes(-900, 900),
+      log: fc.array(
+        fc.tuple(fc.constantFrom(...ENTRY_TYPES, 'pee', 'meal'), fc.oneof(minutes(0, 90), minutes(0, 900))),
+        {
+          maxLength: 8,
+        },
+      ),
+      snoozedAgo: fc.option(minutes(0, 30), { freq: 2 }),
+      offDutyIn: fc.option(minutes(-300, 900), { freq: 2 }),
+      estimateMinutes: fc.option(minutes(20, 240)),
+      choices: fc.record({
+        hourlyOn: fc.constantFrom(true, true, false),
+        hourlyMinutes: minutes(5, 720),
+        mealOn: fc.boolean(),
+        mealMinutes: minutes(5, 720),
+        nightOn: fc.constantFrom(true, true, false),
+        nightStart: nightEdge,
+        nightEnd: nightEdge,
+        pauseNap: fc.boolean(),
+        pauseCrate: fc.boolean(),
+        useEstimate: fc.boolean(),
+        mealFirst: fc.boolean(),
+        overnightMinutes: fc.constantFrom(null, 120, 180, 240),
+      }),
+    })
+    .map(({ moment: [zone, instant], offset, log, snoozedAgo, offDutyIn, estimateMinutes, choices }) => {
+      const now = Date.parse(instant) + offset * MINUTE;
+      const entries = log.map(([type, ago], index) => entry(type, now - ago * MINUTE, { id: `e${index}` }));
+      const state = dogState(entries, 'biscuit');
+      const offDutyUntil = offDutyIn === null ? null : now + offDutyIn * MINUTE;
+      const settings: ReminderSettings = { ...DEFAULT_REMINDER_SETTINGS, ...choices, offDutyUntil };
+      const snooze = snoozedAgo === null ? null : startSnooze(state, now - snoozedAgo * MINUTE);
+      return { zone, entries, input: { state, settings, snooze, estimateMinutes, now } };
+    });
+}
+
+const anyWorld = worlds(timeOfDay(0, 24));
+type World = typeof anyWorld extends fc.Arbitrary<infer Value> ? Value : never;
+
+function always(check: (world: World) => void, arbitrary = anyWorld) {
+  const property = fc.property(arbitrary, (world) => {
+    moveToZone(world.zone);
+    check(world);
+  });
+  fc.assert(property, { seed: 20260610, numRuns: 1500 });
+}
+
+test('a reminder is after now, and after off duty', () => {
+  always(({ input }) => {
+    const fireAt = planReminder(input)?.fireAt ?? Infinity;
+    expect(fireAt).toBeGreaterThan(input.now);
+    expect(fireAt).toBeGreaterThanOrEqual(input.settings.offDutyUntil ?? 0);
+  });
+});
+
+test('by the wall clock, only a snooze or an overnight break rings at night', () => {
+  // An edge inside a skipped or repeated hour has no one reading on the wall clock; the case table covers those.
+  const outsideClockChanges = worlds(timeOfDay(4, 23));
+  always(({ input }) => {
+    const plan = planReminder(input);
+    const { nightOn, nightStart, nightEnd } = input.settings;
+    if (!plan || !nightOn || (!plan.movedBy && ['snooze', 'overnight'].includes(plan.reason))) return;
+    const time = formatClock(plan.fireAt, false);
+    const inside =
+      nightStart <= nightEnd ? time >= nightStart && time < nightEnd : time >= nightStart || time < nightEnd;
+    expect(inside).toBe(false);
+    if (plan.movedBy === 'night') expect(time).toBe(nightEnd);
+  }, outsideClockChanges);
+});
+
+test('only a snooze or an overnight break rings through a pause', () => {
+  always(({ input }) => {
+    const { state, settings } = input;
+    const paused =
+      (settings.pauseNap && openSession(state, 'nap')) || (settings.pauseCrate && openSession(state, 'crate'));
+    if (paused) expect([undefined, 'snooze', 'overnight']).toContain(planReminder(input)?.reason);
+  });
+});
+
+test('the order in which entries arrived makes no difference', () => {
+  always(({ input, entries }) => {
+    for (const order of [entries.toReversed(), entries.toSorted((a, b) => a.type.localeCompare(b.type))]) {
+      expect(planReminder({ ...input, state: dogState(order, 'biscuit') })).toEqual(planReminder(input));
+    }
+  });
+});
+
+test('planning again at any time before it rings gives the same reminder', () => {
+  always(({ input }) => {
+    const plan = planReminder(input);
+    for (const now of plan ? [(input.now + plan.fireAt) / 2, plan.fireAt - 1] : [input.now + 600 * MINUTE]) {
+      expect(planReminder({ ...input, now })).toEqual(plan);
+    }
+  });
+});
+
+test('Home says "Time to go out" when a reminder rings', () => {
+  always(({ input }) => {
+    const plan = planReminder(input);
+    if (plan && input.settings.offDutyUntil === null) expect(dogStatus({ ...input, now: plan.fireAt }).due).toBe(true);
+  });
+});
+
+test('Home names the next reminder exactly when one is planned, in one line', () => {
+  always(({ input }) => {
+    const status = dogStatus(input);
+    const { line } = dogStatusText(status, true);
+    expect(line.length, line).toBeLessThanOrEqual(MAX_LINE_LENGTH);
+    expect(/^Next reminder (.+?) · /.exec(line)?.[1]).toBe(
+      status.plan ? formatClock(status.plan.fireAt, true) : undefined,
+    );
+    expect(status.progress ?? 0).toBeGreaterThanOrEqual(0);
+    expect(status.progress ?? 0).toBeLessThan(1);
+  });
+});
