@@ -1,0 +1,12 @@
+import { createElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import type { Question } from './confirm';
+import { ConfirmDialog } from './confirm-dialog';
+
+/** `Alert` does nothing in a browser, and `window.confirm` can neither name its buttons nor follow the theme. */
+export function confirm(question: Question): Promise<boolean> {
+  const root = createRoot(document.createElement('div'));
+  return new Promise<boolean>((onAnswer) => {
+    root.render(createElement(ConfirmDialog, { ...question, onAnswer }));
+  }).finally(() => root.unmount());
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, size, space, themedStyles } from '@/theme';
+import { Text } from './text';
+
+export interface FieldProps {
+  label: string;
+  error?: string;
+  /** Shown under the field while there is no error. */
+  hint?: string;
+}
+
+/** The label above an input and the error or hint below it. */
+export function Field({ label, error, hint, children }: FieldProps & { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.field}>
+      <Text variant="captionStrong" color="quiet">
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Text key="error" role="alert" aria-live="polite" variant="caption" color="danger">
+          {error}
+        </Text>
+      ) : hint ? (
+        <Text variant="caption" color="quiet">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: 6 } });
+
+/** The box that every kind of input is drawn in. */
+export const useInputStyles = themedStyles((colors) => ({
+  box: {
+    minHeight: size.control,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.accent, outlineColor: colors.accent, outlineStyle: 'solid', outlineWidth: 1 },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+}));

@@ -1,0 +1,9 @@
+import type { ComponentType } from 'react';
+
+export interface IconProps {
+  size?: number;
+  color?: string;
+}
+
+/** A Lucide icon, or one drawn in its stroke. */
+export type Icon = ComponentType<IconProps>;

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { size } from '@/theme';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** Anything that can be pressed: a button by default, large enough for a thumb, and dimmed while held. */
+export function Tappable({ role = 'button', style, onPress, ...props }: TappableProps): ReactNode {
+  // A browser presses only buttons with the space bar, while keyboard users expect it of radios and tabs too.
+  const spaceBar = role !== 'button' && {
+    onKeyDown: (event: KeyboardEvent): void => {
+      if (event.key !== ' ' || props.disabled) return;
+      event.preventDefault();
+      onPress?.();
+    },
+  };
+  return (
+    <Pressable
+      role={role}
+      onPress={onPress && (() => onPress())}
+      {...spaceBar}
+      {...props}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.target, minWidth: size.target, userSelect: 'none' },
+  pressed: { opacity: 0.6 },
+});

@@ -1,0 +1,74 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import House from 'lucide-react-native/icons/house';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Tappable } from '@/components/controls/tappable';
+import { Text } from '@/components/controls/text';
+import { FLOATING_SHADOW, radius, size, space, themedStyles, useColors } from '@/theme';
+import { TAB_BAR_HEIGHT, useTabBarBottom } from './tab-bar-metrics';
+
+const TABS = [
+  { route: 'index', label: 'Home', Glyph: House },
+  { route: 'history', label: 'History', Glyph: CalendarDays },
+  { route: 'insights', label: 'Insights', Glyph: ChartColumn },
+  { route: 'family', label: 'Family', Glyph: Users },
+];
+
+interface TabBarProps {
+  current: string | undefined;
+  onSelect: (route: string) => void;
+}
+
+export function TabBar({ current, onSelect }: TabBarProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View role="navigation" style={[styles.dock, { bottom: useTabBarBottom() }]}>
+      <View role="tablist" style={styles.bar}>
+        {TABS.map(({ route, label, Glyph }) => {
+          const selected = route === current;
+          const ink = selected ? 'text' : 'quiet';
+          return (
+            <Tappable
+              key={route}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => onSelect(route)}
+              style={[styles.tab, selected && styles.selected]}
+            >
+              <Glyph size={size.icon} color={colors[ink]} />
+              <Text
+                variant={selected ? 'tinyStrong' : 'tiny'}
+                color={ink}
+                maxFontSizeMultiplier={1.3}
+                numberOfLines={1}
+              >
+                {label}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  dock: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  bar: {
+    width: '100%',
+    maxWidth: size.column - 2 * space.lg,
+    height: TAB_BAR_HEIGHT,
+    flexDirection: 'row',
+    padding: 5,
+    borderRadius: radius.bar,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: FLOATING_SHADOW,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.bar - 6 },
+  selected: { backgroundColor: colors.accentTint },
+}));
