@@ -1,6 +1,7 @@
 /** What one tap on Home writes. */
 import { isResting, latestOf, openSession, SESSIONS, type DogState, type SessionKind } from './dog-state';
 import { entryLabel } from './labels';
+import { MAX_CLOCK_LEAD } from './limits';
 import type { Entry, EntryFacts, EntryType, Outcome } from './records';
 import { MINUTE } from './time';
 
@@ -30,8 +31,6 @@ const BUTTON_RULES = {
 export type TapAction = keyof typeof BUTTON_RULES;
 
 const ECHO_WINDOW = 2 * MINUTE;
-/** A start this far ahead of now came from a faster clock; the phones correct anything larger. */
-const CLOCK_DISAGREEMENT = 5 * MINUTE;
 
 export interface TapDog {
   id: string;
@@ -96,19 +95,20 @@ function timeOfTap({ action, at }: Tap, state: DogState): number {
 
 export function planTap(tap: Tap, { id: dogId, state }: TapDog, now: number): PlannedEntry[] {
   const { writes, outcome = 'none', alsoEnds = [] } = ruleFor(tap.action);
-  const occurredAt = timeOfTap(tap, state);
-  const shared = { dogId, spotId: null, note: null };
-
-  const ends = alsoEnds.flatMap((kind): PlannedEntry[] => {
+  const asked = timeOfTap(tap, state);
+  const allowance = tap.at >= now ? MAX_CLOCK_LEAD : 0;
+  const ending = alsoEnds.flatMap((kind) => {
     const start = openSession(state, kind);
-    if (!start) return [];
-    const fromFasterClock = tap.at >= now && start.occurredAt - now <= CLOCK_DISAGREEMENT;
-    if (occurredAt < start.occurredAt && !fromFasterClock) return [];
-    const endedAt = Math.max(occurredAt, start.occurredAt + 1);
-    return [{ ...shared, type: SESSIONS[kind].end, outcome: 'none', occurredAt: endedAt, implied: true }];
+    // A start just ahead of a tap made now came from a faster clock. A backdated tap proves nothing about a later one.
+    return start && start.occurredAt <= asked + allowance ? [{ type: SESSIONS[kind].end, start }] : [];
   });
+  const occurredAt = Math.max(asked, ...ending.map(({ start }) => start.occurredAt + 1));
+  const shared = { dogId, note: null, occurredAt };
   const spotId = outcome === 'accident' ? (tap.spotId ?? null) : null;
-  return [...ends, ...writes.map((type) => ({ ...shared, type, outcome, spotId, occurredAt, implied: false }))];
+  return [
+    ...ending.map(({ type }): PlannedEntry => ({ ...shared, type, outcome: 'none', spotId: null, implied: true })),
+    ...writes.map((type) => ({ ...shared, type, outcome, spotId, implied: false })),
+  ];
 }
 
 /** The same thing, logged for this dog by someone else a moment ago: probably one event seen by two people. */

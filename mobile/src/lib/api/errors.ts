@@ -1,0 +1,24 @@
+import type { ErrorReply } from '@potty/core/api';
+
+/** No answer from our own server: no network, a time-out, or a proxy or hotel Wi-Fi answering in its place. */
+export class UnreachableError extends Error {
+  constructor(cause?: unknown) {
+    super("Can't reach the server. Check your connection and try again.", { cause });
+  }
+}
+
+/** Our own server's error, with its message. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly reply: ErrorReply,
+    readonly retryAfterSeconds = 0,
+  ) {
+    super(reply.message);
+  }
+
+  /** The server understood the request and will not take it; sending it again later is unlikely to help. */
+  get isRefusal(): boolean {
+    return this.status < 500 && ![401, 408, 429].includes(this.status);
+  }
+}

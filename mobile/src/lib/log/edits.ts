@@ -1,0 +1,133 @@
+/** Changes to entries, dogs and spots. All work offline. Text arrives already checked by `@potty/core/fields`. */
+import { nextUpdatedAt } from '@potty/core/conflict';
+import { isPotty, type Dog, type EntryFacts, type Spot } from '@potty/core/records';
+import { distinctSpots, spotKey } from '@potty/core/spots';
+import type { Contents, Household } from './contents';
+import type { Log } from './log';
+import { findEntry } from './reads';
+import type { LoggedEntry } from './snapshot';
+
+export type DogDetails = Pick<Dog, 'name' | 'birthDate' | 'color'>;
+
+export function householdOf(contents: Contents): Household {
+  if (!contents.household) throw new Error('This phone is no longer in a family.');
+  return contents.household;
+}
+
+export function reviseEntry(
+  contents: Contents,
+  { syncState, syncError, ...entry }: LoggedEntry,
+  changes: Partial<EntryFacts & { deleted: boolean }>,
+  now: number,
+): void {
+  const record = { ...entry, ...changes, updatedAt: nextUpdatedAt(entry, now) };
+  // Another member may have changed the fields that these changes leave alone.
+  if (!isPotty(record)) record.outcome = 'none';
+  else if (record.outcome === 'none') record.outcome = 'outside';
+  if (record.outcome !== 'accident') record.spotId = null;
+  else if (!record.spotId) throw new Error('Choose where the accident happened.');
+  if (record.deleted) record.note = null;
+  contents.outbox.add({ kind: 'entry', record });
+}
+
+export async function deleteEntries(contents: Contents, ids: readonly string[], now: number): Promise<void> {
+  for (const id of ids) {
+    const entry = await findEntry(contents, id);
+    if (entry && !entry.deleted) reviseEntry(contents, entry, { deleted: true }, now);
+  }
+}
+
+/** The family's spot of that name, which is added if there is none. */
+export function spotNamed(contents: Contents, name: string, newId: () => string, now: number): Spot {
+  const spots = distinctSpots(contents.spots());
+  const existing = spots.find((spot) => spotKey(spot.name) === spotKey(name));
+  if (existing) return existing;
+  const sortOrder = (spots.at(-1)?.sortOrder ?? -1) + 1;
+  const familyId = householdOf(contents).family.id;
+  const record = { id: newId(), familyId, name, sortOrder, updatedAt: now, deletedAt: null };
+  contents.outbox.add({ kind: 'spot', record });
+  return record;
+}
+
+export function liveDog(contents: Contents, id: string): Dog {
+  const dog = contents.dogs().find((candidate) => candidate.id === id);
+  if (dog?.deletedAt !== null) throw new Error(`${dog?.name ?? 'This dog'} has been deleted.`);
+  return dog;
+}
+
+export class Edits {
+  constructor(
+    private readonly log: Log,
+    private readonly newId: () => string,
+  ) {}
+
+  /** Applies `changes`, and nothing else, to the latest version of the entry. */
+  editEntry(id: string, changes: Partial<EntryFacts>): Promise<void> {
+    return this.log.change(async (contents) => {
+      const now = this.log.now();
+      if ((changes.occurredAt ?? now) > now) throw new Error("The time can't be in the future.");
+      if (changes.dogId) liveDog(contents, changes.dogId);
+      const entry = await findEntry(contents, id);
+      if (!entry || entry.deleted) throw new Error('This entry has been deleted.');
+      reviseEntry(contents, entry, changes, now);
+    });
+  }
+
+  deleteEntry(id: string): Promise<void> {
+    return this.log.change((contents) => deleteEntries(contents, [id], this.log.now()));
+  }
+
+  /** Adds the dog and shows it on Home. */
+  addDog(details: DogDetails): Promise<Dog> {
+    return this.log.change((contents) => {
+      const now = this.log.now();
+      const createdAt = Math.max(now, ...contents.dogs().map((dog) => dog.createdAt + 1));
+      const familyId = householdOf(contents).family.id;
+      const record = { ...details, id: this.newId(), familyId, createdAt, updatedAt: now, deletedAt: null };
+      contents.outbox.add({ kind: 'dog', record });
+      contents.preferences = { ...contents.preferences, selected: record.id };
+      return record;
+    });
+  }
+
+  editDog(id: string, changes: Partial<DogDetails>): Promise<void> {
+    return this.reviseDog(id, changes);
+  }
+
+  /** Final: the dog's entries go with it, on every phone. */
+  deleteDog(id: string): Promise<void> {
+    return this.reviseDog(id, { deletedAt: this.log.now() });
+  }
+
+  addSpot(name: string): Promise<Spot> {
+    return this.log.change((contents) => spotNamed(contents, name, this.newId, this.log.now()));
+  }
+
+  /** Removes every spot of that name from the picker. Old entries keep the name. */
+  deleteSpot(name: string): Promise<void> {
+    return this.log.change((contents) => {
+      const now = this.log.now();
+      for (const spot of contents.spots()) {
+        if (spot.deletedAt !== null || spotKey(spot.name) !== spotKey(name)) continue;
+        contents.outbox.add({ kind: 'spot', record: { ...spot, updatedAt: nextUpdatedAt(spot, now), deletedAt: now } });
+      }
+    });
+  }
+
+  /** Makes everything that the server refused pending again. An entry may have failed only because its dog did. */
+  retryFailed(): Promise<void> {
+    return this.log.change(({ outbox }) => {
+      for (const { record, refusals } of outbox.latest()) {
+        if (refusals) outbox.rewrite(record.id, (change) => ({ ...change, refusals: undefined }));
+      }
+    });
+  }
+
+  private reviseDog(id: string, changes: Partial<Dog>): Promise<void> {
+    return this.log.change((contents) => {
+      const dog = liveDog(contents, id);
+      const record = { ...dog, ...changes, updatedAt: nextUpdatedAt(dog, this.log.now()) };
+      contents.outbox.add({ kind: 'dog', record });
+    });
+  }
+}

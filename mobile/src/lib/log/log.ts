@@ -1,0 +1,182 @@
+import { compareText } from '@potty/core/order';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Identity } from '../identity/identity';
+import { StaleStorageError, type Storage } from '../storage/storage';
+import { failureOf } from './change';
+import { Contents } from './contents';
+import {
+  countEntries,
+  findEntry,
+  readEntries,
+  readRecent,
+  type EntryCounts,
+  type EntryQuery,
+  type EntryRange,
+} from './reads';
+import { UNREAD_SNAPSHOT, type LoggedEntry, type LogSnapshot, type Preferences } from './snapshot';
+
+export interface Clock {
+  now(): number;
+}
+
+/** The phone's storage refused a write, so the change was not made. */
+export class SaveError extends Error {
+  constructor(cause: unknown) {
+    super("Not saved: this phone's storage is full or unavailable. Free some space and try again.", { cause });
+  }
+}
+
+/** The phone's copy of the family's log. Screens, reminders and sync all go through it, one at a time. */
+export class Log {
+  readonly store: StoreApi<LogSnapshot> = createStore(() => UNREAD_SNAPSHOT);
+  private contents: Contents | null = null;
+  private queue: Promise<unknown> = Promise.resolve();
+  private readonly changeListeners = new Set<() => void>();
+
+  constructor(
+    private readonly storage: Storage,
+    private readonly identity: Identity,
+    private readonly clock: Clock,
+  ) {
+    // A reload that fails is repeated by the next use, which reports it.
+    storage.onOutsideWrite?.(() => this.reopenAfter(async () => undefined).catch(() => undefined));
+  }
+
+  /** Resolves once `store` holds what is in storage. */
+  async open(): Promise<void> {
+    await this.transact(() => undefined);
+  }
+
+  /** The device's time, corrected by the server's when the two are more than a minute apart. */
+  now(): number {
+    return this.clock.now() + this.store.getState().clockOffset;
+  }
+
+  /** Live entries of live dogs, newest first. */
+  read(query: EntryQuery = {}): Promise<LoggedEntry[]> {
+    return this.transact((contents) => readEntries(contents, query));
+  }
+
+  count(range: EntryRange = {}): Promise<EntryCounts> {
+    return this.transact((contents) => countEntries(contents, range));
+  }
+
+  /** Null when the entry or its dog has been deleted. */
+  find(id: string): Promise<LoggedEntry | null> {
+    return this.transact(async (contents) => {
+      const entry = await findEntry(contents, id);
+      return entry && !entry.deleted && contents.liveDogIds().has(entry.dogId) ? entry : null;
+    });
+  }
+
+  updatePreferences(update: (current: Preferences) => Partial<Preferences>): Promise<void> {
+    return this.transact((contents) => {
+      contents.preferences = { ...contents.preferences, ...update(contents.preferences) };
+    });
+  }
+
+  dismissDamage(): void {
+    this.store.setState({ damage: 'none' });
+  }
+
+  /** Forgets the token and the log. The marker makes the next launch finish the job if this one cannot. */
+  erase(): Promise<void> {
+    return this.reopenAfter(async () => {
+      await this.storage.open();
+      await this.storage.write([['erasing', '1']]);
+    });
+  }
+
+  /** A change made by the member, which sync should upload. */
+  async change<Result>(work: (contents: Contents) => Result | Promise<Result>): Promise<Result> {
+    const result = await this.transact((contents) => {
+      contents.entriesChanged = true;
+      return work(contents);
+    });
+    for (const listener of this.changeListeners) listener();
+    return result;
+  }
+
+  onChange(listener: () => void): () => void {
+    this.changeListeners.add(listener);
+    return () => this.changeListeners.delete(listener);
+  }
+
+  /** Runs `work` alone, saves what it changed, and only then shows it. `work` runs again if another tab got in first. */
+  transact<Result>(work: (contents: Contents) => Result | Promise<Result>): Promise<Result> {
+    return this.enqueue(() => this.attempt(work));
+  }
+
+  private reopenAfter(work: () => Promise<void>): Promise<void> {
+    return this.enqueue(async () => {
+      this.contents = null;
+      await work();
+      await this.attempt(() => undefined);
+    });
+  }
+
+  private enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = this.queue.then(work);
+    this.queue = result.catch(() => undefined);
+    return result;
+  }
+
+  private async attempt<Result>(work: (contents: Contents) => Result | Promise<Result>): Promise<Result> {
+    try {
+      if (!this.contents) await this.publish((this.contents = await Contents.open(this.storage, this.identity)));
+      const result = await work(this.contents);
+      const saved = await this.contents.save().catch((error: unknown) => {
+        throw error instanceof StaleStorageError ? error : new SaveError(error);
+      });
+      if (saved) await this.publishSaved(this.contents);
+      return result;
+    } catch (error) {
+      // Memory may now differ from storage, and storage is the truth.
+      this.contents = null;
+      if (error instanceof StaleStorageError) return this.attempt(work);
+      throw error;
+    }
+  }
+
+  /** The work is saved, so another tab's write must not make it run again. That tab's message brings the reload. */
+  private async publishSaved(contents: Contents): Promise<void> {
+    await this.publish(contents).catch((error: unknown) => {
+      if (!(error instanceof StaleStorageError)) throw error;
+    });
+  }
+
+  private async publish(contents: Contents): Promise<void> {
+    const previous = this.store.getState();
+    const { states, recent } = contents.entriesChanged ? await readRecent(contents) : previous;
+    const { household, preferences, damage, entriesChanged } = contents;
+    const failures = contents.outbox.latest().map(failureOf);
+    const next: LogSnapshot = {
+      ready: true,
+      membership: household && {
+        serverId: household.serverId,
+        epoch: household.epoch,
+        memberId: household.memberId,
+        family: household.family,
+      },
+      hasSynced: household?.hasSynced ?? false,
+      members: [...(household?.members ?? [])].sort((a, b) => a.joinedAt - b.joinedAt),
+      dogs: contents
+        .dogs()
+        .filter((dog) => dog.deletedAt === null)
+        .sort((a, b) => a.createdAt - b.createdAt || compareText(a.id, b.id)),
+      spots: contents.spots(),
+      states,
+      recent,
+      preferences,
+      waiting: failures.filter((failure) => failure === null).length,
+      failures: failures.filter((failure) => failure !== null),
+      entriesVersion: previous.entriesVersion + Number(entriesChanged),
+      clockOffset: household?.clockOffset ?? 0,
+      damage: damage === 'none' ? previous.damage : damage,
+    };
+    contents.entriesChanged = false;
+    contents.damage = 'none';
+    this.store.setState(replaceEqualDeep(previous, next), true);
+  }
+}

@@ -1,0 +1,38 @@
+import type { Transport } from './api/transport';
+import type { Identity } from './identity/identity';
+import { Edits } from './log/edits';
+import { Log, type Clock } from './log/log';
+import { Taps } from './log/taps';
+import type { Storage } from './storage/storage';
+import { Account } from './sync/account';
+import { Sync, type OpenApi } from './sync/sync';
+
+/** What a phone needs from the world. Tests pass their own, to run several phones in one process. */
+export interface PhoneParts {
+  storage: Storage;
+  identity: Identity;
+  transport: Transport;
+  clock: Clock;
+  newId: () => string;
+}
+
+export interface Phone {
+  log: Log;
+  taps: Taps;
+  edits: Edits;
+  sync: Sync;
+  account: Account;
+  identity: Identity;
+}
+
+export function createPhone({ storage, identity, transport, clock, newId }: PhoneParts): Phone {
+  const openApi: OpenApi = async () => {
+    // Loaded on first use: Home never waits for the network's code.
+    const [{ ApiClient }, token] = await Promise.all([import('./api/api-client'), identity.read()]);
+    return token === null ? null : new ApiClient(transport, token);
+  };
+  const log = new Log(storage, identity, clock);
+  const sync = new Sync(log, clock, openApi);
+  const account = new Account({ log, sync, identity, clock, openApi, newId });
+  return { log, taps: new Taps(log, newId), edits: new Edits(log, newId), sync, account, identity };
+}

@@ -1,0 +1,15 @@
+import { QueryClient } from '@tanstack/react-query';
+
+/** Calls run whatever the device says about its network: offline, they must fail with a message, not wait. */
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export const queryKeys = {
+  sync: ['sync'],
+  /** A question to the local log, as of one version of its entries. */
+  log: (question: readonly unknown[], entriesVersion: number) => ['log', question, entriesVersion],
+} as const;

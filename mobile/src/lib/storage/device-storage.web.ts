@@ -1,0 +1,44 @@
+/** IndexedDB, because AsyncStorage on web is localStorage and holds only 5 MB. */
+import { openDB } from 'idb';
+import { StaleStorageError, type Storage } from './storage';
+
+const NAME = 'puppy-potty-log';
+const STORE = 'log';
+/** Changes with each write, so that a tab notices when it is about to act on an old view. */
+const REVISION = 'revision';
+
+const database = openDB(NAME, 1, { upgrade: (created) => void created.createObjectStore(STORE) });
+const otherTabs = new BroadcastChannel(NAME);
+let seenRevision = 0;
+
+export const deviceStorage: Storage = {
+  async open() {
+    const { store } = (await database).transaction(STORE);
+    const [revision = 0, keys] = await Promise.all([store.get(REVISION), store.getAllKeys()]);
+    seenRevision = revision;
+    return keys.map(String).filter((key) => key !== REVISION);
+  },
+
+  async read(keys) {
+    const { store } = (await database).transaction(STORE);
+    const [revision = 0, ...values] = await Promise.all([REVISION, ...keys].map((key) => store.get(key)));
+    if (revision !== seenRevision) throw new StaleStorageError();
+    return values.map((value) => value ?? null);
+  },
+
+  async write(writes) {
+    const { store, done } = (await database).transaction(STORE, 'readwrite');
+    const putAll = async (): Promise<void> => {
+      if (((await store.get(REVISION)) ?? 0) !== seenRevision) throw new StaleStorageError();
+      const requests = writes.map(([key, value]) => (value === null ? store.delete(key) : store.put(value, key)));
+      await Promise.all([...requests, store.put(seenRevision + 1, REVISION)]);
+    };
+    await Promise.all([putAll(), done]);
+    seenRevision += 1;
+    otherTabs.postMessage(seenRevision);
+  },
+
+  onOutsideWrite(listener) {
+    otherTabs.addEventListener('message', listener);
+  },
+};

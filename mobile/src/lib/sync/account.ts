@@ -1,0 +1,144 @@
+/** Entering, running and leaving a family. These need the server, and throw `ApiError` or `UnreachableError`. */
+import type { MembershipReply } from '@potty/core/api';
+import type { ApiClient } from '../api/api-client';
+import { ApiError, UnreachableError } from '../api/errors';
+import type { Identity } from '../identity/identity';
+import { replaceById } from '../log/contents';
+import { householdOf } from '../log/edits';
+import type { Clock, Log } from '../log/log';
+import type { Membership } from '../log/snapshot';
+import { updateHousehold } from './merge';
+import { prepareToPutBack } from './put-back';
+import { learnServerClock } from './server-clock';
+import type { OpenApi, Sync } from './sync';
+
+interface Parts {
+  log: Log;
+  sync: Sync;
+  identity: Identity;
+  clock: Clock;
+  openApi: OpenApi;
+  newId: () => string;
+}
+
+export class Account {
+  constructor(private readonly parts: Parts) {}
+
+  /** A phone that was asked for the code (`needs-code`) brings its log along, here and in `join`. */
+  create(displayName: string): Promise<void> {
+    return this.enter((api) => api.createFamily(displayName));
+  }
+
+  /** An unknown code is an `ApiError` with the status 404. */
+  join(code: string, displayName: string): Promise<void> {
+    return this.enter((api) => api.joinFamily(code, displayName));
+  }
+
+  /** Picks up the membership of a token that outlived the log, as on iOS after a reinstall. */
+  async resume(): Promise<void> {
+    const { log, identity } = this.parts;
+    await log.open();
+    if (log.store.getState().membership || !(await identity.read())) return;
+    try {
+      await this.enter(async (api) => {
+        const page = await api.changesSince(null);
+        const member = page.members.find(({ id }) => id === page.memberId);
+        if (!member) throw new UnreachableError();
+        return { ...page, member };
+      });
+    } catch (error) {
+      if (!(error instanceof ApiError && error.status === 401)) throw error;
+    }
+  }
+
+  async rename(displayName: string): Promise<void> {
+    const member = await (await this.api()).renameMember(this.membership().memberId, displayName);
+    await this.parts.log.transact((contents) =>
+      updateHousehold(contents, { members: replaceById(householdOf(contents).members, [member]) }),
+    );
+  }
+
+  async regenerateCode(): Promise<void> {
+    const { code } = await (await this.api()).regenerateCode(this.membership().family.id);
+    await this.parts.log.transact((contents) =>
+      updateHousehold(contents, { family: { ...householdOf(contents).family, code } }),
+    );
+  }
+
+  /** For the creator. It also changes the code. */
+  async removeMember(id: string): Promise<void> {
+    await (await this.api()).removeMember(id);
+    await this.parts.sync.now();
+  }
+
+  /** Uploads what it can, and returns how many changes would still be lost by leaving. */
+  async prepareToLeave(): Promise<number> {
+    await this.parts.sync.now().catch(() => undefined);
+    const { waiting, failures } = this.parts.log.store.getState();
+    return waiting + failures.length;
+  }
+
+  async leave(): Promise<void> {
+    try {
+      await (await this.api()).removeMember(this.membership().memberId);
+    } catch (error) {
+      if (!(error instanceof ApiError && error.status === 401)) throw error;
+    }
+    await this.startOver();
+  }
+
+  /** Erases this phone's log and token without telling the server. */
+  async startOver(): Promise<void> {
+    await this.parts.log.erase();
+    this.parts.sync.report('online');
+  }
+
+  private async enter(call: (api: ApiClient) => Promise<MembershipReply>): Promise<void> {
+    const { log, sync, identity, clock, newId } = this.parts;
+    await log.open();
+    // Stored before it is used, so that a lost reply cannot strand a membership.
+    if (!(await identity.read())) await identity.write(newId());
+    const api = await this.api();
+    const sentAt = clock.now();
+    const { family, member, serverId, epoch, serverTime } = await call(api).catch(async (error: unknown) => {
+      if (error instanceof ApiError && error.reply.code === 'removed') await identity.forget();
+      throw error;
+    });
+    const receivedAt = clock.now();
+    await log.transact(async (contents) => {
+      const previous = contents.household;
+      if (previous?.memberId === member.id) return;
+      await prepareToPutBack(contents);
+      contents.household = {
+        serverId,
+        epoch,
+        family,
+        memberId: member.id,
+        members: replaceById(previous?.members ?? [], [member]),
+        dogs: [],
+        spots: [],
+        hasSynced: previous?.hasSynced ?? false,
+        clockOffset: previous?.clockOffset ?? 0,
+      };
+      learnServerClock(contents, { sentAt, receivedAt, serverTime });
+    });
+    sync.report('online');
+    // The first page is enough for Home. The rest of a long history, or a retry, follows in the background.
+    await new Promise<void>((resolve) => {
+      const stopWatching = log.store.subscribe(({ hasSynced }) => hasSynced && resolve());
+      void sync.now().then(resolve, () => resolve()).finally(stopWatching);
+    });
+  }
+
+  private async api(): Promise<ApiClient> {
+    const api = await this.parts.openApi();
+    if (!api) throw new Error('This phone is no longer in the family. Enter the family code to join again.');
+    return api;
+  }
+
+  private membership(): Membership {
+    const { membership } = this.parts.log.store.getState();
+    if (!membership) throw new Error('This phone is no longer in a family.');
+    return membership;
+  }
+}

@@ -1,0 +1,66 @@
+/** Decides when to sync: on a change here, on news from the hub, on foreground, on regaining the network, on retry. */
+import { MINUTE, SECOND } from '@potty/core/time';
+import { focusManager, QueryObserver, type QueryClient } from '@tanstack/react-query';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { ApiError } from '../api/errors';
+import { serverUrl } from '../api/server-url';
+import type { Phone } from '../phone';
+import { queryKeys } from '../query-client';
+import { backOff } from './back-off';
+import { connectHub, type Hub } from './hub';
+
+export function keepInSync({ log, sync, account, identity }: Phone, queryClient: QueryClient): () => void {
+  const observer = new QueryObserver(queryClient, {
+    queryKey: queryKeys.sync,
+    async queryFn() {
+      await account.resume();
+      await sync.now();
+      const refused = log.store.getState().waiting > 0 && sync.store.getState().connection === 'online';
+      if (refused) throw new Error('Some changes are still waiting');
+      return true;
+    },
+    // A refetch interrupts the wait between retries only for a query that has data.
+    initialData: false,
+    retry: true,
+    retryDelay: (failures, error) =>
+      Math.max(backOff(failures), error instanceof ApiError ? error.retryAfterSeconds * SECOND : 0),
+    // For networks that block WebSockets.
+    refetchInterval: MINUTE,
+    staleTime: 0,
+    refetchOnWindowFocus: false,
+  });
+  const syncNow = (): void => void observer.refetch();
+
+  let hub: Hub | undefined;
+  let hubMemberId: string | undefined;
+  function followMembership(): void {
+    const turnedAway = ['other-server', 'needs-code'].includes(sync.store.getState().connection);
+    const memberId = turnedAway ? undefined : log.store.getState().membership?.memberId;
+    if (memberId === hubMemberId) return;
+    hubMemberId = memberId;
+    hub?.close();
+    hub = memberId ? connectHub(serverUrl(), () => identity.read(), syncNow) : undefined;
+  }
+  function wake(): void {
+    syncNow();
+    hub?.connectNow();
+  }
+
+  const network = addNetworkStateListener(({ isConnected }) => (isConnected ? wake() : syncNow()));
+  const appState = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') wake();
+  });
+  const stops = [
+    observer.subscribe(() => undefined),
+    log.onChange(syncNow),
+    log.store.subscribe(followMembership),
+    sync.store.subscribe(followMembership),
+    () => network.remove(),
+    () => appState.remove(),
+    () => hub?.close(),
+  ];
+  followMembership();
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,77 @@
+/** Brings what the server says into the log. Acknowledgements and sync pages take the same path. */
+import type { EntryReply, SyncReply } from '@potty/core/api';
+import { compareDogVersions, compareSpotVersions } from '@potty/core/conflict';
+import type { Dog, Member, Spot } from '@potty/core/records';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { replaceById, type Contents, type Household } from '../log/contents';
+import { householdOf } from '../log/edits';
+
+export interface ServerRecords {
+  dogs?: readonly Dog[];
+  spots?: readonly Spot[];
+  entries?: readonly EntryReply[];
+}
+
+export function updateHousehold(contents: Contents, changes: Partial<Household>): void {
+  const household = householdOf(contents);
+  contents.household = replaceEqualDeep(household, { ...household, ...changes });
+}
+
+function mergeVersions<Item extends { id: string }>(
+  known: readonly Item[],
+  arrived: readonly Item[],
+  compare: (a: Item, b: Item) => number,
+): Item[] {
+  const isOvertaken = (item: Item): boolean => known.some((other) => other.id === item.id && compare(other, item) > 0);
+  return replaceById(
+    known,
+    arrived.filter((item) => !isOvertaken(item)),
+  );
+}
+
+export async function mergeRecords(
+  contents: Contents,
+  { dogs = [], spots = [], entries = [] }: ServerRecords,
+): Promise<void> {
+  const { archive, outbox } = contents;
+  const before = householdOf(contents);
+  const unsentBefore = outbox.entries();
+  updateHousehold(contents, {
+    dogs: mergeVersions(before.dogs, dogs, compareDogVersions),
+    spots: mergeVersions(before.spots, spots, compareSpotVersions),
+  });
+  const entriesSaved = await archive.save(entries);
+
+  for (const record of spots) outbox.settle({ kind: 'spot', record });
+  for (const record of dogs) {
+    outbox.settle({ kind: 'dog', record });
+    if (record.deletedAt !== null) await archive.removeDog(record.id);
+  }
+  for (const record of entries) {
+    outbox.settle({ kind: 'entry', record });
+    const { serial } = record;
+    outbox.rewrite(record.id, (change) =>
+      change.kind === 'entry' && change.record.serial !== serial
+        ? { ...change, record: { ...change.record, serial } }
+        : change,
+    );
+  }
+  if (entriesSaved || dogs.length > 0 || outbox.entries() !== unsentBefore) contents.entriesChanged = true;
+}
+
+export async function mergePage(contents: Contents, page: SyncReply): Promise<void> {
+  const { members } = householdOf(contents);
+  // A first page lists every member, so anyone else was lost with a backup. Their entries still need the name.
+  const known = contents.cursor === null ? members.map((member): Member => ({ ...member, removed: true })) : members;
+  updateHousehold(contents, { family: page.family, members: replaceById(known, page.members), hasSynced: true });
+  // Set before merging: finding a damaged piece on the way must be able to clear it.
+  contents.cursor = page.cursor;
+  await mergeRecords(contents, page);
+
+  // Pins Home to its dog, so that an older dog arriving later cannot take its place.
+  const live = contents.dogs().filter((dog) => dog.deletedAt === null);
+  const first = live.sort((a, b) => a.createdAt - b.createdAt)[0];
+  const { selected } = contents.preferences;
+  const isGone = contents.dogs().some((dog) => dog.id === selected && dog.deletedAt !== null);
+  if (first && (selected === null || isGone)) contents.preferences = { ...contents.preferences, selected: first.id };
+}

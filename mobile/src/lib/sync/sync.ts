@@ -1,0 +1,85 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ApiClient } from '../api/api-client';
+import { ApiError } from '../api/errors';
+import type { Household } from '../log/contents';
+import { SaveError, type Clock, type Log } from '../log/log';
+import { OtherServerError, RunOvertakenError, SyncRun, type Progress } from './sync-run';
+
+export type Connection =
+  | 'online'
+  | 'offline'
+  /** What the server sent could not be written to this phone's storage. */
+  | 'storage-full'
+  /** The server has another database than the one this phone joined. The log is kept. */
+  | 'other-server'
+  /** The server was restored from a backup that doesn't know this member. The log is kept. */
+  | 'needs-code'
+  /** The member was removed, and the log has been erased. */
+  | 'removed';
+
+export interface SyncStatus {
+  connection: Connection;
+  /** Set while a long history is arriving. */
+  progress: Progress | null;
+}
+
+/** Gives the API as this phone's member, or null when the phone has no token. */
+export type OpenApi = () => Promise<ApiClient | null>;
+
+/** Runs one sync at a time, and decides what its outcome means for the phone. */
+export class Sync {
+  readonly store: StoreApi<SyncStatus> = createStore<SyncStatus>(() => ({ connection: 'online', progress: null }));
+  private running: Promise<unknown> = Promise.resolve();
+  private next: Promise<void> | null = null;
+
+  constructor(
+    private readonly log: Log,
+    private readonly clock: Clock,
+    private readonly openApi: OpenApi,
+  ) {}
+
+  /**
+   * Resolves after a run that began after this call; calls made during a run share the next one.
+   * Rejects when trying again later could help.
+   */
+  now(): Promise<void> {
+    this.next ??= this.running.then(() => {
+      this.next = null;
+      return this.runOnce();
+    });
+    this.running = this.next.catch(() => undefined);
+    return this.next;
+  }
+
+  private async runOnce(): Promise<void> {
+    const household = await this.log.transact((contents) => contents.household);
+    if (!household) return;
+    try {
+      const api = await this.openApi();
+      // Android's own backup can bring the log to a new phone without its token.
+      if (!api) return this.report('needs-code');
+      await new SyncRun(this.log, this.clock, api, household, (progress) => this.report('online', progress)).run();
+      this.report('online');
+    } catch (error) {
+      if (error instanceof RunOvertakenError) return this.runOnce();
+      if (error instanceof OtherServerError) return this.report('other-server');
+      if (error instanceof ApiError && error.status === 401) return this.turnedAway(household, error);
+      this.report(error instanceof SaveError ? 'storage-full' : 'offline');
+      throw error;
+    }
+  }
+
+  /** Only the family's own server, with its memory intact, can clear a phone. */
+  private async turnedAway(household: Household, { reply }: ApiError): Promise<void> {
+    if (this.log.store.getState().membership?.memberId !== household.memberId) return this.runOnce();
+    if (reply.serverId !== household.serverId) return this.report('other-server');
+    if (reply.code !== 'removed' && reply.epoch !== household.epoch) return this.report('needs-code');
+    await this.log.erase();
+    this.report('removed');
+  }
+
+  report(connection: Connection, progress: Progress | null = null): void {
+    const current = this.store.getState();
+    if (current.connection !== connection || current.progress !== progress) this.store.setState({ connection, progress });
+  }
+}
