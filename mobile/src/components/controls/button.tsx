@@ -25,7 +25,11 @@ export function Button({ label, kind = 'main', icon: Glyph, busy, disabled, styl
       {...props}
       style={[styles.button, styles[kind], disabled && styles.disabled, style]}
     >
-      {busy ? <ActivityIndicator aria-hidden color={ink} /> : Glyph && <Glyph size={size.icon} color={ink} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={ink} />
+      ) : (
+        Glyph && <Glyph aria-hidden size={size.icon} color={ink} />
+      )}
       <Text variant={kind === 'link' ? 'smallStrong' : 'strong'} color={INKS[kind]} centered style={styles.label}>
         {label}
       </Text>

@@ -30,7 +30,7 @@ export function Chip({ label, onPress, selected = false, role = 'checkbox', lead
       <Text variant="captionStrong" color={selected ? 'accent' : 'text'} style={styles.label}>
         {label}
       </Text>
-      {selected && role === 'checkbox' && <Check size={16} color={colors.accent} />}
+      {selected && role === 'checkbox' && <Check aria-hidden size={16} color={colors.accent} />}
     </Tappable>
   );
 }

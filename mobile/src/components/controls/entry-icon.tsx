@@ -58,5 +58,5 @@ export const EntryIcon = memo(function EntryIcon({
   size = sizes.icon,
 }: EntryIconProps): ReactNode {
   const Glyph = ENTRY_ICONS[type];
-  return <Glyph size={size} color={useColors()[color]} />;
+  return <Glyph aria-hidden size={size} color={useColors()[color]} />;
 });

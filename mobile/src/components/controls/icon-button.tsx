@@ -15,7 +15,7 @@ export function IconButton({ icon: Glyph, label, color = 'text', style, ...props
   const colors = useColors();
   return (
     <Tappable aria-label={label} {...props} style={[styles.button, style]}>
-      <Glyph size={22} color={colors[color]} />
+      <Glyph aria-hidden size={22} color={colors[color]} />
     </Tappable>
   );
 }

@@ -8,7 +8,7 @@ export function IconCircle({ icon: Glyph, size = 36 }: { icon: Icon; size?: numb
   const colors = useColors();
   return (
     <View style={[styles.circle, { width: size, height: size }]}>
-      <Glyph size={Math.round(size * 0.52)} color={colors.accent} />
+      <Glyph aria-hidden size={Math.round(size * 0.52)} color={colors.accent} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 export interface IconProps {
   size?: number;
   color?: string;
+  'aria-hidden'?: boolean;
 }
 
 /** A Lucide icon, or one drawn in its stroke. */

@@ -33,7 +33,11 @@ export function ListRow({ title, detail, icon, leading, trailing, onPress, testI
           </Text>
         ) : null}
       </View>
-      {trailing === undefined && onPress ? <ChevronRight size={size.icon} color={colors.quiet} /> : trailing}
+      {trailing === undefined && onPress ? (
+        <ChevronRight aria-hidden size={size.icon} color={colors.quiet} />
+      ) : (
+        trailing
+      )}
     </Row>
   );
 }

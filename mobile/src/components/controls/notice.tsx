@@ -36,7 +36,7 @@ export function Notice({ children, tone = 'info', icon, action, testID }: Notice
       style={[styles.notice, { backgroundColor: colors[ground] }]}
     >
       <View style={styles.message}>
-        <Glyph size={18} color={colors[ink]} />
+        <Glyph aria-hidden size={18} color={colors[ink]} />
         <Text variant="caption" style={styles.words}>
           {children}
         </Text>

@@ -54,6 +54,9 @@ export function Sheet({ title, subtitle, onClosed, children }: SheetProps): Reac
           ref={sheet}
           animatedIndex={index}
           animationConfigs={SLIDE}
+          // Attached, it sits in a clipped box that a browser scrolls out of place when the focus enters early.
+          detached
+          enableOverDrag={false}
           enablePanDownToClose
           onClose={() => setPhase('closed')}
           topInset={insets.top + space.xl}

@@ -38,7 +38,7 @@ export function TabBar({ current, onSelect }: TabBarProps): ReactNode {
               onPress={() => onSelect(route)}
               style={[styles.tab, selected && styles.selected]}
             >
-              <Glyph size={size.icon} color={colors[ink]} />
+              <Glyph aria-hidden size={size.icon} color={colors[ink]} />
               <Text
                 variant={selected ? 'tinyStrong' : 'tiny'}
                 color={ink}
