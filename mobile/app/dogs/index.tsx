@@ -1,0 +1,1 @@
+export { DogsScreen as default } from '@/components/dogs/dogs-screen';

@@ -1,0 +1,55 @@
+import type { Member } from '@potty/core/records';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Avatar } from '@/components/controls/avatar';
+import { Button } from '@/components/controls/button';
+import { RowGroup } from '@/components/controls/card';
+import { confirm } from '@/components/controls/confirm';
+import { ErrorNotice } from '@/components/controls/error-notice';
+import { ListRow } from '@/components/controls/list-row';
+import { phone } from '@/lib/this-phone';
+import { useFamily } from './use-family';
+
+export function MemberList(): ReactNode {
+  const { family, members, me } = useFamily();
+  const removal = useMutation({ mutationFn: (id: string) => phone.account.removeMember(id) });
+
+  async function askToRemove({ id, displayName }: Member): Promise<void> {
+    const confirmed = await confirm({
+      title: `Remove ${displayName}?`,
+      message: `${displayName} loses access to the log, and their entries stay. The family code changes too, so the old one stops working.`,
+      confirmLabel: 'Remove',
+      destructive: true,
+    });
+    if (confirmed) removal.mutate(id);
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {members.map((member) => (
+          <ListRow
+            key={member.id}
+            testID="member-row"
+            leading={<Avatar name={member.displayName} size={40} />}
+            title={member.displayName}
+            detail={[member === me && 'You', member.id === family?.createdBy && 'Creator'].filter(Boolean).join(' · ')}
+            trailing={
+              member !== me &&
+              me?.id === family?.createdBy && (
+                <Button
+                  kind="link"
+                  label="Remove"
+                  aria-label={`Remove ${member.displayName}`}
+                  busy={removal.isPending && removal.variables === member.id}
+                  onPress={() => void askToRemove(member)}
+                />
+              )
+            }
+          />
+        ))}
+      </RowGroup>
+      <ErrorNotice error={removal.error} />
+    </>
+  );
+}

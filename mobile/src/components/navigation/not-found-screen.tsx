@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import Signpost from 'lucide-react-native/icons/signpost';
+import type { ReactNode } from 'react';
+import { EmptyState } from '@/components/controls/empty-state';
+import { Screen } from '@/components/controls/screen';
+
+export function NotFoundScreen(): ReactNode {
+  return (
+    <Screen title="Page not found" onBack={null} centered>
+      <EmptyState
+        icon={Signpost}
+        title="This link leads nowhere"
+        message="It may be mistyped, or made for another version of the app."
+        action={{ label: 'Go to Home', onPress: () => router.replace('/') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { countEntries } from '@potty/core/labels';
+import { useMutation } from '@tanstack/react-query';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/controls/button';
+import { Card } from '@/components/controls/card';
+import { confirm } from '@/components/controls/confirm';
+import { ErrorNotice } from '@/components/controls/error-notice';
+import { Text } from '@/components/controls/text';
+import { phone } from '@/lib/this-phone';
+
+/** Read after the upload, which also brings the member list up to date. */
+function consequences(unsent: number): string {
+  const { members, membership } = phone.log.store.getState();
+  const successor = members.find(({ id, removed }) => !removed && id !== membership?.memberId);
+  if (!successor) return "You are the last member, so the family's dogs and entries are deleted for good.";
+  return [
+    unsent > 0 && `${countEntries(unsent)} could not be uploaded and would be lost.`,
+    'The log is erased from this phone, and the family keeps it.',
+    membership?.family.createdBy === membership?.memberId && `${successor.displayName} takes over as creator.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+async function askToLeave(): Promise<void> {
+  const message = consequences(await phone.account.prepareToLeave());
+  if (await confirm({ title: 'Leave this family?', message, confirmLabel: 'Leave', destructive: true })) {
+    await phone.account.leave();
+  }
+}
+
+export function LeaveCard(): ReactNode {
+  const leave = useMutation({ mutationFn: askToLeave });
+  return (
+    <Card danger>
+      <Text variant="small" color="quiet">
+        Leaving erases the log from this phone. To come back you need the family code.
+      </Text>
+      <ErrorNotice error={leave.error} />
+      <Button kind="danger" icon={LogOut} label="Leave family" busy={leave.isPending} onPress={() => leave.mutate()} />
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { RowGroup } from '@/components/controls/card';
+import { ListRow } from '@/components/controls/list-row';
+import { Screen } from '@/components/controls/screen';
+import { SectionLabel } from '@/components/controls/section-label';
+import { useFamily } from '@/components/family/use-family';
+import { usePlanSummary } from '@/components/premium/use-plan-summary';
+import { LeaveCard } from './leave-card';
+import { NameCard } from './name-card';
+
+export function SettingsScreen(): ReactNode {
+  const { me } = useFamily();
+  const plan = usePlanSummary() ?? 'Estimates, trends, export and no ads';
+  return (
+    <Screen title="Settings">
+      {me && <NameCard name={me.displayName} />}
+      <SectionLabel>This phone</SectionLabel>
+      <RowGroup>
+        <ListRow icon={Sparkles} title="Premium" detail={plan} onPress={() => router.navigate('/paywall')} />
+      </RowGroup>
+      <SectionLabel>Leave</SectionLabel>
+      <LeaveCard />
+    </Screen>
+  );
+}
