@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The browser's QR decoder ships with the web app.
+config.resolver.assetExts.push('wasm');
+
 module.exports = config;
