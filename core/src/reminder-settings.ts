@@ -37,6 +37,8 @@ export interface Snooze {
   until: number;
   /** The last potty known when it was asked for. Any later one ends the snooze, also a backdated one. */
   lastPottyAt?: number;
+  /** Names the press on a notification that asked for it, which the system may report twice. */
+  onceId?: string;
 }
 
 export const SNOOZE_MINUTES = 15;

@@ -1,0 +1,2 @@
+/** A page runs nothing once it is closed. */
+export async function registerBackgroundTasks(): Promise<void> {}

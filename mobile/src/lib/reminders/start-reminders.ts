@@ -1,0 +1,42 @@
+import { MINUTE } from '@potty/core/time';
+import { router } from 'expo-router';
+import { AppState, Platform } from 'react-native';
+import { subscribeToPremium } from '../billing/premium';
+import { phone } from '../this-phone';
+import { registerBackgroundTasks } from './background-tasks';
+import { messageOf } from './reconciler';
+import { reminderStore } from './reminder-store';
+import { reconciler, respond, scheduler } from './this-phone-reminders';
+
+let isStarted = false;
+
+async function openHomeOn(dogId: string): Promise<void> {
+  await phone.log.open();
+  if (!phone.log.store.getState().states[dogId]) return;
+  await phone.log.updatePreferences(() => ({ selected: dogId }));
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/');
+}
+
+/** Keeps this phone's reminders in step with its log for as long as the app runs. Call it once the router is up. */
+export function startReminders(): void {
+  if (isStarted) return;
+  isStarted = true;
+
+  reconciler.watch();
+  subscribeToPremium(() => void reconciler.run());
+  // On leaving too: timers stop in the background, and the last tap may not have been planned yet.
+  AppState.addEventListener('change', (state) => void reconciler.run({ renew: state === 'active' }));
+  // Nothing announces a new time zone or a permission changed in the browser. This also retries a failed run.
+  setInterval(() => void reconciler.run(), MINUTE);
+
+  scheduler.onResponse((response) => {
+    void respond(response);
+    // Android's buttons work without opening the app, so they leave the chosen dog alone.
+    if (response.action !== 'open' && Platform.OS === 'android') return;
+    openHomeOn(response.dogId).catch((error: unknown) => reminderStore.setState({ actionError: messageOf(error) }));
+  });
+
+  void reconciler.run({ renew: true });
+  registerBackgroundTasks().catch((error: unknown) => console.warn('Background tasks are unavailable', error));
+}
