@@ -12,7 +12,7 @@ import {
   type ReminderInput,
   type ReminderPlan,
 } from './reminder-plan';
-import type { ReminderSettings } from './reminder-settings';
+import { activeOffDuty, type ReminderSettings } from './reminder-settings';
 import { DAY, HOUR, MINUTE } from './time';
 
 const JUST_WOKE_FOR = 30 * MINUTE;
@@ -91,7 +91,7 @@ function kindOf(input: ReminderInput, plan: ReminderPlan | null, sessions: OpenS
   if (isOverdue(input, sessions)) return 'due';
   if (sessions.length > 0) return sessions.some(({ kind }) => kind === 'nap') ? 'napping' : 'crated';
   if (!plan && !settings.hourlyOn && !settings.mealOn) return 'off';
-  if ((settings.offDutyUntil ?? now) > now && (!plan || plan.movedBy)) return 'offDuty';
+  if (activeOffDuty(settings, now) !== null && (!plan || plan.movedBy)) return 'offDuty';
   if (plan) return plan.movedBy === 'night' || plan.reason === 'overnight' ? 'night' : 'counting';
   return lastPotty(state) ? 'awaitingMeal' : 'empty';
 }
@@ -108,7 +108,7 @@ export function dogStatus(input: ReminderInput): DogStatus {
   const kind = kindOf(input, plan, sessions);
   const due = kind === 'due' || kind === 'justWoke';
   const potty = lastPotty(state) ?? null;
-  const offDutyUntil = (settings.offDutyUntil ?? now) > now ? settings.offDutyUntil : null;
+  const offDutyUntil = activeOffDuty(settings, now);
   return {
     kind,
     now,

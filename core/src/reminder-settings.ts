@@ -59,6 +59,11 @@ export function intervalForAge(months: number): number {
   return Math.min(4, Math.max(1, months)) * 60;
 }
 
+/** Null once the time has passed. */
+export function activeOffDuty({ offDutyUntil }: ReminderSettings, now: number): number | null {
+  return offDutyUntil !== null && offDutyUntil > now ? offDutyUntil : null;
+}
+
 /** Another dog's choices. Off duty stays as it is: it is about today, not about the dog. */
 export function copySettings(from: ReminderSettings, onto: ReminderSettings): ReminderSettings {
   return { ...from, offDutyUntil: onto.offDutyUntil };

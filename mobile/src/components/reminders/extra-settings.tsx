@@ -1,0 +1,95 @@
+import { ageOn, describeAge } from '@potty/core/dog-age';
+import { hasNight } from '@potty/core/night-window';
+import type { Dog } from '@potty/core/records';
+import { intervalForAge, OVERNIGHT_MINUTES } from '@potty/core/reminder-settings';
+import { formatDuration, MINUTE } from '@potty/core/time';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { RowGroup } from '@/components/controls/card';
+import { Chip } from '@/components/controls/chip';
+import { ChoiceChips } from '@/components/controls/choice-chips';
+import { ListRow } from '@/components/controls/list-row';
+import { SectionLabel } from '@/components/controls/section-label';
+import { EstimateSetting } from './estimate-setting';
+import { OffDutySetting } from './off-duty-setting';
+import { NamedSetting, Setting } from './setting';
+import type { SettingsEditor } from './use-settings-editor';
+
+const OVERNIGHT_CHOICES = OVERNIGHT_MINUTES.map((value) => ({ value, label: formatDuration(value * MINUTE) }));
+
+interface ExtraSettingsProps {
+  editor: SettingsEditor;
+  dog: Dog;
+  now: number;
+}
+
+function AgeSuggestion({ editor: { settings, change }, dog, now }: ExtraSettingsProps): ReactNode {
+  const title = 'Interval by age';
+  if (!dog.birthDate) {
+    return (
+      <ListRow
+        title={title}
+        detail="Add a birth date to get a suggestion"
+        onPress={() => router.push(`/dogs/${dog.id}`)}
+      />
+    );
+  }
+  const hourlyMinutes = intervalForAge(ageOn(dog.birthDate, now).months);
+  const interval = formatDuration(hourlyMinutes * MINUTE);
+  const inUse = settings.hourlyOn && settings.hourlyMinutes === hourlyMinutes;
+  return (
+    <ListRow
+      title={title}
+      detail={`${describeAge(dog.birthDate, now)}: about ${interval} between breaks, as general guidance.${inUse ? ' That is your interval.' : ''}`}
+      trailing={
+        !inUse && (
+          <Chip
+            role="button"
+            label={`Use ${interval}`}
+            onPress={() => void change({ hourlyOn: true, hourlyMinutes })}
+          />
+        )
+      }
+    />
+  );
+}
+
+/** The choices that are off until a member asks for them. */
+export function ExtraSettings({ editor, dog, now }: ExtraSettingsProps): ReactNode {
+  const { settings, change } = editor;
+  return (
+    <>
+      <SectionLabel>More choices</SectionLabel>
+      <RowGroup>
+        <NamedSetting
+          editor={editor}
+          name="mealFirst"
+          label="Meal first"
+          detail={settings.mealOn ? 'Ring after a meal even when that is the earlier time' : 'Needs “After a meal”'}
+          disabled={!settings.mealOn}
+        />
+        <Setting
+          label="Overnight break"
+          detail={
+            hasNight(settings)
+              ? 'Ring at night this long after the last potty, even in a nap or the crate'
+              : 'Needs the night pause'
+          }
+          disabled={!hasNight(settings)}
+          value={hasNight(settings) && settings.overnightMinutes !== null}
+          onChange={(on) => void change({ overnightMinutes: on ? OVERNIGHT_MINUTES[1] : null })}
+        >
+          <ChoiceChips<number | null>
+            label="Overnight break after"
+            options={OVERNIGHT_CHOICES}
+            value={settings.overnightMinutes}
+            onChange={(overnightMinutes) => void change({ overnightMinutes })}
+          />
+        </Setting>
+        <OffDutySetting editor={editor} now={now} />
+        <EstimateSetting editor={editor} dogId={dog.id} />
+        <AgeSuggestion editor={editor} dog={dog} now={now} />
+      </RowGroup>
+    </>
+  );
+}

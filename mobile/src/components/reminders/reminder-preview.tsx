@@ -1,0 +1,44 @@
+import type { DogStatus } from '@potty/core/dog-status';
+import { dogStatusText } from '@potty/core/dog-status-text';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/controls/text';
+import { uses12HourClock } from '@/lib/clock-style';
+import { radius, size, space, themedStyles, useColors } from '@/theme';
+
+/** Home's own line about the reminder, so that a change of setting shows its effect. */
+export function ReminderPreview({ dogName, status }: { dogName: string; status: DogStatus }): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const { headline, lastPotty, line } = dogStatusText(status, uses12HourClock());
+  const Glyph = status.plan ? Bell : BellOff;
+  return (
+    <View style={styles.preview} testID="reminder-preview">
+      <Glyph aria-hidden size={size.icon} color={colors.accent} />
+      <View style={styles.words}>
+        <Text variant="tiny" color="quiet" numberOfLines={1}>
+          {dogName} · {status.due ? headline : lastPotty}
+        </Text>
+        <Text variant="captionStrong" aria-live="polite">
+          {line}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  preview: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.accentEdge,
+    backgroundColor: colors.accentTint,
+  },
+  words: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,101 @@
+import type { DogStatus } from '@potty/core/dog-status';
+import type { Dog } from '@potty/core/records';
+import { router, useLocalSearchParams } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import { Fragment, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Avatar } from '@/components/controls/avatar';
+import { ChoiceChips } from '@/components/controls/choice-chips';
+import { EmptyState } from '@/components/controls/empty-state';
+import { ErrorNotice } from '@/components/controls/error-notice';
+import { Screen } from '@/components/controls/screen';
+import { Text } from '@/components/controls/text';
+import { useLog } from '@/lib/hooks/use-log';
+import { useNames } from '@/lib/hooks/use-names';
+import { selectedDogId } from '@/lib/log/snapshot';
+import { useDogStatuses } from '@/lib/reminders/use-dog-statuses';
+import { space, themedStyles } from '@/theme';
+import { BasicSettings } from './basic-settings';
+import { CopySettings } from './copy-settings';
+import { ExtraSettings } from './extra-settings';
+import { PermissionNotice } from './permission-notice';
+import { ReminderPreview } from './reminder-preview';
+import { useSettingsEditor } from './use-settings-editor';
+
+interface DogRemindersProps {
+  dog: Dog;
+  dogs: Dog[];
+  status: DogStatus;
+  onChoose: (dogId: string) => void;
+}
+
+function DogReminders({ dog, dogs, status, onChoose }: DogRemindersProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const names = useNames();
+  const editor = useSettingsEditor(dog.id);
+  const others = dogs.filter(({ id }) => id !== dog.id);
+  const choices = dogs.map(({ id, name, color }) => ({
+    value: id,
+    label: names.dog(id),
+    leading: <Avatar name={name} color={color} size={24} />,
+  }));
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      stickyHeaderIndices={[1]}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+    >
+      <View style={others.length > 0 && styles.chooser}>
+        {others.length > 0 && <ChoiceChips label="Dog" scroll options={choices} value={dog.id} onChange={onChoose} />}
+      </View>
+      <View style={styles.pinned}>
+        <ReminderPreview dogName={names.dog(dog.id)} status={status} />
+        <ErrorNotice error={editor.error} />
+      </View>
+      <View style={styles.settings}>
+        <PermissionNotice />
+        {/* Half-typed text and a copy's Undo belong to one dog. */}
+        <Fragment key={dog.id}>
+          <BasicSettings editor={editor} />
+          <ExtraSettings editor={editor} dog={dog} now={status.now} />
+          {others.length > 0 && <CopySettings editor={editor} others={others} />}
+        </Fragment>
+        <Text variant="caption" color="quiet" centered>
+          These settings are for {names.dog(dog.id)} on this phone. Each member has their own.
+        </Text>
+      </View>
+    </ScrollView>
+  );
+}
+
+export function RemindersScreen(): ReactNode {
+  const [chosenId, setChosenId] = useState(useLocalSearchParams().dog);
+  const dogs = useLog((snapshot) => snapshot.dogs);
+  const onHomeId = useLog(selectedDogId);
+  const statuses = useDogStatuses();
+  const dog = dogs.find(({ id }) => id === chosenId) ?? dogs.find(({ id }) => id === onHomeId) ?? dogs[0];
+  const status = dog && statuses[dog.id];
+  return (
+    <Screen title="Reminders" scroll={false}>
+      {dog && status ? (
+        <DogReminders dog={dog} dogs={dogs} status={status} onChoose={setChosenId} />
+      ) : (
+        <EmptyState
+          icon={Bell}
+          title="No dog yet"
+          message="Each dog gets its own reminders."
+          action={{ label: 'Add dog', onPress: () => router.push('/dogs/new') }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  content: { paddingHorizontal: space.lg },
+  chooser: { paddingTop: space.sm },
+  pinned: { gap: space.sm, paddingVertical: space.sm, backgroundColor: colors.page },
+  settings: { gap: space.md },
+}));
