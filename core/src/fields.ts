@@ -16,11 +16,15 @@ function fits(text: string, maxLength: number): boolean {
   return text.length <= maxLength * MAX_CODE_UNITS_PER_CHARACTER && countCharacters(text) <= maxLength;
 }
 
+/** Unicode's own limit is 30 accents on a letter. Normalising a longer pile takes quadratic time. */
+const PILED_ACCENTS = /(\p{M}{30})\p{M}+/gu;
+
 /** Drops what pasting brings along and no database keeps: control codes, zero-width spaces and half emoji. */
 function clean(text: string): string {
   return text
     .replace(/\r\n?/g, '\n')
     .replace(/(?![\n\t])[\p{Cc}\p{Cs}\u200B\uFEFF]/gu, '')
+    .replace(PILED_ACCENTS, '$1')
     .normalize('NFC')
     .trim();
 }
@@ -29,7 +33,7 @@ function nameField(missing: string): z.ZodString {
   return z
     .string({ error: missing })
     .overwrite((text) => clean(text).replace(/\s+/g, ' '))
-    .min(1, missing)
+    .regex(/[^\s\p{Default_Ignorable_Code_Point}]/u, missing)
     .refine((text) => fits(text, MAX_NAME_LENGTH), `A name can have at most ${MAX_NAME_LENGTH} characters`);
 }
 
@@ -44,7 +48,7 @@ export const noteField = z
 
 export const codeField = z
   .string({ error: 'Enter the family code' })
-  .max(2000, 'That is too long to be a family code or an invite link')
+  .max(2000, { error: 'That is too long to be a family code or an invite link', abort: true })
   .overwrite(normalizeCode);
 
 export const colorField = z.string().regex(/^#[0-9a-f]{6}$/i, 'A colour must look like #RRGGBB');

@@ -1,10 +1,19 @@
 import { SECOND } from '@potty/core/time';
+import { sql } from 'kysely';
 import pg from 'pg';
 import type { Listener, Notice } from './database';
+import type { Queries } from './tables';
 
-export const CHANNEL = 'puppy_potty_log';
+const CHANNEL = 'puppy_potty_log';
 const RETRY_DELAY = SECOND / 2;
 const PROBE_INTERVAL = 10 * SECOND;
+
+/** PostgreSQL holds a notice back until the commit, then sends it to every process, this one included. */
+export async function sendNotice(trx: Queries, { familyId, removedMemberId }: Notice): Promise<void> {
+  await sql`select pg_notify(${CHANNEL}, ${removedMemberId ? `${familyId} ${removedMemberId}` : familyId})`.execute(
+    trx,
+  );
+}
 
 /** Keeps one connection listening for notices, replacing it whenever it breaks. Returns a way to stop. */
 export async function followNotices(config: pg.ClientConfig, listeners: Set<Listener>): Promise<() => Promise<void>> {
@@ -15,9 +24,9 @@ export async function followNotices(config: pg.ClientConfig, listeners: Set<List
     const client = new pg.Client({ ...config, query_timeout: PROBE_INTERVAL });
     current = client;
     client.on('error', () => replace(client));
-    client.on('notification', ({ payload }) => {
-      const notice = JSON.parse(payload!) as Notice;
-      for (const listener of listeners) listener.onNotice(notice);
+    client.on('notification', ({ payload = '' }) => {
+      const [familyId = '', removedMemberId] = payload.split(' ');
+      for (const listener of listeners) listener.onNotice({ familyId, removedMemberId });
     });
     try {
       await client.connect();

@@ -2,8 +2,11 @@ import { SECOND } from '@potty/core/time';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Database, Listener, Notice } from './database';
-import { CHANNEL, followNotices } from './postgres-notices';
+import { followNotices, sendNotice } from './postgres-notices';
 import type { Tables } from './tables';
+
+/** A process that hangs or drops off the network must not keep a family locked. */
+const STUCK_TRANSACTION_TIMEOUT = 30 * SECOND;
 
 /** Every bigint here is a time or a count, well within a JavaScript number. */
 const types = new pg.TypeOverrides();
@@ -14,7 +17,7 @@ export async function postgresDatabase(connectionString: string): Promise<Databa
   const listeners = new Set<Listener>();
   const stopFollowing = await followNotices(config, listeners);
 
-  const pool = new pg.Pool(config);
+  const pool = new pg.Pool({ ...config, idle_in_transaction_session_timeout: STUCK_TRANSACTION_TIMEOUT });
   // A broken connection fails its query and is replaced. Unheard, its error event would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -31,8 +34,7 @@ export async function postgresDatabase(connectionString: string): Promise<Databa
         .execute(async (trx) => {
           const notices: Notice[] = [];
           const result = await work(trx, (notice) => notices.push(notice));
-          // PostgreSQL holds these back until the commit, then sends them to every process, this one included.
-          for (const notice of notices) await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(notice)})`.execute(trx);
+          for (const notice of notices) await sendNotice(trx, notice);
           return result;
         }),
     listen(listener) {

@@ -32,8 +32,8 @@ export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown):
 
 /** Network failures, PostgreSQL's classes for connections, resources and shutdown, and SQLite's busy or full disk. */
 const OUTAGE_CODE = /^(E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_)|08|53|57|SQLITE_(BUSY|FULL|IOERR))/;
-/** `pg` gives these failures no code. */
-const OUTAGE_MESSAGE = /Connection terminated|not queryable|timeout exceeded when trying to connect/;
+/** `pg` gives these failures no telling code. */
+const OUTAGE_MESSAGE = /^connect E|Connection terminated|not queryable|timeout exceeded when trying to connect/;
 
 function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;

@@ -1,0 +1,81 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import BetterSqlite3 from 'better-sqlite3';
+import { sql } from 'kysely';
+import pg from 'pg';
+import { expect, it } from 'vitest';
+import { openDatabase } from '../src/database/open';
+import { DATABASE_FILE } from '../src/database/sqlite';
+import { Phone } from './api-client';
+import { onBothDatabases, type Storage } from './engines';
+import { startServer } from './test-server';
+
+const FIRST_SCHEMA = readFileSync(new URL('fixtures/first-schema.sql', import.meta.url), 'utf8');
+
+async function runScript(storage: Storage, script: string) {
+  if ('dataDir' in storage) return void new BetterSqlite3(join(storage.dataDir, DATABASE_FILE)).exec(script).close();
+  const client = new pg.Client(storage.databaseUrl);
+  await client.connect();
+  await client.query(script).finally(() => client.end());
+}
+
+onBothDatabases((newStorage) => {
+  it('opens a database of the first schema, and carries on from it', async () => {
+    const storage = await newStorage();
+    await runScript(storage, FIRST_SCHEMA);
+    const server = await startServer(storage);
+    const sam = new Phone(server, '11111111-1111-4111-8111-111111111111');
+    const page = await sam.sync();
+    expect(page).toMatchObject({
+      members: [
+        { displayName: 'Sam', removed: false },
+        { displayName: 'Lee', removed: true },
+      ],
+      dogs: [
+        { name: 'Biscuit', deletedAt: null },
+        { name: 'Maple', deletedAt: expect.any(String) },
+      ],
+      entries: [
+        { serial: 0, type: 'pee' },
+        { serial: 2, deleted: true },
+        { serial: 3, note: "Behind Lee's chair 🐶", spotId: page.spots[1]!.id, loggedBy: page.members[1]!.id },
+      ],
+    });
+    const lee = new Phone(server, '22222222-2222-4222-8222-222222222222');
+    expect((await lee.call('GET', '/sync')).body.code).toBe('removed');
+    await sam.upload(sam.entry(page.dogs[0]!.id));
+    expect((await sam.sync(page.cursor)).entries).toMatchObject([{ serial: 4 }]);
+
+    const fresh = await startServer(await newStorage());
+    const [upgraded, created] = await Promise.all(
+      [server, fresh].map((s) => s.database.queries.introspection.getTables()),
+    );
+    expect(upgraded).toEqual(created);
+  });
+
+  it('keeps its identity and epoch over a restart', async () => {
+    const storage = await newStorage();
+    const first = await startServer(storage);
+    const sam = await new Phone(first).create();
+    const before = await sam.sync();
+    await first.close();
+    sam.server = await startServer(storage);
+    expect(await sam.sync()).toEqual(before);
+  });
+
+  it('leaves nothing of a migration that fails halfway', async () => {
+    const storage = await newStorage();
+    await runScript(storage, 'create table attempts (obstacle text)');
+    await expect(openDatabase(storage)).rejects.toThrow(/attempts.* already exists/);
+    await runScript(storage, 'drop table attempts');
+    expect((await new Phone(await startServer(storage)).call('GET', '/health')).status).toBe(200);
+  });
+
+  it('refuses a database that a newer version wrote', async () => {
+    const storage = await newStorage();
+    const server = await startServer(storage);
+    await sql`insert into kysely_migration values ('9999-later', '2999-01-01')`.execute(server.database.queries);
+    await server.close();
+    await expect(openDatabase(storage)).rejects.toThrow('newer version');
+  });
+});
