@@ -7,6 +7,7 @@ import { Screen } from '@/components/controls/screen';
 import { SectionLabel } from '@/components/controls/section-label';
 import { useFamily } from '@/components/family/use-family';
 import { usePlanSummary } from '@/components/premium/use-plan-summary';
+import { PermissionRow } from '@/components/reminders/permission-row';
 import { LeaveCard } from './leave-card';
 import { NameCard } from './name-card';
 
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
       {me && <NameCard name={me.displayName} />}
       <SectionLabel>This phone</SectionLabel>
       <RowGroup>
+        <PermissionRow />
         <ListRow icon={Sparkles} title="Premium" detail={plan} onPress={() => router.navigate('/paywall')} />
       </RowGroup>
       <SectionLabel>Leave</SectionLabel>
