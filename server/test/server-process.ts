@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import type { Request } from './api-client';
+import type { Endpoint } from './api-client';
 
 const MAIN = fileURLToPath(new URL('../src/main.ts', import.meta.url));
 
@@ -27,6 +27,17 @@ export function runCommand(args: string[], settings: Record<string, string>) {
   return spawnCommand(args, settings).ended;
 }
 
+export function endpointAt(url: string): Endpoint {
+  return {
+    now: () => Date.now(),
+    async send({ url: path, ...request }) {
+      const response = await fetch(url + path, request);
+      const text = await response.text();
+      return { status: response.status, headers: Object.fromEntries(response.headers), body: text && JSON.parse(text) };
+    },
+  };
+}
+
 /** The real server in a process of its own, on a free port. The caller stops it. */
 export async function spawnServer(settings: Record<string, string>) {
   const { child, output, ended } = spawnCommand([], settings);
@@ -41,12 +52,7 @@ export async function spawnServer(settings: Record<string, string>) {
     url,
     pid: child.pid!,
     output,
-    now: () => Date.now(),
-    async send({ url: path, ...request }: Request) {
-      const response = await fetch(url + path, request);
-      const text = await response.text();
-      return { status: response.status, headers: Object.fromEntries(response.headers), body: text && JSON.parse(text) };
-    },
+    ...endpointAt(url),
     stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       return ended;
