@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space, themedStyles } from '@/theme';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -12,6 +13,7 @@ export interface FieldProps {
 
 /** The label above an input and the error or hint below it. */
 export function Field({ label, error, hint, children }: FieldProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="captionStrong" color="quiet">

@@ -11,7 +11,7 @@ export function NotFoundScreen(): ReactNode {
         icon={Signpost}
         title="This link leads nowhere"
         message="It may be mistyped, or made for another version of the app."
-        action={{ label: 'Go to Home', onPress: () => router.replace('/') }}
+        action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
       />
     </Screen>
   );

@@ -5,6 +5,7 @@ import Download from 'lucide-react-native/icons/download';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { RowGroup } from '@/components/controls/card';
 import { ErrorNotice } from '@/components/controls/error-notice';
@@ -14,10 +15,11 @@ import { Screen } from '@/components/controls/screen';
 import { Text } from '@/components/controls/text';
 import { goBack } from '@/components/navigation/go-back';
 import { billing, subscription, usePremium } from '@/lib/billing/premium';
+import { space } from '@/theme';
 import { usePlanSummary } from './use-plan-summary';
 
 const BENEFITS = [
-  { icon: Timer, title: 'Next-potty estimate', detail: 'From your own records, with reminders to match' },
+  { icon: Timer, title: 'Next-potty estimate', detail: 'From your records, with reminders' },
   { icon: ChartColumn, title: 'Trends', detail: 'Success rate and accidents, day by day' },
   { icon: Download, title: 'Export', detail: 'CSV or JSON, for a vet or a trainer' },
   { icon: EyeOff, title: 'No ads', detail: 'On Home and History' },
@@ -67,14 +69,14 @@ export function PaywallScreen(): ReactNode {
       ) : (
         <>
           {offer.data && (
-            <>
+            <View style={styles.offer}>
               <Text variant="heading" centered>
                 {offer.data.price}
               </Text>
               <Text variant="caption" color="quiet" centered>
                 {offer.data.terms}
               </Text>
-            </>
+            </View>
           )}
           <ErrorNotice error={action.error ?? offer.error} />
           {action.isSuccess && !action.data && <Notice>{ACTIONS[action.variables].declined}</Notice>}
@@ -85,3 +87,5 @@ export function PaywallScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ offer: { gap: space.xs, marginTop: space.sm } });
