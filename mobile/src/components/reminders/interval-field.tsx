@@ -46,7 +46,6 @@ export function IntervalField({ label, minutes, onChange }: IntervalFieldProps):
       hint={minutes > 60 ? formatDuration(minutes * MINUTE) : undefined}
       inputMode="numeric"
       returnKeyType="done"
-      selectTextOnFocus
     />
   );
 }

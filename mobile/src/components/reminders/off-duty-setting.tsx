@@ -28,7 +28,7 @@ export function OffDutySetting({
     <>
       <Setting
         label="Off duty"
-        detail="Keep this phone quiet while someone else is in charge"
+        detail="Hold this dog's reminders while someone else is in charge"
         value={until !== null}
         onChange={(on) => void change({ offDutyUntil: on ? new Date(now + FIRST_OFFER).setMinutes(0, 0, 0) : null })}
       >

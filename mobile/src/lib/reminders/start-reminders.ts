@@ -27,6 +27,8 @@ export function startReminders(): void {
   subscribeToPremium(() => void reconciler.run());
   // On leaving too: timers stop in the background, and the last tap may not have been planned yet.
   AppState.addEventListener('change', (state) => void reconciler.run({ renew: state === 'active' }));
+  // Android goes on syncing for a while after that, with its timers stopped and nothing to draw.
+  phone.log.store.subscribe(() => AppState.currentState === 'background' && void reconciler.run());
   // Nothing announces a new time zone or a permission changed in the browser. This also retries a failed run.
   setInterval(() => void reconciler.run(), MINUTE);
 
