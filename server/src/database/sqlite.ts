@@ -1,6 +1,7 @@
 import type BetterSqlite3 from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect, type DialectAdapter, type SqliteDatabase } from 'kysely';
 import type { Database, Listener, Notice } from './database';
+import { groupCommits } from './group-commit';
 import type { Tables } from './tables';
 
 export const DATABASE_FILE = 'puppy-potty-log.sqlite';
@@ -44,6 +45,7 @@ export function sqliteDatabase(connection: BetterSqlite3.Database): Database {
   const queries = new Kysely<Tables>({
     dialect: new AtomicMigrationsDialect({ database: withStatementCache(connection) }),
   });
+  const commit = groupCommits(queries);
   const listeners = new Set<Listener>();
 
   return {
@@ -52,7 +54,7 @@ export function sqliteDatabase(connection: BetterSqlite3.Database): Database {
     read: (work) => queries.transaction().execute(work),
     async write(work) {
       const notices: Notice[] = [];
-      const result = await queries.transaction().execute((trx) => work(trx, (notice) => notices.push(notice)));
+      const result = await commit((trx) => work(trx, (notice) => notices.push(notice)));
       for (const notice of notices) for (const listener of listeners) listener.onNotice(notice);
       return result;
     },
