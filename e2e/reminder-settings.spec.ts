@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { recordNotifications, rung } from './support/notifications';
+import { recordNotifications, remindersStarted, rung } from './support/notifications';
 import { button, expect, test } from './support/world';
 
 const today = (time) => `2026-06-10T${time}Z`;
@@ -17,6 +17,7 @@ async function openReminders(world, time, { entries = [], dogs, dog = 0 } = {}) 
   await expect(page.getByTestId('log-grid')).toBeVisible({ timeout: 30_000 });
   await page.goto(`/reminders?dog=${family.dogIds[dog]}`);
   await expect(preview(page)).toBeVisible();
+  await remindersStarted(page);
   return page;
 }
 
@@ -72,9 +73,9 @@ test('each dog has its own settings, which can be copied, and rings once', async
   await expect(preview(page)).toContainText(/Biscuit.*11:00/);
 
   const heard = async () => (await rung(page)).map((text) => text.split(' may ')[0]);
-  await world.setTime(today('11:00:10'));
+  await world.setTime(today('11:00:30'));
   await expect.poll(heard).toEqual(['11:00 Biscuit']);
-  await world.setTime(today('11:35:10'));
+  await world.setTime(today('11:35:30'));
   await expect.poll(heard).toEqual(['11:00 Biscuit', '11:35 Juno']);
 });
 
@@ -89,7 +90,7 @@ test('off duty moves the reminder, for one dog or for all', async ({ world }) =>
   await button(page, 'Go off duty for all dogs').click();
   await chooseDog(page, 'Juno');
   await expect(preview(page)).toContainText(/Juno.*17:30/);
-  await world.setTime(today('17:30:10'));
+  await world.setTime(today('17:30:30'));
   await expect.poll(async () => (await rung(page)).map((text) => text.slice(0, 5))).toEqual(['17:30', '17:30']);
   await expect(toggle(page, 'Off duty')).not.toBeChecked();
 });
@@ -121,7 +122,7 @@ test('"Use estimate" leads a free member through the Paywall, and then times the
   await chooseDog(page, 'Juno');
   await toggle(page, 'Use estimate').click();
   await expect(page.getByText('Not enough data yet: 0 of 10')).toBeVisible();
-  await world.setTime(today('10:45:10'));
+  await world.setTime(today('10:45:30'));
   await expect.poll(() => rung(page)).toEqual(['10:45 Biscuit may need to go out. Last potty 10:00, by Sam.']);
 });
 

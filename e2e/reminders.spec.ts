@@ -1,4 +1,10 @@
-import { clickLastNotification, recordNotifications, rung, stillOnScreen } from './support/notifications';
+import {
+  clickLastNotification,
+  recordNotifications,
+  remindersStarted,
+  rung,
+  stillOnScreen,
+} from './support/notifications';
 import { button, expect, feedRows, openTab, test } from './support/world';
 
 const today = (time) => `2026-06-10T${time}Z`;
@@ -11,17 +17,19 @@ async function familyAt(world, time, { notifications, ...options } = {}) {
   return world.family({ prepare: recordNotifications(notifications), ...options });
 }
 
-/** A tap lands some seconds into its minute, so the clock stops a minute short and then at the end of the minute. */
+/** Clocks run on between moves, so taps are made early in their minute and the ring is looked for late in its own. */
 async function expectRingAt(world, page, minute, notification) {
+  await remindersStarted(page);
   const before = await rung(page);
   await world.setTime(Date.parse(minute) - 60_000);
   await page.waitForTimeout(250);
   expect(await rung(page)).toEqual(before);
-  await world.setTime(Date.parse(minute) + 50_000);
+  await world.setTime(Date.parse(minute) + 45_000);
   await expect.poll(() => rung(page)).toEqual([...before, notification]);
 }
 
 async function expectSilenceUntil(world, page, time) {
+  await remindersStarted(page);
   await page.waitForTimeout(250);
   await world.setTime(time);
   await page.waitForTimeout(250);
@@ -30,7 +38,7 @@ async function expectSilenceUntil(world, page, time) {
 
 test('Acceptance check 6: hourly reminder', async ({ world }) => {
   const [sam] = (await familyAt(world, '09:00')).phones;
-  await world.setTime(today('10:00'));
+  await world.setTime(today('10:00:10'));
   await button(sam, 'Pee outside').click();
   await expect(nextReminder(sam)).toContainText('Next reminder 11:00 · 1 h after last potty');
   await expectRingAt(world, sam, today('11:00'), '11:00 Biscuit may need to go out. Last potty 10:00, by Sam.');
@@ -40,10 +48,10 @@ test('Acceptance check 6: hourly reminder', async ({ world }) => {
 
 test('Acceptance check 7: meal reminder', async ({ world }) => {
   const [sam] = (await familyAt(world, '09:00')).phones;
-  await world.setTime(today('10:00'));
+  await world.setTime(today('10:00:10'));
   await button(sam, 'Pee outside').click();
   await expect(nextReminder(sam)).toContainText('11:00');
-  await world.setTime(today('10:50'));
+  await world.setTime(today('10:50:10'));
   await button(sam, 'Meal').click();
   await expect(nextReminder(sam)).toContainText('Next reminder 11:20 · 30 min after meal');
   await expectRingAt(
@@ -56,13 +64,12 @@ test('Acceptance check 7: meal reminder', async ({ world }) => {
 
 test('Acceptance check 8: night pause', async ({ world }) => {
   const [sam] = (await familyAt(world, '21:00')).phones;
-  await world.setTime(today('21:30'));
+  await world.setTime(today('21:30:10'));
   await button(sam, 'Pee outside').click();
   await expect(nextReminder(sam)).toContainText('Next reminder 06:30 · quiet until morning');
   await expectSilenceUntil(world, sam, tomorrow('03:00'));
   await sam.reload();
   await expect(nextReminder(sam)).toContainText('06:30');
-  await sam.waitForTimeout(1000);
   await expectRingAt(
     world,
     sam,
@@ -86,7 +93,7 @@ test('a pee at 11:02 on another phone dismisses the 11:00 reminder and schedules
   const entries = [{ type: 'pee', at: today('10:00'), by: 1 }];
   const [sam, lee] = (await familyAt(world, '10:10', { members: ['Sam', 'Lee'], entries })).phones;
   await expectRingAt(world, sam, today('11:00'), '11:00 Biscuit may need to go out. Last potty 10:00, by Lee.');
-  await world.setTime(today('11:02'));
+  await world.setTime(today('11:02:10'));
   expect(await stillOnScreen(sam)).toBe(1);
   await button(lee, 'Pee outside').click();
   await expect.poll(() => stillOnScreen(sam)).toBe(0);
@@ -95,12 +102,11 @@ test('a pee at 11:02 on another phone dismisses the 11:00 reminder and schedules
 
 test('"No luck" rings again in 15 minutes, and survives a reload', async ({ world }) => {
   const [sam] = (await familyAt(world, '11:01', { entries: [{ type: 'pee', at: today('10:00') }] })).phones;
-  await world.setTime(today('11:05'));
+  await world.setTime(today('11:05:10'));
   await sam.getByRole('button', { name: /No luck/ }).click();
   await expect(nextReminder(sam)).toContainText('Next reminder 11:20 · snoozed');
   await sam.reload();
   await expect(nextReminder(sam)).toContainText('11:20');
-  await sam.waitForTimeout(1000);
   await expectRingAt(world, sam, today('11:20'), '11:20 Biscuit may need to go out. Last potty 10:00, by Sam.');
 });
 
@@ -121,8 +127,8 @@ test('two tabs ring once', async ({ world }) => {
   const second = await first.context().newPage();
   await second.goto('/');
   await expect(nextReminder(second)).toContainText('11:00');
-  await second.waitForTimeout(1000);
-  await world.setTime(today('11:00:10'));
+  for (const tab of [first, second]) await remindersStarted(tab);
+  await world.setTime(today('11:00:30'));
   const both = async () => [...(await rung(first)), ...(await rung(second))];
   await expect.poll(both).toHaveLength(1);
   await second.waitForTimeout(500);
@@ -131,7 +137,7 @@ test('two tabs ring once', async ({ world }) => {
 
 test('permission is asked for once there is a reminder, and then it rings', async ({ world }) => {
   const [sam] = (await familyAt(world, '09:00', { notifications: { permission: 'default' } })).phones;
-  await world.setTime(today('10:00'));
+  await world.setTime(today('10:00:10'));
   await expect(button(sam, 'Turn on')).toHaveCount(0);
   await button(sam, 'Pee outside').click();
   await button(sam, 'Turn on').click();

@@ -8,8 +8,14 @@ export function recordNotifications({ permission = 'granted', answer = 'granted'
       (given) => {
         window.notifications = [];
         window.Notification = class {
-          static permission = given.permission;
-          static requestPermission = async () => (Notification.permission = given.answer);
+          static get permission() {
+            window.permissionWasRead = true;
+            return given.permission;
+          }
+          static set permission(value) {
+            given.permission = value;
+          }
+          static requestPermission = async () => (given.permission = given.answer);
           shownAt = new Date();
           closed = false;
 
@@ -25,6 +31,11 @@ export function recordNotifications({ permission = 'granted', answer = 'granted'
       },
       { permission, answer },
     );
+}
+
+/** Reminders start a moment after the first screen, and each run reads the permission. */
+export function remindersStarted(page) {
+  return page.waitForFunction(() => window.permissionWasRead);
 }
 
 /** "11:00 Biscuit may need to go out. …" for each notification that the page has shown. */
