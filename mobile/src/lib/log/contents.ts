@@ -119,7 +119,11 @@ export class Contents {
     return [[key, value === null ? null : JSON.stringify(value)]];
   }
 
-  private parse<Value>(key: string, text: string | null | undefined, hasShape: (parsed: Value) => unknown): Value | null {
+  private parse<Value>(
+    key: string,
+    text: string | null | undefined,
+    hasShape: (parsed: Value) => unknown,
+  ): Value | null {
     const value = typeof text === 'string' ? parseStored(text, hasShape) : null;
     if (value === undefined) this.report('recoverable');
     this.stored.set(key, value);

@@ -126,7 +126,9 @@ export async function findEntry(
 export async function readRecent(
   contents: Contents,
 ): Promise<{ states: Record<string, DogState>; recent: LoggedEntry[] }> {
-  const dogs = new Map([...contents.liveDogIds()].map((id) => [id, { state: {} as DogState, feed: [] as LoggedEntry[] }]));
+  const dogs = new Map(
+    [...contents.liveDogIds()].map((id) => [id, { state: {} as DogState, feed: [] as LoggedEntry[] }]),
+  );
   const matters = ({ newest, dogs: tallies }: PieceSummary): boolean =>
     Object.entries(tallies).some(([id, { types }]) => {
       const dog = dogs.get(id);

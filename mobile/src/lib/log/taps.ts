@@ -90,7 +90,10 @@ export class Taps {
     const tap: Tap = { action, at, spotId: spot?.id };
 
     const planned = dogs.flatMap((dog) => planTap(tap, dog, now));
-    const entries = planned.map((entry) => ({ ...entry, id: (entry === planned.at(-1) && request.onceId) || this.newId() }));
+    const entries = planned.map((entry) => ({
+      ...entry,
+      id: (entry === planned.at(-1) && request.onceId) || this.newId(),
+    }));
     for (const { implied, ...entry } of entries) {
       const record = { ...entry, loggedBy: memberId, updatedAt: now, deleted: false, serial: null };
       contents.outbox.add({ kind: 'entry', record });

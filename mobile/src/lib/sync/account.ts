@@ -126,7 +126,10 @@ export class Account {
     // The first page is enough for Home. The rest of a long history, or a retry, follows in the background.
     await new Promise<void>((resolve) => {
       const stopWatching = log.store.subscribe(({ hasSynced }) => hasSynced && resolve());
-      void sync.now().then(resolve, () => resolve()).finally(stopWatching);
+      void sync
+        .now()
+        .then(resolve, () => resolve())
+        .finally(stopWatching);
     });
   }
 

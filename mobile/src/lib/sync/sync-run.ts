@@ -47,7 +47,8 @@ export class SyncRun {
     return this.apply((contents) =>
       waitingChanges(contents).filter(
         // Entries are put back only once the server has listed those that it still has.
-        ({ kind, record, putBack }) => !this.refusedIds.has(record.id) && (this.caughtUp || !putBack || kind !== 'entry'),
+        ({ kind, record, putBack }) =>
+          !this.refusedIds.has(record.id) && (this.caughtUp || !putBack || kind !== 'entry'),
       ),
     );
   }

@@ -80,6 +80,7 @@ export class Sync {
 
   report(connection: Connection, progress: Progress | null = null): void {
     const current = this.store.getState();
-    if (current.connection !== connection || current.progress !== progress) this.store.setState({ connection, progress });
+    if (current.connection !== connection || current.progress !== progress)
+      this.store.setState({ connection, progress });
   }
 }

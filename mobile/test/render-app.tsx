@@ -1,0 +1,32 @@
+import { renderRouter } from 'expo-router/testing-library';
+import { phone } from '@/lib/this-phone';
+
+/** Makes this phone Sam's, in a family with Lee and these dogs. It is offline. Returns the dogs, the first selected. */
+export async function seedFamily(dogNames = ['Biscuit']) {
+  await phone.log.erase();
+  await phone.identity.write('00000000-0000-4000-8000-000000000001');
+  const familyId = 'family';
+  await phone.log.transact((contents) => {
+    contents.household = {
+      serverId: 'server',
+      epoch: 'epoch',
+      memberId: 'Sam',
+      family: { id: familyId, code: 'K7M2QX', createdAt: 1, createdBy: 'Sam' },
+      members: ['Sam', 'Lee'].map((id) => ({ id, familyId, displayName: id, joinedAt: 1, removed: false })),
+      dogs: dogNames.map((name, i) => {
+        const times = { createdAt: i + 1, updatedAt: 1, deletedAt: null };
+        return { id: `dog-${i}`, familyId, name, birthDate: null, color: '#147AA3', ...times };
+      }),
+      spots: [{ id: 'kitchen', familyId, name: 'Kitchen', sortOrder: 0, updatedAt: 1, deletedAt: null }],
+      hasSynced: true,
+      clockOffset: 0,
+    };
+    contents.entriesChanged = true;
+  });
+  return phone.log.store.getState().dogs;
+}
+
+/** The whole app, with its real routes. Note that expo-router switches jest to fake timers. */
+export function renderApp(initialUrl = '/') {
+  return renderRouter('./app', { initialUrl });
+}
