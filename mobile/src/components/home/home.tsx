@@ -1,6 +1,61 @@
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyState } from '@/components/controls/empty-state';
+import { Screen } from '@/components/controls/screen';
+import { useTabBarClearance } from '@/components/navigation/tab-bar-metrics';
+import { AdSlot } from '@/components/premium/ad-slot';
+import { PermissionNotice } from '@/components/reminders/permission-notice';
+import { useLog } from '@/lib/hooks/use-log';
+import { size, space, themedStyles } from '@/theme';
+import { Feed } from './feed';
+import { LogGrid } from './log-grid';
+import { Overview } from './overview';
+import { SheetHost } from './sheet-host';
+import { SyncNotices } from './sync-notices';
+import { Toast } from './toast';
 
 export function Home(): ReactNode {
-  return <View testID="log-grid" style={{ flex: 1 }} />;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useTabBarClearance() + space.sm;
+  const hasDogs = useLog((snapshot) => snapshot.dogs.length > 0);
+  const hasSynced = useLog((snapshot) => snapshot.hasSynced);
+
+  if (!hasDogs && hasSynced) return <Redirect href="/dogs/new" />;
+  if (!hasDogs) {
+    return (
+      <Screen tab centered>
+        <EmptyState title="Getting your family's log…" />
+        <SyncNotices />
+      </Screen>
+    );
+  }
+  return (
+    <View role="main" style={[styles.page, { paddingTop: insets.top }]}>
+      <ScrollView contentContainerStyle={[styles.column, { paddingBottom }]}>
+        <Overview />
+        <LogGrid />
+        <SyncNotices />
+        <PermissionNotice />
+        <Feed />
+        <AdSlot />
+      </ScrollView>
+      <Toast />
+      <SheetHost />
+    </View>
+  );
 }
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+  },
+}));

@@ -1,0 +1,115 @@
+import type { EntryType } from '@potty/core/records';
+import type { SessionKind } from '@potty/core/dog-state';
+import { sessionAction, tapLabel, type TapAction } from '@potty/core/taps';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { EntryIcon } from '@/components/controls/entry-icon';
+import { Tappable } from '@/components/controls/tappable';
+import { Text } from '@/components/controls/text';
+import { useLog } from '@/lib/hooks/use-log';
+import { radius, space, themedStyles } from '@/theme';
+import { hold, press, shownDogIds } from './home-actions';
+
+const LOOKS = {
+  outside: { icon: 'iconOnMain', iconSize: 26, ink: 'onMain', variant: 'smallStrong' },
+  accident: { icon: 'attention', iconSize: 20, ink: 'text', variant: 'smallStrong' },
+  routine: { icon: 'accent', iconSize: 20, ink: 'text', variant: 'captionStrong' },
+  running: { icon: 'accent', iconSize: 20, ink: 'text', variant: 'captionStrong' },
+} as const;
+
+/** For screen readers, which have no long press of their own. */
+const ACTIONS = [{ name: 'longpress', label: 'Log it at an earlier time' }];
+
+interface LogButtonProps {
+  action: TapAction;
+  look: keyof typeof LOOKS;
+  icon: EntryType;
+  secondIcon?: EntryType;
+}
+
+function LogButton({ action, look, icon, secondIcon }: LogButtonProps): ReactNode {
+  const styles = useStyles();
+  const { icon: color, iconSize, ink, variant } = LOOKS[look];
+  const first = <EntryIcon type={icon} color={color} size={iconSize} />;
+  return (
+    <Tappable
+      onPress={() => press(action)}
+      onLongPress={() => hold(action)}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={() => hold(action)}
+      style={[styles.button, styles[look]]}
+    >
+      {secondIcon ? (
+        <View style={styles.icons}>
+          {first}
+          <EntryIcon type={secondIcon} color={color} size={iconSize} />
+        </View>
+      ) : (
+        first
+      )}
+      <Text variant={variant} color={ink} centered maxFontSizeMultiplier={1.6} style={styles.label}>
+        {tapLabel(action)}
+      </Text>
+    </Tappable>
+  );
+}
+
+function SessionButton({ kind }: { kind: SessionKind }): ReactNode {
+  const action = useLog((snapshot) =>
+    sessionAction(
+      kind,
+      shownDogIds(snapshot).map((id) => ({ id, state: snapshot.states[id] ?? {} })),
+    ),
+  );
+  const start = kind === 'nap' ? 'nap_start' : 'crate_in';
+  return <LogButton action={action} look={action === start ? 'routine' : 'running'} icon={start} />;
+}
+
+export const LogGrid = memo(function LogGrid(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View testID="log-grid" style={styles.grid}>
+      <View style={styles.row}>
+        <LogButton action="pee_outside" look="outside" icon="pee" />
+        <LogButton action="poop_outside" look="outside" icon="poop" />
+        <LogButton action="both_outside" look="outside" icon="pee" secondIcon="poop" />
+      </View>
+      <View style={styles.row}>
+        <LogButton action="pee_accident" look="accident" icon="pee" />
+        <LogButton action="poop_accident" look="accident" icon="poop" />
+      </View>
+      <View style={styles.row}>
+        <LogButton action="meal" look="routine" icon="meal" />
+        <LogButton action="water" look="routine" icon="water" />
+        <LogButton action="walk" look="routine" icon="walk" />
+      </View>
+      <View style={styles.row}>
+        <SessionButton kind="nap" />
+        <SessionButton kind="crate" />
+        <LogButton action="wake" look="routine" icon="wake" />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => {
+  const outlined = { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card };
+  return {
+    grid: { gap: space.sm },
+    row: { flexDirection: 'row', gap: space.sm },
+    button: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 2,
+      padding: space.xs,
+      borderRadius: radius.card,
+    },
+    outside: { minHeight: 86, gap: 6, backgroundColor: colors.main },
+    accident: { ...outlined, minHeight: 54, flexDirection: 'row', gap: space.sm },
+    routine: { ...outlined, minHeight: 58 },
+    running: { ...outlined, minHeight: 58, borderColor: colors.accentEdge, backgroundColor: colors.accentTint },
+    icons: { flexDirection: 'row' },
+    label: { flexShrink: 1 },
+  };
+});

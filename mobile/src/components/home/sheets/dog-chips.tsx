@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Avatar } from '@/components/controls/avatar';
+import { Chip } from '@/components/controls/chip';
+import { ChipRow } from '@/components/controls/choice-chips';
+import { Field } from '@/components/controls/field';
+import { useLog } from '@/lib/hooks/use-log';
+import { useNames } from '@/lib/hooks/use-names';
+
+interface DogChipsProps {
+  label: string;
+  role: 'checkbox' | 'radio' | 'button';
+  dogIds: readonly string[];
+  chosen: readonly string[];
+  onPress: (dogId: string) => void;
+}
+
+export function DogChips({ label, role, dogIds, chosen, onPress }: DogChipsProps): ReactNode {
+  const dogs = useLog((snapshot) => snapshot.dogs).filter((dog) => dogIds.includes(dog.id));
+  const names = useNames();
+  return (
+    <Field label={label}>
+      <ChipRow label={label} role={role === 'radio' ? 'radiogroup' : 'group'}>
+        {dogs.map(({ id, name, color }) => (
+          <Chip
+            key={id}
+            role={role}
+            label={names.dog(id)}
+            leading={<Avatar name={name} color={color} size={22} />}
+            selected={chosen.includes(id)}
+            onPress={() => onPress(id)}
+          />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}

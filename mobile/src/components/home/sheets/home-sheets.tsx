@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import type { HomeSheet } from '../home-state';
+import { CorrectSheet } from './correct-sheet';
+import { DogListSheet } from './dog-list-sheet';
+import { DraftSheet } from './draft-sheet';
+
+export function HomeSheets({ sheet }: { sheet: HomeSheet }): ReactNode {
+  if (sheet.kind === 'dogs') return <DogListSheet />;
+  if (sheet.kind === 'correct') return <CorrectSheet receipt={sheet.receipt} />;
+  return <DraftSheet draft={sheet.draft} firstStep={sheet.kind} />;
+}

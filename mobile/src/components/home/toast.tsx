@@ -1,0 +1,98 @@
+import { SECOND } from '@potty/core/time';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { Tappable } from '@/components/controls/tappable';
+import { Text } from '@/components/controls/text';
+import { useTabBarClearance } from '@/components/navigation/tab-bar-metrics';
+import { uses12HourClock } from '@/lib/clock-style';
+import { useNames } from '@/lib/hooks/use-names';
+import { phone } from '@/lib/this-phone';
+import { FLOATING_SHADOW, radius, size, space, themedStyles } from '@/theme';
+import { DogLine } from './dog-line';
+import { undo } from './home-actions';
+import { showSheet, showToast, useHomeState } from './home-state';
+import { receiptText } from './receipt-text';
+
+/** An error stays until it is dismissed: it is the only sign that a tap was not saved. */
+const SHOWN_FOR = { saved: 5 * SECOND, undone: 2 * SECOND, error: null };
+const TEXT_SCALE = 1.4;
+
+function ToastButton({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+  return (
+    <Tappable onPress={onPress} style={useStyles().button}>
+      <Text variant="smallStrong" color="accent" maxFontSizeMultiplier={TEXT_SCALE}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function Toast(): ReactNode {
+  const styles = useStyles();
+  const toast = useHomeState((state) => state.toast);
+  const names = useNames();
+  const bottom = useTabBarClearance();
+  const text = toast && toast.kind !== 'error' && receiptText(toast.receipt, names, phone.log.now(), uses12HourClock());
+  const note = text && (toast.kind === 'undone' ? 'Undone' : text.note);
+  const spoken = text ? `${text.dogs}, ${text.event}. ${note}` : toast?.kind === 'error' && toast.message;
+
+  useEffect(() => {
+    const shownFor = toast && SHOWN_FOR[toast.kind];
+    const timer = shownFor ? setTimeout(() => showToast(null), shownFor) : undefined;
+    return () => clearTimeout(timer);
+  }, [toast]);
+  useEffect(() => {
+    // iOS has no live regions.
+    if (spoken && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(spoken);
+  }, [spoken, toast]);
+
+  return (
+    <View aria-live="polite" style={[styles.dock, { bottom }]}>
+      {toast && (
+        <View testID="toast" style={[styles.toast, toast.kind === 'error' && styles.error]}>
+          <View style={styles.words}>
+            {text && <DogLine dog={text.dogs} words={text.event} variant="small" maxFontSizeMultiplier={TEXT_SCALE} />}
+            {note ? (
+              <Text variant="tiny" color="quiet" numberOfLines={2} maxFontSizeMultiplier={TEXT_SCALE}>
+                {note}
+              </Text>
+            ) : null}
+            {toast.kind === 'error' && (
+              <Text role="alert" variant="caption" color="danger" maxFontSizeMultiplier={TEXT_SCALE}>
+                {toast.message}
+              </Text>
+            )}
+          </View>
+          {toast.kind === 'error' && <ToastButton label="OK" onPress={() => showToast(null)} />}
+          {toast.kind === 'saved' && (
+            <>
+              <ToastButton label="Earlier" onPress={() => showSheet({ kind: 'correct', receipt: toast.receipt })} />
+              <ToastButton label="Undo" onPress={() => undo(toast.receipt)} />
+            </>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  dock: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  toast: {
+    width: '100%',
+    maxWidth: size.column - 2 * space.lg,
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+    boxShadow: FLOATING_SHADOW,
+  },
+  error: { borderColor: colors.dangerEdge, backgroundColor: colors.dangerTint },
+  words: { flex: 1, paddingVertical: space.xs },
+  button: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.sm },
+}));
