@@ -1,0 +1,27 @@
+/** The rules of Entry Edit. */
+import { isPotty, type EntryFacts } from './records';
+import { DAY } from './time';
+
+export const LONG_AGO_DAYS = 30;
+
+/** So old that the date may be a slip. It earns a warning, not a refusal. */
+export function isLongAgo(occurredAt: number, now: number): boolean {
+  return now - occurredAt > LONG_AGO_DAYS * DAY;
+}
+
+export function needsSpot(facts: Pick<EntryFacts, 'type' | 'outcome'>): boolean {
+  return isPotty(facts) && facts.outcome === 'accident';
+}
+
+/** Only what differs, so that another member's edit of another field survives. A hidden outcome or spot is dropped. */
+export function entryChanges(before: EntryFacts, edited: EntryFacts): Partial<EntryFacts> {
+  const after: EntryFacts = {
+    dogId: edited.dogId,
+    type: edited.type,
+    outcome: isPotty(edited) ? edited.outcome : 'none',
+    spotId: needsSpot(edited) ? edited.spotId : null,
+    note: edited.note || null,
+    occurredAt: edited.occurredAt,
+  };
+  return Object.fromEntries(Object.entries(after).filter(([key, value]) => value !== before[key as keyof EntryFacts]));
+}

@@ -1,0 +1,114 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { entryChanges, isLongAgo, LONG_AGO_DAYS, needsSpot } from '@potty/core/entry-changes';
+import { countCharacters, spotNameField } from '@potty/core/fields';
+import { TYPE_LABELS } from '@potty/core/labels';
+import { MAX_NOTE_LENGTH } from '@potty/core/limits';
+import { type Entry, ENTRY_TYPES, isPotty } from '@potty/core/records';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/controls/button';
+import { ChoiceChips } from '@/components/controls/choice-chips';
+import { DateTimeField } from '@/components/controls/date-time-field';
+import { ErrorNotice } from '@/components/controls/error-notice';
+import { Field } from '@/components/controls/field';
+import { FormTextField } from '@/components/controls/form-text-field';
+import { Notice } from '@/components/controls/notice';
+import { DogChoice } from '@/components/history/dog-choice';
+import { useDiscardQuestion } from '@/components/navigation/use-discard-question';
+import { haptics } from '@/lib/haptics';
+import { useLog } from '@/lib/hooks/use-log';
+import { phone } from '@/lib/this-phone';
+import { space } from '@/theme';
+import { entrySchema, type EntryValues, NEW_SPOT, valuesOf } from './entry-values';
+import { SpotField } from './spot-field';
+
+const TYPES = ENTRY_TYPES.map((value) => ({ value, label: TYPE_LABELS[value] }));
+const OUTCOMES = [
+  { value: 'outside', label: 'Outside' },
+  { value: 'accident', label: 'Accident' },
+];
+
+async function save(before: Entry, values: EntryValues): Promise<void> {
+  const addsSpot = needsSpot(values) && values.spotId === NEW_SPOT;
+  const spotId = addsSpot ? (await phone.edits.addSpot(spotNameField.parse(values.spotName))).id : values.spotId;
+  const changes = entryChanges(before, { ...values, spotId });
+  if (Object.keys(changes).length > 0) await phone.edits.editEntry(before.id, changes);
+}
+
+interface EntryFormProps {
+  entry: Entry;
+  /** Must keep its identity between renders. */
+  onSaved: () => void;
+}
+
+export function EntryForm({ entry, onSaved }: EntryFormProps): ReactNode {
+  const [before] = useState(entry);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(entrySchema(before, () => phone.log.now())),
+    defaultValues: valuesOf(before),
+    mode: 'onChange',
+  });
+  const { field: dog } = useController({ control, name: 'dogId' });
+  const { field: type } = useController({ control, name: 'type' });
+  const { field: outcome } = useController({ control, name: 'outcome' });
+  const { field: time, fieldState: timeState } = useController({ control, name: 'occurredAt' });
+  const note = useWatch({ control, name: 'note' });
+  const severalDogs = useLog(({ dogs }) => dogs.length > 1);
+
+  const saving = useMutation({ mutationFn: (values: EntryValues) => save(before, values), onSuccess: haptics.saved });
+  const busy = saving.isPending || saving.isSuccess;
+  const submit = handleSubmit((values) => busy || saving.mutateAsync(values).catch(haptics.failed), haptics.failed);
+
+  useDiscardQuestion(formState.isDirty && !busy);
+  // Leaving waits for the render that lifts the question.
+  useEffect(() => {
+    if (saving.isSuccess) onSaved();
+  }, [saving.isSuccess, onSaved]);
+
+  const now = phone.log.now();
+  const facts = { type: type.value, outcome: outcome.value };
+  return (
+    <View style={styles.form}>
+      <DateTimeField
+        label="When"
+        value={time.value}
+        onChange={time.onChange}
+        max={now}
+        error={timeState.error?.message}
+      />
+      {isLongAgo(time.value, now) && (
+        <Notice tone="attention">This is more than {LONG_AGO_DAYS} days ago. Check the date before you save.</Notice>
+      )}
+      {severalDogs && (
+        <Field label="Dog">
+          <DogChoice label="Dog" value={dog.value} onChange={dog.onChange} />
+        </Field>
+      )}
+      <Field label="Type">
+        <ChoiceChips label="Type" options={TYPES} value={type.value} onChange={type.onChange} />
+      </Field>
+      {isPotty(facts) && (
+        <Field label="Where">
+          <ChoiceChips label="Where" options={OUTCOMES} value={outcome.value} onChange={outcome.onChange} />
+        </Field>
+      )}
+      {needsSpot(facts) && <SpotField control={control} savedSpotId={before.spotId} />}
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note"
+        multiline
+        hint={`${countCharacters(note.trim())} of ${MAX_NOTE_LENGTH} characters`}
+      />
+      <ErrorNotice error={saving.error} />
+      {formState.isSubmitted && Object.keys(formState.errors).length > 0 && (
+        <Notice tone="attention">Not saved yet. Correct what is marked in red above.</Notice>
+      )}
+      <Button label="Save" busy={busy || formState.isSubmitting} onPress={submit} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: space.lg } });

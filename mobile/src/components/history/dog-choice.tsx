@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Avatar } from '@/components/controls/avatar';
+import { ChoiceChips } from '@/components/controls/choice-chips';
+import { useLog } from '@/lib/hooks/use-log';
+import { useNames } from '@/lib/hooks/use-names';
+
+interface DogChoiceProps {
+  label: string;
+  /** Undefined is "All dogs". */
+  value: string | undefined;
+  onChange: (dogId: string | undefined) => void;
+  offerAll?: boolean;
+}
+
+/** A chip for each dog. A family with one dog has nothing to choose, and sees nothing. */
+export function DogChoice({ offerAll, ...chips }: DogChoiceProps): ReactNode {
+  const dogs = useLog((snapshot) => snapshot.dogs);
+  const names = useNames();
+  if (dogs.length < 2) return null;
+  const options = dogs.map(({ id, name, color }) => ({
+    value: id,
+    label: names.dog(id),
+    leading: <Avatar name={name} color={color} size={22} />,
+  }));
+  return (
+    <ChoiceChips
+      scroll
+      {...chips}
+      options={offerAll ? [{ value: undefined, label: 'All dogs' }, ...options] : options}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Download from 'lucide-react-native/icons/download';
+import Lock from 'lucide-react-native/icons/lock';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+import { RowGroup } from '@/components/controls/card';
+import { ListRow } from '@/components/controls/list-row';
+import { Screen } from '@/components/controls/screen';
+import { SectionLabel } from '@/components/controls/section-label';
+import { Text } from '@/components/controls/text';
+import { useFreePlan, usePremium } from '@/lib/billing/premium';
+import { size, useColors } from '@/theme';
+import { AccidentMap } from './accident-map';
+import { DogInsights } from './dog-insights';
+
+const EXPORT = { icon: Download, title: 'Export', detail: 'CSV or JSON for a date range' };
+const LOCKED = [
+  { icon: Timer, title: 'Next-potty estimate', detail: 'From your own records', next: '/insights' },
+  { icon: ChartColumn, title: 'Trends', detail: 'Success rate and accidents', next: '/insights' },
+  { ...EXPORT, next: '/export' },
+];
+
+function LockedFeatures(): ReactNode {
+  const colors = useColors();
+  return (
+    <>
+      <SectionLabel>With Premium</SectionLabel>
+      <RowGroup>
+        {LOCKED.map(({ next, ...row }) => (
+          <ListRow
+            key={row.title}
+            {...row}
+            trailing={<Lock role="img" aria-label="Locked" size={size.icon} color={colors.quiet} />}
+            onPress={() => router.push({ pathname: '/paywall', params: { next } })}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+export function InsightsScreen(): ReactNode {
+  const premium = usePremium();
+  const free = useFreePlan();
+  return (
+    <Screen tab title="Insights">
+      <AccidentMap />
+      {free && <LockedFeatures />}
+      {premium && (
+        <>
+          <DogInsights />
+          <RowGroup>
+            <ListRow {...EXPORT} onPress={() => router.push('/export')} />
+          </RowGroup>
+        </>
+      )}
+      <Text variant="caption" color="quiet" centered>
+        Estimates and trends are averages of your family's own records. See a vet about any change in your dog's health.
+      </Text>
+    </Screen>
+  );
+}
