@@ -26,10 +26,11 @@ function restoring(newStorage: NewStorage, backUp: (storage: Storage) => Promise
     const kim = await new Phone(original).join(sam.code, 'Kim');
     const ana = await new Phone(original).create('Ana');
     const before = await sam.sync();
-    const server = await startServer(await restore(), { now: () => RESTORED_AT });
+    const clock = { time: RESTORED_AT };
+    const server = await startServer(await restore(), { now: () => clock.time });
     for (const phone of [sam, lee, kim, ana]) phone.server = server;
     const by = (phone: Phone, displayName: string) => ({ firstLoggedBy: { id: phone.memberId, displayName } });
-    return { sam, lee, kim, ana, dogId, kept, before, restore, by };
+    return { sam, lee, kim, ana, dogId, kept, before, restore, by, clock };
   }
 
   it('brings back the moment of the backup, under the same server id and a new epoch each time', async () => {
@@ -48,12 +49,14 @@ function restoring(newStorage: NewStorage, backUp: (storage: Storage) => Promise
   });
 
   it('keeps the authors of entries that are put back, and of no others', async () => {
-    const { sam, lee, kim, dogId, kept, by } = await setUp();
+    const { sam, lee, kim, dogId, kept, by, clock } = await setUp();
+    clock.time = RESTORED_AT + MAX_CLOCK_LEAD;
+    const later = iso(RESTORED_AT + MAX_CLOCK_LEAD + 1);
     const results = await sam.upload(
       sam.entry(dogId, by(lee, 'Not Lee')),
       sam.entry(dogId, by(kim, 'Kim')),
-      sam.entry(dogId, { ...by(kim, 'Kim'), updatedAt: iso(RESTORED_AT + MAX_CLOCK_LEAD) }),
-      sam.entry(dogId, { ...by(lee, 'Lee'), updatedAt: iso(RESTORED_AT + MAX_CLOCK_LEAD + 1) }),
+      sam.entry(dogId, { ...by(kim, 'Kim'), updatedAt: later }),
+      sam.entry(dogId, { ...by(lee, 'Lee'), occurredAt: later, updatedAt: later }),
       { ...kept, ...by(lee, 'Lee'), updatedAt: iso(START + 1) },
     );
     expect(results.map((result) => result.entry?.loggedBy)).toEqual([lee, kim, kim, sam, sam].map((p) => p.memberId));

@@ -99,8 +99,9 @@ export class EntryBatch {
   }
 
   /** The caller, unless the entry is someone else's that a restore lost and the caller's phone is putting back. */
-  private async authorOf({ firstLoggedBy, updatedAt }: EntryUpload): Promise<string> {
-    const isPutBack = this.restoredAt !== null && updatedAt <= this.restoredAt + MAX_CLOCK_LEAD;
+  private async authorOf({ firstLoggedBy, occurredAt, updatedAt }: EntryUpload): Promise<string> {
+    // A phone may edit such an entry before it hears of the restore.
+    const isPutBack = this.restoredAt !== null && Math.min(occurredAt, updatedAt) <= this.restoredAt + MAX_CLOCK_LEAD;
     if (!firstLoggedBy || !isPutBack) return this.callerId;
     if (!this.knownAuthors.has(firstLoggedBy.id) && !(await findMember(this.change, firstLoggedBy.id))) {
       await addMember(this.change, { ...firstLoggedBy, tokenHash: null, joinedWithCode: null });

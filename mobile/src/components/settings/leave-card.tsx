@@ -27,9 +27,6 @@ async function askToLeave(): Promise<void> {
   const message = consequences(await phone.account.prepareToLeave());
   if (await confirm({ title: 'Leave this family?', message, confirmLabel: 'Leave', destructive: true })) {
     await phone.account.leave();
-    // A sync that was under way takes the end of the membership for a removal.
-    await phone.sync.now();
-    phone.sync.report('online');
   }
 }
 

@@ -1,6 +1,7 @@
+import { compareText } from '@potty/core/order';
 import type { Dog, Member, Spot } from '@potty/core/records';
 import type { Identity } from '../identity/identity';
-import type { Storage, StorageWrite } from '../storage/storage';
+import { SaveError, StaleStorageError, type Storage, type StorageWrite } from '../storage/storage';
 import { Archive, INDEX_KEY } from './archive';
 import { Outbox, OUTBOX_KEY } from './outbox';
 import { NO_PREFERENCES, type LogSnapshot, type Membership, type Preferences } from './snapshot';
@@ -86,8 +87,15 @@ export class Contents {
     return replaceById(this.household?.dogs ?? [], unsent);
   }
 
+  /** Oldest record first. */
+  liveDogs(): Dog[] {
+    return this.dogs()
+      .filter((dog) => dog.deletedAt === null)
+      .sort((a, b) => a.createdAt - b.createdAt || compareText(a.id, b.id));
+  }
+
   liveDogIds(): Set<string> {
-    return new Set(this.dogs().flatMap((dog) => (dog.deletedAt === null ? [dog.id] : [])));
+    return new Set(this.liveDogs().map((dog) => dog.id));
   }
 
   spots(): Spot[] {
@@ -96,21 +104,25 @@ export class Contents {
   }
 
   /**
-   * Writes what changed, and returns whether anything had. What the server sent is written before the cursor and
-   * the outbox give up on it, so dying half-way only means that some of it is fetched or sent again.
+   * Writes what changed, and returns whether anything had. Dogs and authors are written before their entries, and
+   * those before the cursor and the outbox give up on them, so dying half-way only means that some are fetched or
+   * sent again. With the outbox last, an action that is reported as not saved really isn't.
    */
   async save(): Promise<boolean> {
     const writes = [
       ...this.repairs.splice(0),
-      ...this.archive.takeWrites(),
       ...this.ifChanged('format', this.household && FORMAT_VERSION),
       ...this.ifChanged('household', this.household),
+      ...this.archive.takeWrites(),
       ...this.ifChanged('cursor', this.cursor),
-      ...this.outbox.takeWrites(),
       ...this.ifChanged('preferences', this.preferences === NO_PREFERENCES ? null : this.preferences),
+      ...this.outbox.takeWrites(),
     ];
-    if (writes.length > 0) await this.storage.write(writes);
-    return writes.length > 0;
+    if (writes.length === 0) return false;
+    await this.storage.write(writes).catch((error: unknown) => {
+      throw error instanceof StaleStorageError ? error : new SaveError(error);
+    });
+    return true;
   }
 
   private ifChanged(key: string, value: unknown): StorageWrite[] {

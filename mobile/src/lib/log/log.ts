@@ -1,4 +1,3 @@
-import { compareText } from '@potty/core/order';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Identity } from '../identity/identity';
@@ -16,15 +15,10 @@ import {
 } from './reads';
 import { UNREAD_SNAPSHOT, type LoggedEntry, type LogSnapshot, type Preferences } from './snapshot';
 
+export { SaveError } from '../storage/storage';
+
 export interface Clock {
   now(): number;
-}
-
-/** The phone's storage refused a write, so the change was not made. */
-export class SaveError extends Error {
-  constructor(cause: unknown) {
-    super("Not saved: this phone's storage is full or unavailable. Free some space and try again.", { cause });
-  }
 }
 
 /** The phone's copy of the family's log. Screens, reminders and sync all go through it, one at a time. */
@@ -39,8 +33,7 @@ export class Log {
     private readonly identity: Identity,
     private readonly clock: Clock,
   ) {
-    // A reload that fails is repeated by the next use, which reports it.
-    storage.onOutsideWrite?.(() => this.reopenAfter(async () => undefined).catch(() => undefined));
+    storage.onOutsideWrite?.(() => this.reload());
   }
 
   /** Resolves once `store` holds what is in storage. */
@@ -126,10 +119,7 @@ export class Log {
     try {
       if (!this.contents) await this.publish((this.contents = await Contents.open(this.storage, this.identity)));
       const result = await work(this.contents);
-      const saved = await this.contents.save().catch((error: unknown) => {
-        throw error instanceof StaleStorageError ? error : new SaveError(error);
-      });
-      if (saved) await this.publishSaved(this.contents);
+      if (await this.contents.save()) await this.publishSaved(this.contents);
       return result;
     } catch (error) {
       // Memory may now differ from storage, and storage is the truth.
@@ -139,11 +129,14 @@ export class Log {
     }
   }
 
-  /** The work is saved, so another tab's write must not make it run again. That tab's message brings the reload. */
+  /** The work is saved, so a read that fails now must neither run it again nor report it as lost. */
   private async publishSaved(contents: Contents): Promise<void> {
-    await this.publish(contents).catch((error: unknown) => {
-      if (!(error instanceof StaleStorageError)) throw error;
-    });
+    await this.publish(contents).catch(() => this.reload());
+  }
+
+  /** A reload that fails is repeated by the next use, which reports it. */
+  private reload(): void {
+    this.reopenAfter(async () => undefined).catch(() => undefined);
   }
 
   private async publish(contents: Contents): Promise<void> {
@@ -161,10 +154,7 @@ export class Log {
       },
       hasSynced: household?.hasSynced ?? false,
       members: [...(household?.members ?? [])].sort((a, b) => a.joinedAt - b.joinedAt),
-      dogs: contents
-        .dogs()
-        .filter((dog) => dog.deletedAt === null)
-        .sort((a, b) => a.createdAt - b.createdAt || compareText(a.id, b.id)),
+      dogs: contents.liveDogs(),
       spots: contents.spots(),
       states,
       recent,

@@ -91,10 +91,14 @@ export async function countEntries(contents: Contents, range: EntryRange): Promi
   const { from = -Infinity, to = Infinity } = range;
   const unsent = [...contents.outbox.entries().values()];
   const edited = new Set(unsent.flatMap(({ serial }) => (serial === null ? [] : [pieceNumber(serial)])));
+  // An entry without a serial is in a piece too, if the app died while saving its acknowledgement.
+  const mayHoldUnsent = ({ piece, oldest, newest }: PieceSummary): boolean =>
+    edited.has(piece) ||
+    unsent.some(({ serial, occurredAt }) => serial === null && occurredAt >= oldest && occurredAt <= newest);
   const counted: Record<string, DogTally> = {};
   const tallies = [counted];
   const needsReading = (summary: PieceSummary): boolean => {
-    if (summary.oldest < from || summary.newest >= to || edited.has(summary.piece)) return mayMatch(summary);
+    if (summary.oldest < from || summary.newest >= to || mayHoldUnsent(summary)) return mayMatch(summary);
     tallies.push(summary.dogs);
     return false;
   };

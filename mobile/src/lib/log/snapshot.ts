@@ -83,7 +83,10 @@ export const UNREAD_SNAPSHOT: LogSnapshot = {
 };
 
 /** The dog that Home shows, `ALL_DOGS`, or null when the family has no dog. */
-export function selectedDogId({ dogs, preferences: { selected } }: LogSnapshot): string | null {
+export function selectedDogId({
+  dogs,
+  preferences: { selected },
+}: Pick<LogSnapshot, 'dogs' | 'preferences'>): string | null {
   const stillThere = selected === ALL_DOGS ? dogs.length > 1 : dogs.some((dog) => dog.id === selected);
   return stillThere ? selected : (dogs[0]?.id ?? null);
 }

@@ -14,3 +14,10 @@ export interface Storage {
 
 /** Another browser tab wrote since `open`. Nothing was read or written; open again and repeat. */
 export class StaleStorageError extends Error {}
+
+/** The phone's storage refused a write, so the change was not made. */
+export class SaveError extends Error {
+  constructor(cause: unknown) {
+    super("Not saved: this phone's storage is full or unavailable. Free some space and try again.", { cause });
+  }
+}

@@ -21,17 +21,23 @@ interface Parts {
   newId: () => string;
 }
 
+type MembershipCall = (api: ApiClient) => Promise<MembershipReply>;
+
+function isRemoval(error: unknown): boolean {
+  return error instanceof ApiError && error.reply.code === 'removed';
+}
+
 export class Account {
   constructor(private readonly parts: Parts) {}
 
   /** A phone that was asked for the code (`needs-code`) brings its log along, here and in `join`. */
   create(displayName: string): Promise<void> {
-    return this.enter((api) => api.createFamily(displayName));
+    return this.enterAnew((api) => api.createFamily(displayName));
   }
 
   /** An unknown code is an `ApiError` with the status 404. */
   join(code: string, displayName: string): Promise<void> {
-    return this.enter((api) => api.joinFamily(code, displayName));
+    return this.enterAnew((api) => api.joinFamily(code, displayName));
   }
 
   /** Picks up the membership of a token that outlived the log, as on iOS after a reinstall. */
@@ -79,8 +85,10 @@ export class Account {
   }
 
   async leave(): Promise<void> {
+    const { memberId } = this.membership();
+    this.parts.sync.leavingMemberId = memberId;
     try {
-      await (await this.api()).removeMember(this.membership().memberId);
+      await (await this.api()).removeMember(memberId);
     } catch (error) {
       if (!(error instanceof ApiError && error.status === 401)) throw error;
     }
@@ -93,17 +101,16 @@ export class Account {
     this.parts.sync.report('online');
   }
 
-  private async enter(call: (api: ApiClient) => Promise<MembershipReply>): Promise<void> {
-    const { log, sync, identity, clock, newId } = this.parts;
+  /** A token that outlived a reinstall may be a removed member's. The second try has a new one. */
+  private enterAnew(call: MembershipCall): Promise<void> {
+    return this.enter(call).catch((error: unknown) => (isRemoval(error) ? this.enter(call) : Promise.reject(error)));
+  }
+
+  private async enter(call: MembershipCall): Promise<void> {
+    const { log, sync, clock } = this.parts;
     await log.open();
-    // Stored before it is used, so that a lost reply cannot strand a membership.
-    if (!(await identity.read())) await identity.write(newId());
-    const api = await this.api();
     const sentAt = clock.now();
-    const { family, member, serverId, epoch, serverTime } = await call(api).catch(async (error: unknown) => {
-      if (error instanceof ApiError && error.reply.code === 'removed') await identity.forget();
-      throw error;
-    });
+    const { family, member, serverId, epoch, serverTime } = await this.withToken(call);
     const receivedAt = clock.now();
     await log.transact(async (contents) => {
       const previous = contents.household;
@@ -120,7 +127,7 @@ export class Account {
         hasSynced: previous?.hasSynced ?? false,
         clockOffset: previous?.clockOffset ?? 0,
       };
-      learnServerClock(contents, { sentAt, receivedAt, serverTime });
+      await learnServerClock(contents, { sentAt, receivedAt, serverTime });
     });
     sync.report('online');
     // The first page is enough for Home. The rest of a long history, or a retry, follows in the background.
@@ -130,6 +137,22 @@ export class Account {
         .now()
         .then(resolve, () => resolve())
         .finally(stopWatching);
+    });
+  }
+
+  private async withToken(call: MembershipCall): Promise<MembershipReply> {
+    const { log, identity, newId } = this.parts;
+    if (!(await identity.read())) {
+      // No epoch knows the new token, so a 401 for it asks for the code and cannot erase a log that is here.
+      await log.transact((contents) => void (contents.household && updateHousehold(contents, { epoch: '' })));
+      // Stored before it is used, so that a lost reply cannot strand a membership.
+      await identity.write(newId());
+    }
+    const api = await this.api();
+    return call(api).catch(async (error: unknown) => {
+      // The token, and whatever is left of the log, belong to a membership that has ended.
+      if (isRemoval(error) && (await identity.read()) === api.token) await log.erase();
+      throw error;
     });
   }
 

@@ -10,23 +10,36 @@ import { queryKeys } from '../query-client';
 import { backOff } from './back-off';
 import { connectHub, type Hub } from './hub';
 
+/** For networks that block WebSockets. */
+const POLL_INTERVAL = MINUTE;
+
 export function keepInSync({ log, sync, account, identity }: Phone, queryClient: QueryClient): () => void {
+  let failures = 0;
+  let wait = POLL_INTERVAL;
+  function retryAfter(seconds = 0): void {
+    wait = Math.max(backOff(failures++), seconds * SECOND);
+  }
+
   const observer = new QueryObserver(queryClient, {
     queryKey: queryKeys.sync,
     async queryFn() {
-      await account.resume();
-      await sync.now();
-      const refused = log.store.getState().waiting > 0 && sync.store.getState().connection === 'online';
-      if (refused) throw new Error('Some changes are still waiting');
+      try {
+        await account.resume();
+        await sync.now();
+      } catch (error) {
+        retryAfter(error instanceof ApiError ? error.retryAfterSeconds : 0);
+        throw error;
+      }
+      if (log.store.getState().waiting > 0 && sync.store.getState().connection === 'online') retryAfter();
+      else [failures, wait] = [0, POLL_INTERVAL];
       return true;
     },
-    // A refetch interrupts the wait between retries only for a query that has data.
+    // A refetch starts afresh during a run only for a query that has data.
     initialData: false,
-    retry: true,
-    retryDelay: (failures, error) =>
-      Math.max(backOff(failures), error instanceof ApiError ? error.retryAfterSeconds * SECOND : 0),
-    // For networks that block WebSockets.
-    refetchInterval: MINUTE,
+    // The library's retries pause out of focus, and the phone is often in a pocket by then. Its interval need not.
+    retry: false,
+    refetchInterval: () => wait,
+    refetchIntervalInBackground: true,
     staleTime: 0,
     refetchOnWindowFocus: false,
   });

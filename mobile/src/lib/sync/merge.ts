@@ -5,6 +5,7 @@ import type { Dog, Member, Spot } from '@potty/core/records';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { replaceById, type Contents, type Household } from '../log/contents';
 import { householdOf } from '../log/edits';
+import { selectedDogId } from '../log/snapshot';
 
 export interface ServerRecords {
   dogs?: readonly Dog[];
@@ -59,7 +60,15 @@ export async function mergeRecords(
   if (entriesSaved || dogs.length > 0 || outbox.entries() !== unsentBefore) contents.entriesChanged = true;
 }
 
+/** Makes the dog that Home shows the chosen one, so that a dog arriving later cannot take its place. */
+function pinShownDog(contents: Contents): void {
+  const { preferences } = contents;
+  const selected = selectedDogId({ dogs: contents.liveDogs(), preferences });
+  if (selected && selected !== preferences.selected) contents.preferences = { ...preferences, selected };
+}
+
 export async function mergePage(contents: Contents, page: SyncReply): Promise<void> {
+  pinShownDog(contents);
   const { members } = householdOf(contents);
   // A first page lists every member, so anyone else was lost with a backup. Their entries still need the name.
   const known = contents.cursor === null ? members.map((member): Member => ({ ...member, removed: true })) : members;
@@ -67,11 +76,5 @@ export async function mergePage(contents: Contents, page: SyncReply): Promise<vo
   // Set before merging: finding a damaged piece on the way must be able to clear it.
   contents.cursor = page.cursor;
   await mergeRecords(contents, page);
-
-  // Pins Home to its dog, so that an older dog arriving later cannot take its place.
-  const live = contents.dogs().filter((dog) => dog.deletedAt === null);
-  const first = live.sort((a, b) => a.createdAt - b.createdAt)[0];
-  const { selected } = contents.preferences;
-  const isGone = contents.dogs().some((dog) => dog.id === selected && dog.deletedAt !== null);
-  if (first && (selected === null || isGone)) contents.preferences = { ...contents.preferences, selected: first.id };
+  pinShownDog(contents);
 }

@@ -22,6 +22,8 @@ export async function prepareToPutBack(contents: Contents): Promise<void> {
   // The copies must be in storage before the originals go.
   await contents.save();
   archive.clear();
+  // The old serial numbers must be gone before the household names the new database.
+  await contents.save();
   contents.household = household && { ...household, dogs: [], spots: [] };
   contents.entriesChanged = true;
 }

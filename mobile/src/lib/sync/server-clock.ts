@@ -1,6 +1,8 @@
+import { MAX_CLOCK_LEAD } from '@potty/core/limits';
 import { MINUTE, SECOND } from '@potty/core/time';
 import type { Contents } from '../log/contents';
 import { householdOf, reviseEntry } from '../log/edits';
+import { readEntries } from '../log/reads';
 import { updateHousehold } from './merge';
 
 /** A slower round trip says too little about when the server read its clock. */
@@ -13,18 +15,37 @@ export interface ClockSample {
   serverTime: number;
 }
 
-export function learnServerClock(contents: Contents, { sentAt, receivedAt, serverTime }: ClockSample): void {
+export async function learnServerClock(
+  contents: Contents,
+  { sentAt, receivedAt, serverTime }: ClockSample,
+): Promise<void> {
   if (Math.abs(receivedAt - sentAt) > PRECISION) return;
   const measured = Math.round(serverTime - (sentAt + receivedAt) / 2);
   const clockOffset = Math.abs(measured) > MINUTE ? measured : 0;
   const shift = clockOffset - householdOf(contents).clockOffset;
-  if (Math.abs(shift) <= PRECISION) return;
-  updateHousehold(contents, { clockOffset });
+  if (Math.abs(shift) > PRECISION) updateHousehold(contents, { clockOffset });
+  await bringBackFromFuture(contents, serverTime, shift < -PRECISION ? shift : 0);
+}
 
-  // Nothing tells when the clock went wrong, so only entries that are plainly in the future are moved.
-  for (const entry of contents.outbox.entries().values()) {
-    if (shift > 0 || entry.occurredAt <= serverTime + MINUTE) continue;
-    reviseEntry(contents, entry, { occurredAt: Math.min(entry.occurredAt + shift, serverTime) }, serverTime);
-    contents.entriesChanged = true;
+/**
+ * Nothing tells when the clock went wrong, so only unsent entries that are plainly in the future are moved. They keep
+ * their order, also against the member's entries that stay: an end moved before its start would reopen a nap.
+ */
+async function bringBackFromFuture(contents: Contents, serverTime: number, shift: number): Promise<void> {
+  const plainlyFuture = serverTime + (shift < 0 ? MINUTE : MAX_CLOCK_LEAD);
+  const future = [...contents.outbox.entries().values()].filter(
+    (entry) => !entry.deleted && entry.occurredAt > plainlyFuture,
+  );
+  if (future.length === 0) return;
+  const { memberId } = householdOf(contents);
+  const nearby = await readEntries(contents, { from: serverTime + shift });
+  const lastStaying = nearby.find((entry) => entry.loggedBy === memberId && !future.includes(entry))?.occurredAt ?? 0;
+  const times = [...new Set(future.map((entry) => entry.occurredAt))].sort((a, b) => a - b);
+  for (const entry of future) {
+    const place = times.indexOf(entry.occurredAt) + 1;
+    const corrected = Math.min(entry.occurredAt + shift, serverTime - times.length + place);
+    const occurredAt = Math.max(corrected, lastStaying + place);
+    if (occurredAt < entry.occurredAt) reviseEntry(contents, entry, { occurredAt }, serverTime);
   }
+  contents.entriesChanged = true;
 }

@@ -1,3 +1,4 @@
+import type { Family } from '@potty/core/records';
 import type { ApiClient } from '../api/api-client';
 import { ApiError } from '../api/errors';
 import { compareVersions, type Change } from '../log/change';
@@ -21,7 +22,7 @@ export class RunOvertakenError extends Error {}
 
 /** One pass that uploads what is waiting and fetches what is new, in turns, until neither has any more. */
 export class SyncRun {
-  /** Each gets one try a run, so that it cannot hold up the others. */
+  /** Each version gets one try a run, so that it cannot hold up the others. */
   private readonly refusedIds = new Set<string>();
   private caughtUp = false;
   private fetched = 0;
@@ -47,8 +48,8 @@ export class SyncRun {
     return this.apply((contents) =>
       waitingChanges(contents).filter(
         // Entries are put back only once the server has listed those that it still has.
-        ({ kind, record, putBack }) =>
-          !this.refusedIds.has(record.id) && (this.caughtUp || !putBack || kind !== 'entry'),
+        ({ kind, record, putBack, refusals }) =>
+          !(refusals && this.refusedIds.has(record.id)) && (this.caughtUp || !putBack || kind !== 'entry'),
       ),
     );
   }
@@ -109,24 +110,25 @@ export class SyncRun {
   }
 
   /** Makes a call, and merges its reply only if it came from the database that this log mirrors. */
-  private async exchange<Reply extends { serverId: string; epoch: string; serverTime: number }>(
-    call: () => Promise<Reply>,
-    merge: (contents: Contents, reply: Reply) => Promise<void>,
-  ): Promise<void> {
+  private async exchange<
+    Reply extends { serverId: string; epoch: string; serverTime: number; memberId?: string; family?: Family },
+  >(call: () => Promise<Reply>, merge: (contents: Contents, reply: Reply) => Promise<void>): Promise<void> {
     const sentAt = this.clock.now();
     const reply = await call();
     const sample = { sentAt, receivedAt: this.clock.now(), serverTime: reply.serverTime };
     if (reply.serverId !== this.household.serverId) throw new OtherServerError();
-    if (reply.epoch !== this.household.epoch) {
+    // The member is another when the phone joined again and never saw the reply.
+    const { epoch, memberId = this.household.memberId, family = this.household.family } = reply;
+    if (epoch !== this.household.epoch || memberId !== this.household.memberId) {
       await this.apply(async (contents) => {
         await prepareToPutBack(contents);
-        updateHousehold(contents, { epoch: reply.epoch });
+        updateHousehold(contents, { epoch, memberId, family });
       });
       throw new RunOvertakenError();
     }
     await this.apply(async (contents) => {
       await merge(contents, reply);
-      learnServerClock(contents, sample);
+      await learnServerClock(contents, sample);
     });
   }
 

@@ -2,7 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/api-client';
 import { ApiError } from '../api/errors';
 import type { Household } from '../log/contents';
-import { SaveError, type Clock, type Log } from '../log/log';
+import type { Clock, Log } from '../log/log';
+import { SaveError } from '../storage/storage';
 import { OtherServerError, RunOvertakenError, SyncRun, type Progress } from './sync-run';
 
 export type Connection =
@@ -29,6 +30,8 @@ export type OpenApi = () => Promise<ApiClient | null>;
 /** Runs one sync at a time, and decides what its outcome means for the phone. */
 export class Sync {
   readonly store: StoreApi<SyncStatus> = createStore<SyncStatus>(() => ({ connection: 'online', progress: null }));
+  /** The member who asked to leave. The end of that membership is no removal, whichever call hears of it first. */
+  leavingMemberId: string | null = null;
   private running: Promise<unknown> = Promise.resolve();
   private next: Promise<void> | null = null;
 
@@ -61,7 +64,9 @@ export class Sync {
       await new SyncRun(this.log, this.clock, api, household, (progress) => this.report('online', progress)).run();
       this.report('online');
     } catch (error) {
-      if (error instanceof RunOvertakenError) return this.runOnce();
+      const { memberId, epoch } = this.log.store.getState().membership ?? {};
+      const isOutdated = memberId !== household.memberId || epoch !== household.epoch;
+      if (error instanceof RunOvertakenError || isOutdated) return this.runOnce();
       if (error instanceof OtherServerError) return this.report('other-server');
       if (error instanceof ApiError && error.status === 401) return this.turnedAway(household, error);
       this.report(error instanceof SaveError ? 'storage-full' : 'offline');
@@ -71,11 +76,10 @@ export class Sync {
 
   /** Only the family's own server, with its memory intact, can clear a phone. */
   private async turnedAway(household: Household, { reply }: ApiError): Promise<void> {
-    if (this.log.store.getState().membership?.memberId !== household.memberId) return this.runOnce();
     if (reply.serverId !== household.serverId) return this.report('other-server');
     if (reply.code !== 'removed' && reply.epoch !== household.epoch) return this.report('needs-code');
     await this.log.erase();
-    this.report('removed');
+    this.report(household.memberId === this.leavingMemberId ? 'online' : 'removed');
   }
 
   report(connection: Connection, progress: Progress | null = null): void {
