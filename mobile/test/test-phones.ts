@@ -1,8 +1,15 @@
 /** The app's real log and sync, on memory, against the real server on an in-memory database. */
 import { randomUUID } from 'node:crypto';
+import { MAX_BATCH_ENTRIES } from '@potty/core/limits';
+import { MINUTE } from '@potty/core/time';
 import { buildServer } from '../../server/src/app';
 import { openDatabase } from '../../server/src/database/open';
+import { openBackup } from '../../server/test/backups';
+import { ApiClient } from '../src/lib/api/api-client';
 import { createPhone } from '../src/lib/phone';
+
+export const DOG = { name: 'Biscuit', birthDate: null, color: '#147AA3' };
+const HISTORY_TYPES = ['wake', 'pee', 'meal', 'water', 'poop', 'walk', 'nap_start', 'nap_end', 'crate_in', 'crate_out'];
 
 export class MemoryStorage {
   values = new Map();
@@ -56,6 +63,7 @@ export class TestPhone {
   /** Starts the app afresh on what is in storage. The one before it is dead: it can neither write nor call. */
   start() {
     const life = (this.life = {});
+    this.writesLeft = Infinity;
     const alive =
       (work) =>
       async (...args) => {
@@ -67,7 +75,13 @@ export class TestPhone {
       storage: {
         open: alive(() => storage.open()),
         read: alive((keys) => storage.read(keys)),
-        write: alive((writes) => storage.write(writes)),
+        write: alive(async (writes) => {
+          const allowed = writes.slice(0, this.writesLeft);
+          this.writesLeft -= allowed.length;
+          if (allowed.length < writes.length) this.life = null;
+          await storage.write(allowed);
+          if (allowed.length < writes.length) throw new Error('The app was killed');
+        }),
       },
       identity: {
         read: alive(() => this.token),
@@ -79,6 +93,15 @@ export class TestPhone {
       newId: () => this.world.newId(),
     });
     Object.assign(this, phone);
+  }
+
+  /** The app is killed when it tries to write one value more than this. */
+  dieAfter(writes) {
+    this.writesLeft = writes;
+  }
+
+  get isDead() {
+    return this.life === null;
   }
 
   async restart() {
@@ -128,6 +151,10 @@ export class TestWorld {
     this.app = await buildServer({ database, now: () => this.time });
   }
 
+  async restore(backup) {
+    await this.serve(await openBackup(backup));
+  }
+
   async stop() {
     await this.app?.close();
     await this.database?.close();
@@ -143,12 +170,26 @@ export class TestWorld {
     return { status: reply.statusCode, body: reply.body && reply.json(), retryAfter: reply.headers['retry-after'] };
   }
 
+  /** Puts past entries on the server in the name of the phone's member, ten of each dog in turn. */
+  async addHistory({ state: { dogs }, token }, count) {
+    const entries = Array.from({ length: count }, (_, i) => {
+      const type = HISTORY_TYPES[i % HISTORY_TYPES.length];
+      const occurredAt = this.time - (count - i) * 30 * MINUTE;
+      const outcome = type === 'pee' || type === 'poop' ? 'outside' : 'none';
+      const dogId = dogs[Math.floor(i / HISTORY_TYPES.length) % dogs.length].id;
+      return { id: this.newId(), dogId, type, outcome, occurredAt, updatedAt: occurredAt };
+    });
+    const api = new ApiClient((request) => this.deliver(request), token);
+    for (let i = 0; i < count; i += MAX_BATCH_ENTRIES) await api.saveEntries(entries.slice(i, i + MAX_BATCH_ENTRIES));
+    return entries;
+  }
+
   /** One synced phone for each member, the first being the creator's. */
   async family({ members = ['Sam', 'Lee'], dogs = ['Biscuit'] } = {}) {
     const phones = members.map(() => new TestPhone(this));
     const [creator, ...others] = phones;
     await creator.account.create(members[0]);
-    for (const name of dogs) await creator.edits.addDog({ name, birthDate: null, color: '#147AA3' });
+    for (const name of dogs) await creator.edits.addDog({ ...DOG, name });
     await creator.sync.now();
     for (const [i, phone] of others.entries()) {
       await phone.account.join(creator.state.membership.family.code, members[i + 1]);

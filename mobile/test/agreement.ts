@@ -1,0 +1,58 @@
+/** Checks that a phone agrees with the server, and with itself. */
+import { dogState } from '@potty/core/dog-state';
+import { compareText, newestFirst } from '@potty/core/order';
+import { expect } from 'vitest';
+import { ApiClient } from '../src/lib/api/api-client';
+import { FEED_LENGTH } from '../src/lib/log/snapshot';
+
+const byId = (records) => [...records].sort((a, b) => compareText(a.id, b.id));
+
+/** The family as the server has it, read without the phone's log or sync. Entries and dogs are the live ones. */
+export async function serverLog({ world, token }) {
+  const api = new ApiClient((request) => world.deliver(request), token);
+  const first = await api.changesSince(null);
+  const entries = new Map();
+  for (let page = first; page; page = page.hasMore && (await api.changesSince(page.cursor))) {
+    for (const { familyId, ...entry } of page.entries) entries.set(entry.id, entry);
+  }
+  return {
+    members: first.members,
+    dogs: byId(first.dogs.filter((dog) => dog.deletedAt === null)),
+    spots: byId(first.spots),
+    entries: [...entries.values()].filter((entry) => !entry.deleted).sort(newestFirst),
+  };
+}
+
+/** Home's snapshot and the counts take short cuts, which must give what a full read gives. */
+export async function expectShortCutsRight(phone) {
+  const entries = await phone.log.read();
+  const { dogs, states, recent } = phone.state;
+  expect(states).toEqual(Object.fromEntries(dogs.map(({ id }) => [id, dogState(entries, id)])));
+  const feeds = dogs.flatMap(({ id }) => entries.filter((entry) => entry.dogId === id).slice(0, FEED_LENGTH));
+  expect(recent).toEqual(feeds.sort(newestFirst));
+  const accidents = {};
+  for (const { spotId } of entries) if (spotId) accidents[spotId] = (accidents[spotId] ?? 0) + 1;
+  expect(await phone.log.count()).toEqual({ entries: entries.length, accidents });
+}
+
+const asText = (entry) =>
+  Object.keys(entry)
+    .sort()
+    .map((key) => `${key}=${entry[key]}`)
+    .join(' ');
+
+export async function expectInStep(phone, server = undefined) {
+  server ??= await serverLog(phone);
+  const synced = server.entries.map((entry) => ({ ...entry, syncState: 'synced', syncError: null }));
+  // Compared as text, which is many times quicker for long logs.
+  expect((await phone.log.read()).map(asText)).toEqual(synced.map(asText));
+  const { dogs, spots, waiting, failures } = phone.state;
+  expect({ dogs: byId(dogs), spots: byId(spots), waiting, failures, connection: phone.connection }).toEqual({
+    dogs: server.dogs,
+    spots: server.spots,
+    waiting: 0,
+    failures: [],
+    connection: 'online',
+  });
+  await expectShortCutsRight(phone);
+}
