@@ -1,6 +1,15 @@
 /** Records taps on Home's buttons and on a notification's, and takes them back. */
 import type { Entry } from '@potty/core/records';
-import { buttonOf, dogsForTap, findEcho, planTap, type PlannedEntry, type Tap, type TapAction } from '@potty/core/taps';
+import {
+  buttonOf,
+  dogsForTap,
+  findEcho,
+  isAccident,
+  planTap,
+  type PlannedEntry,
+  type Tap,
+  type TapAction,
+} from '@potty/core/taps';
 import { DAY } from '@potty/core/time';
 import type { Contents } from './contents';
 import { deleteEntries, householdOf, liveDog, spotNamed } from './edits';
@@ -82,6 +91,7 @@ export class Taps {
   private async write(contents: Contents, request: TapRequest, now: number): Promise<TapReceipt> {
     const { action, at = now, spotName, skipOthers } = request;
     if (at > now) throw new Error("The time can't be in the future.");
+    if (isAccident(action) && spotName === undefined) throw new Error('Choose where the accident happened.');
     const { memberId } = householdOf(contents);
     const { states } = await readRecent(contents);
     const offered = request.dogIds.map((id) => ({ id: liveDog(contents, id).id, state: states[id] ?? {} }));
