@@ -1,2 +1,3 @@
 import 'expo-router/entry';
 import './src/lib/reminders/background-tasks';
+import './src/lib/shared-script';

@@ -1,6 +1,7 @@
 // Builds dist/server.js and dist/web, each only when its sources have changed.
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join, sep } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { EXPO_ENV, root, run } from './run.js';
 import { filesIn, unlessFresh } from './stamp.js';
@@ -41,10 +42,27 @@ function fillInServiceWorker(id) {
   writeFileSync(worker, readFileSync(worker, 'utf8').replace('= BUILD', `= ${JSON.stringify({ id, files })}`));
 }
 
+/** `shared-script.web.ts` loads it when it is first needed. */
+function deferSharedScript() {
+  const page = join(web, 'index.html');
+  const html = readFileSync(page, 'utf8');
+  const [tag, path] = /<script src="([^"]*__common[^"]*)" defer><\/script>/.exec(html);
+  writeFileSync(page, html.replace(tag, '').replace('</head>', `<meta name="shared-script" content="${path}"></head>`));
+}
+
+/** The server sends these as they are, rather than compressing megabytes for each visitor. */
+function compressFiles() {
+  for (const name of filesIn(web).filter((file) => /^(_expo|assets).*\.(js|ttf|wasm)$/.test(file))) {
+    writeFileSync(join(web, `${name}.gz`), gzipSync(readFileSync(join(web, name)), { level: 9 }));
+  }
+}
+
 function buildWeb(id) {
   rmSync(web, { recursive: true, force: true });
   run('npx expo export --platform web --output-dir ../dist/web', { cwd: join(root, 'mobile'), env: EXPO_ENV });
+  deferSharedScript();
   fillInServiceWorker(id);
+  compressFiles();
 }
 
 await unlessFresh({ stamp: 'dist/.server-built', inputs: [...SHARED_INPUTS, 'server/src'] }, buildServer);

@@ -10,9 +10,13 @@ export function settingsFor(storage: { dataDir: string } | { databaseUrl: string
   return 'dataDir' in storage ? { DATA_DIR: storage.dataDir } : { DATABASE_URL: storage.databaseUrl };
 }
 
-/** Starts the `puppy-potty-log` command from source, with no settings but those given. */
-export function spawnCommand(args: string[], settings: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+const FROM_SOURCE = ['--import', 'tsx', MAIN];
+/** What users run, with the web app beside it. */
+export const AS_BUILT = [fileURLToPath(new URL('../../dist/server.js', import.meta.url))];
+
+/** Starts the `puppy-potty-log` command, with no settings but those given. */
+export function spawnCommand(args: string[], settings: Record<string, string>, program = FROM_SOURCE) {
+  const child = spawn(process.execPath, [...program, ...args], {
     cwd: dirname(MAIN),
     env: { PATH: process.env.PATH, PORT: '0', ...settings },
   });
@@ -39,8 +43,8 @@ export function endpointAt(url: string): Endpoint {
 }
 
 /** The real server in a process of its own, on a free port. The caller stops it. */
-export async function spawnServer(settings: Record<string, string>) {
-  const { child, output, ended } = spawnCommand([], settings);
+export async function spawnServer(settings: Record<string, string>, program = FROM_SOURCE) {
+  const { child, output, ended } = spawnCommand([], settings, program);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {
       const address = /listening on (\S+)\s/.exec(output.stdout)?.[1];

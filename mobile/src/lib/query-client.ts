@@ -10,6 +10,7 @@ export const queryClient = new QueryClient({
 
 export const queryKeys = {
   sync: ['sync'],
+  syncCode: ['sync-code'],
   /** A question to the local log, as of one version of its entries. */
   log: (question: readonly unknown[], entriesVersion: number) => ['log', question, entriesVersion],
 } as const;

@@ -1,6 +1,7 @@
 import { keepAppOffline } from './offline-app';
-import { queryClient } from './query-client';
+import { queryClient, queryKeys } from './query-client';
 import { startReminders } from './reminders/start-reminders';
+import { backOff } from './sync/back-off';
 import { phone } from './this-phone';
 
 /** Starts what runs behind the screens, once the first of them has been drawn. Returns the way to stop it. */
@@ -8,7 +9,13 @@ export function startServices(): () => void {
   const started = new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))).then(async () => {
     keepAppOffline();
     startReminders();
-    const { keepInSync } = await import('./sync/keep-in-sync');
+    // On web this is a download, and the connection may drop just as the page opens.
+    const { keepInSync } = await queryClient.fetchQuery({
+      queryKey: queryKeys.syncCode,
+      queryFn: () => import('./sync/keep-in-sync'),
+      retry: true,
+      retryDelay: backOff,
+    });
     return keepInSync(phone, queryClient);
   });
   return () => void started.then((stop) => stop());

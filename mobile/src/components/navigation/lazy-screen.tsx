@@ -1,14 +1,25 @@
-import { type ComponentType, lazy, type ReactNode, Suspense } from 'react';
+import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 import { Screen } from '@/components/controls/screen';
 
-/** A route whose screen, with the libraries it needs, loads on the first visit rather than at launch. */
+/**
+ * A route whose screen, with the libraries it needs, loads on the first visit rather than at launch. `React.lazy`
+ * would hold the blank page for 300 ms, and would never try again after a failure.
+ */
 export function lazyScreen(load: () => Promise<ComponentType>): ComponentType {
-  const Loaded = lazy(async () => ({ default: await load() }));
+  let Loaded: ComponentType | undefined;
   return function LazyScreen(): ReactNode {
-    return (
-      <Suspense fallback={<Screen onBack={null} />}>
-        <Loaded />
-      </Suspense>
-    );
+    const [outcome, setOutcome] = useState<{ error?: unknown }>();
+    useEffect(() => {
+      if (Loaded) return;
+      load().then(
+        (screen) => {
+          Loaded = screen;
+          setOutcome({});
+        },
+        (error: unknown) => setOutcome({ error }),
+      );
+    }, []);
+    if (outcome?.error) throw outcome.error;
+    return Loaded ? <Loaded /> : <Screen onBack={null} />;
   };
 }
