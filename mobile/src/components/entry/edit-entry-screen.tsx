@@ -58,7 +58,7 @@ export function EditEntryScreen(): ReactNode {
   return (
     <Screen title="Edit entry" onBack={leave}>
       <Text variant="small" color="quiet">
-        {names.dog(entry.dogId)} · logged by {names.member(entry.loggedBy)}
+        {names.dog(entry.dogId)} · {entryLabel(entry)} · logged by {names.member(entry.loggedBy)}
       </Text>
       {entry.syncState === 'failed' && (
         <Notice tone="danger" action={{ label: 'Retry', onPress: () => retry.mutate() }}>

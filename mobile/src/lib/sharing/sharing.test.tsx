@@ -1,0 +1,51 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import { subscription } from '@/lib/billing/premium';
+import { phone } from '@/lib/this-phone';
+import { renderApp, seedFamily } from '../../../test/render-app';
+import { shareFile } from './share-file';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
+
+const SLOW = { timeout: 60_000 };
+
+async function logPee() {
+  const [dog] = await seedFamily();
+  const now = phone.log.now();
+  const facts = { dogId: dog.id, type: 'pee', outcome: 'outside', spotId: null, note: 'Très bien', occurredAt: now };
+  const record = { ...facts, id: 'pee', serial: null, loggedBy: 'Sam', updatedAt: now, deleted: false };
+  await phone.log.change(({ outbox }) => outbox.add({ kind: 'entry', record }));
+}
+
+test("Share today hands the day's text to the share sheet", async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  await logPee();
+  renderApp('/history');
+  await screen.findByTestId('history-row', {}, SLOW);
+  fireEvent.press(screen.getByText('Share today'));
+  const message = expect.stringMatching(/^Biscuit – .*\n\d\d:\d\d Pee – outside \(Sam\): Très bien$/);
+  await waitFor(() => expect(share).toHaveBeenCalledWith({ message }), SLOW);
+});
+
+test('Export shares a CSV file from the cache, and shows why when the sheet fails', async () => {
+  await logPee();
+  await subscription.purchase();
+  renderApp('/export');
+  shareAsync.mockRejectedValueOnce(new Error('No app can take this file'));
+  fireEvent.press(await screen.findByText('Export CSV', {}, SLOW));
+  await screen.findByText('No app can take this file', {}, SLOW);
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect(uri).toMatch(/\/export\/potty-log-.*\.csv$/);
+  expect(options).toMatchObject({ mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  expect(await new File(uri).text()).toContain('Biscuit,pee,outside,,Très bien,Sam');
+});
+
+test('an export removes the one before it', async () => {
+  const json = { mimeType: 'application/json', uti: 'public.json', text: '[]' };
+  await shareFile({ ...json, name: 'first.json' });
+  await shareFile({ ...json, name: 'second.json' });
+  expect(shareAsync.mock.calls.slice(-2).map(([uri]) => new File(uri).exists)).toEqual([false, true]);
+});
