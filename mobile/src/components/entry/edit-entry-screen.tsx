@@ -55,8 +55,8 @@ export function EditEntryScreen(): ReactNode {
     );
   }
 
-  return (
-    <Screen title="Edit entry" onBack={leave}>
+  const summary = (
+    <>
       <Text variant="small" color="quiet">
         {names.dog(entry.dogId)} · {entryLabel(entry)} · logged by {names.member(entry.loggedBy)}
       </Text>
@@ -66,7 +66,10 @@ export function EditEntryScreen(): ReactNode {
         </Notice>
       )}
       <ErrorNotice error={retry.error} />
-      <EntryForm key={entry.id} entry={entry} onSaved={leave} />
+    </>
+  );
+  const removal = (
+    <>
       <ErrorNotice error={deletion.error} />
       <Button
         kind="danger"
@@ -74,6 +77,11 @@ export function EditEntryScreen(): ReactNode {
         label="Delete entry"
         onPress={() => deletion.isPending || deletion.mutate(entry)}
       />
+    </>
+  );
+  return (
+    <Screen title="Edit entry" onBack={leave} scroll={false}>
+      <EntryForm key={entry.id} entry={entry} onSaved={leave} above={summary} below={removal} />
     </Screen>
   );
 }

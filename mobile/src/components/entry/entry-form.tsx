@@ -7,7 +7,8 @@ import { type Entry, ENTRY_TYPES, isPotty } from '@potty/core/records';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/controls/button';
 import { ChoiceChips } from '@/components/controls/choice-chips';
 import { DateTimeField } from '@/components/controls/date-time-field';
@@ -41,9 +42,13 @@ interface EntryFormProps {
   entry: Entry;
   /** Must keep its identity between renders. */
   onSaved: () => void;
+  /** These two scroll with the fields. */
+  above: ReactNode;
+  below: ReactNode;
 }
 
-export function EntryForm({ entry, onSaved }: EntryFormProps): ReactNode {
+/** Save stays in sight under the fields, so fixing a time needs no scrolling. */
+export function EntryForm({ entry, onSaved, above, below }: EntryFormProps): ReactNode {
   const [before] = useState(entry);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(entrySchema(before, () => phone.log.now())),
@@ -67,48 +72,58 @@ export function EntryForm({ entry, onSaved }: EntryFormProps): ReactNode {
     if (saving.isSuccess) onSaved();
   }, [saving.isSuccess, onSaved]);
 
+  const paddingBottom = useSafeAreaInsets().bottom + space.md;
   const now = phone.log.now();
   const facts = { type: type.value, outcome: outcome.value };
   return (
-    <View style={styles.form}>
-      <DateTimeField
-        label="When"
-        value={time.value}
-        onChange={time.onChange}
-        max={now}
-        error={timeState.error?.message}
-      />
-      {isLongAgo(time.value, now) && (
-        <Notice tone="attention">This is more than {LONG_AGO_DAYS} days ago. Check the date before you save.</Notice>
-      )}
-      {severalDogs && (
-        <Field label="Dog">
-          <DogChoice label="Dog" value={dog.value} onChange={dog.onChange} />
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        {above}
+        <DateTimeField
+          label="When"
+          value={time.value}
+          onChange={time.onChange}
+          max={now}
+          error={timeState.error?.message}
+        />
+        {isLongAgo(time.value, now) && (
+          <Notice tone="attention">This is more than {LONG_AGO_DAYS} days ago. Check the date before you save.</Notice>
+        )}
+        {severalDogs && (
+          <Field label="Dog">
+            <DogChoice scroll={false} label="Dog" value={dog.value} onChange={dog.onChange} />
+          </Field>
+        )}
+        <Field label="Type">
+          <ChoiceChips label="Type" options={TYPES} value={type.value} onChange={type.onChange} />
         </Field>
-      )}
-      <Field label="Type">
-        <ChoiceChips label="Type" options={TYPES} value={type.value} onChange={type.onChange} />
-      </Field>
-      {isPotty(facts) && (
-        <Field label="Where">
-          <ChoiceChips label="Where" options={OUTCOMES} value={outcome.value} onChange={outcome.onChange} />
-        </Field>
-      )}
-      {needsSpot(facts) && <SpotField control={control} savedSpotId={before.spotId} />}
-      <FormTextField
-        control={control}
-        name="note"
-        label="Note"
-        multiline
-        hint={`${countCharacters(note.trim())} of ${MAX_NOTE_LENGTH} characters`}
-      />
-      <ErrorNotice error={saving.error} />
-      {formState.isSubmitted && Object.keys(formState.errors).length > 0 && (
-        <Notice tone="attention">Not saved yet. Correct what is marked in red above.</Notice>
-      )}
-      <Button label="Save" busy={busy || formState.isSubmitting} onPress={submit} />
-    </View>
+        {isPotty(facts) && (
+          <Field label="Where">
+            <ChoiceChips label="Where" options={OUTCOMES} value={outcome.value} onChange={outcome.onChange} />
+          </Field>
+        )}
+        {needsSpot(facts) && <SpotField control={control} savedSpotId={before.spotId} />}
+        <FormTextField
+          control={control}
+          name="note"
+          label="Note"
+          multiline
+          hint={`${countCharacters(note.trim())} of ${MAX_NOTE_LENGTH} characters`}
+        />
+        {below}
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom }]}>
+        <ErrorNotice error={saving.error} />
+        {formState.isSubmitted && Object.keys(formState.errors).length > 0 && (
+          <Notice tone="attention">Not saved yet. Correct the field that shows an error.</Notice>
+        )}
+        <Button label="Save" busy={busy || formState.isSubmitting} onPress={submit} />
+      </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: space.lg } });
+const styles = StyleSheet.create({
+  fields: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
+});

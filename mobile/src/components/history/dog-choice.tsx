@@ -10,6 +10,8 @@ interface DogChoiceProps {
   value: string | undefined;
   onChange: (dogId: string | undefined) => void;
   offerAll?: boolean;
+  /** One line that scrolls, unless false. */
+  scroll?: boolean;
 }
 
 /** A chip for each dog. A family with one dog has nothing to choose, and sees nothing. */

@@ -64,10 +64,10 @@ export function HistoryList({ dogId, types }: Pick<EntryQuery, 'dogId' | 'types'
       ListEmptyComponent={dogId || types ? NO_MATCH : NO_ENTRIES}
       onEndReached={() => entries.length === limit && setLimit(limit + PAGE_LENGTH)}
       onEndReachedThreshold={4}
-      initialNumToRender={10}
-      maxToRenderPerBatch={4}
+      initialNumToRender={8}
+      maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
-      windowSize={5}
+      windowSize={3}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );

@@ -30,7 +30,7 @@ export function DogInsights(): ReactNode {
   const now = useMinute();
   const from = Math.min(periodStart(now, dayCount), startOfDay(estimateSince(now)));
   // The answer repeats its question: the last one stays on screen while the next is read.
-  const { data, error } = useLogQuery(['potties', dogId, from], async (log) =>
+  const { data, error } = useLogQuery(['potties', dogId, dayCount, from], async (log) =>
     dogId ? { dogId, dayCount, potties: await log.read({ dogId, from, types: ['pee', 'poop'] }) } : null,
   );
   return (

@@ -14,7 +14,7 @@ import { size, useColors } from '@/theme';
 import { AccidentMap } from './accident-map';
 import { DogInsights } from './dog-insights';
 
-const EXPORT = { icon: Download, title: 'Export', detail: 'CSV or JSON for a date range' };
+const EXPORT = { icon: Download, title: 'Export', detail: 'CSV or JSON, by date' };
 const LOCKED = [
   { icon: Timer, title: 'Next-potty estimate', detail: 'From your own records', next: '/insights' },
   { icon: ChartColumn, title: 'Trends', detail: 'Success rate and accidents', next: '/insights' },
