@@ -1,3 +1,4 @@
+import { afterPaint } from './after-paint';
 import { keepAppOffline } from './offline-app';
 import { queryClient, queryKeys } from './query-client';
 import { startReminders } from './reminders/start-reminders';
@@ -6,7 +7,7 @@ import { phone } from './this-phone';
 
 /** Starts what runs behind the screens, once the first of them has been drawn. Returns the way to stop it. */
 export function startServices(): () => void {
-  const started = new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))).then(async () => {
+  const started = new Promise<void>(afterPaint).then(async () => {
     keepAppOffline();
     startReminders();
     // On web this is a download, and the connection may drop just as the page opens.

@@ -2,11 +2,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
+import { RootScreen, RootStack } from '@/components/navigation/root-stack';
 import { useLog } from '@/lib/hooks/use-log';
 import { queryClient } from '@/lib/query-client';
 import { startServices } from '@/lib/start-services';
 import { phone } from '@/lib/this-phone';
-import { useColors } from '@/theme';
 
 const MEMBER_ROUTES = [
   '(tabs)',
@@ -22,7 +22,6 @@ const MEMBER_ROUTES = [
 ];
 
 export function App(): ReactNode {
-  const colors = useColors();
   const ready = useLog((snapshot) => snapshot.ready);
   const isMember = useLog((snapshot) => snapshot.membership !== null);
   const [unreadable, setUnreadable] = useState<Error | null>(null);
@@ -35,16 +34,16 @@ export function App(): ReactNode {
   return (
     <QueryClientProvider client={queryClient}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
+      <RootStack>
         <Stack.Protected guard={isMember}>
           {MEMBER_ROUTES.map((name) => (
-            <Stack.Screen key={name} name={name} />
+            <RootScreen key={name} name={name} />
           ))}
         </Stack.Protected>
         <Stack.Protected guard={!isMember}>
-          <Stack.Screen name="onboarding" />
+          <RootScreen name="onboarding" />
         </Stack.Protected>
-      </Stack>
+      </RootStack>
     </QueryClientProvider>
   );
 }

@@ -6,6 +6,7 @@ import { reminderText } from '@potty/core/reminder-text';
 import { MINUTE, SECOND } from '@potty/core/time';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
+import { afterPaint } from '../after-paint';
 import type { Log } from '../log/log';
 import { reminderInput, settingsOf } from './preferences';
 import type { ReminderState } from './reminder-store';
@@ -65,8 +66,7 @@ export class Reconciler {
     const runSoon = (): void => {
       if (isWaiting) return;
       isWaiting = true;
-      // In a task of its own, so that a tap is drawn first.
-      setTimeout(() => {
+      afterPaint(() => {
         isWaiting = false;
         void this.run();
       });
