@@ -23,6 +23,25 @@ describe('a full store', () => {
     await expectInStep(sam);
   });
 
+  test('that stopped a download half-way still opens and reads', async () => {
+    const { world, sam } = await startFamily();
+    await sam.tap('meal');
+    await sam.sync.now();
+    await world.addHistory(sam, 300);
+    fillStorage(sam, (key) => key.startsWith('entries/'));
+    await expect(sam.sync.now()).rejects.toThrow(SaveError);
+    const makeRoom = fillStorage(sam);
+    await sam.restart();
+    const opened = sam.state;
+    expect(await typesOn(sam)).toEqual(['meal']);
+    expect(sam.state).toBe(opened);
+    await expect(sam.sync.now()).rejects.toThrow(SaveError);
+    expect(sam.connection).toBe('storage-full');
+    makeRoom();
+    await sam.sync.now();
+    await expectInStep(sam);
+  });
+
   test.each(['preferences', 'outbox/'])('that refuses only %s adds no dog', async (refused) => {
     const { sam } = await startFamily();
     fillStorage(sam, (key) => key.startsWith(refused));

@@ -38,7 +38,7 @@ export class Log {
 
   /** Resolves once `store` holds what is in storage. */
   async open(): Promise<void> {
-    await this.transact(() => undefined);
+    await this.inspect(() => undefined);
   }
 
   /** The device's time, corrected by the server's when the two are more than a minute apart. */
@@ -48,16 +48,16 @@ export class Log {
 
   /** Live entries of live dogs, newest first. */
   read(query: EntryQuery = {}): Promise<LoggedEntry[]> {
-    return this.transact((contents) => readEntries(contents, query));
+    return this.inspect((contents) => readEntries(contents, query));
   }
 
   count(range: EntryRange = {}): Promise<EntryCounts> {
-    return this.transact((contents) => countEntries(contents, range));
+    return this.inspect((contents) => countEntries(contents, range));
   }
 
   /** Null when the entry or its dog has been deleted. */
   find(id: string): Promise<LoggedEntry | null> {
-    return this.transact(async (contents) => {
+    return this.inspect(async (contents) => {
       const entry = await findEntry(contents, id);
       return entry && !entry.deleted && contents.liveDogIds().has(entry.dogId) ? entry : null;
     });
@@ -98,7 +98,24 @@ export class Log {
 
   /** Runs `work` alone, saves what it changed, and only then shows it. `work` runs again if another tab got in first. */
   transact<Result>(work: (contents: Contents) => Result | Promise<Result>): Promise<Result> {
-    return this.enqueue(() => this.attempt(work));
+    return this.enqueue(() =>
+      this.attempt(async (contents) => {
+        const result = await work(contents);
+        if (await contents.save()) await this.publishSaved(contents);
+        return result;
+      }),
+    );
+  }
+
+  /** Reads without writing, so it works on a full store. Repairs that it finds necessary wait for the next save. */
+  inspect<Result>(question: (contents: Contents) => Result | Promise<Result>): Promise<Result> {
+    return this.enqueue(() =>
+      this.attempt(async (contents) => {
+        const answer = await question(contents);
+        if (contents.damage !== 'none') await this.publish(contents);
+        return answer;
+      }),
+    );
   }
 
   private reopenAfter(work: () => Promise<void>): Promise<void> {
@@ -118,9 +135,7 @@ export class Log {
   private async attempt<Result>(work: (contents: Contents) => Result | Promise<Result>): Promise<Result> {
     try {
       if (!this.contents) await this.publish((this.contents = await Contents.open(this.storage, this.identity)));
-      const result = await work(this.contents);
-      if (await this.contents.save()) await this.publishSaved(this.contents);
-      return result;
+      return await work(this.contents);
     } catch (error) {
       // Memory may now differ from storage, and storage is the truth.
       this.contents = null;

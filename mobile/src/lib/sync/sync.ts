@@ -55,7 +55,7 @@ export class Sync {
   }
 
   private async runOnce(): Promise<void> {
-    const household = await this.log.transact((contents) => contents.household);
+    const household = await this.log.inspect((contents) => contents.household);
     if (!household) return;
     try {
       const api = await this.openApi();
