@@ -114,3 +114,13 @@ for (const [colorScheme, width] of [
     expect(problems).toEqual([]);
   });
 }
+
+test('the app follows the phone into dark mode while it is open', async ({ world }) => {
+  const [sam] = (await world.family()).phones;
+  await openTab(sam, 'History');
+  await sam.emulateMedia({ colorScheme: 'dark' });
+  await openTab(sam, 'Home');
+  await expect(button(sam, 'Meal')).toHaveCSS('background-color', 'rgb(23, 33, 38)');
+  await button(sam, 'Pee accident').click();
+  await expect(button(sam, 'Kitchen')).toHaveCSS('background-color', 'rgb(23, 33, 38)');
+});

@@ -48,7 +48,7 @@ const config: ExpoConfig = {
   plugins: [
     // Plugins change native files from last to first, so this one sees what the others added.
     './plugins/with-native-settings.js',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT.text }],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -4,8 +4,8 @@ module.exports = {
   env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
   overrides: [
     {
-      // The router requires this index, which would otherwise run every component of the library at launch.
-      test: (file) => /react-native-web[\\/]dist[\\/]index\.js$/.test(file ?? ''),
+      // The router requires these indexes, which would otherwise run every component of their library at launch.
+      test: (file) => /react-native-(web.dist|screens.lib.module).index\.js$/.test(file ?? ''),
       plugins: [['@babel/plugin-transform-modules-commonjs', { lazy: () => true }]],
     },
   ],

@@ -22,10 +22,11 @@ const MEMBER_ROUTES = [
 ];
 
 export function App(): ReactNode {
-  const ready = useLog((snapshot) => snapshot.ready);
+  // Not the snapshot's `ready`: the router's first render is a transition, which would draw Home slowly and twice.
+  const [ready, setReady] = useState(false);
   const isMember = useLog((snapshot) => snapshot.membership !== null);
   const [unreadable, setUnreadable] = useState<Error | null>(null);
-  useEffect(() => void phone.log.open().catch(setUnreadable), []);
+  useEffect(() => void phone.log.open().then(() => setReady(true), setUnreadable), []);
   useEffect(() => (ready ? startServices() : undefined), [ready]);
 
   // A log that can't be read is not an empty one: Onboarding must not offer to start afresh.

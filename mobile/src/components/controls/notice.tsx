@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { radius, size, space, useColors } from '@/theme';
 import { Button } from './button';
 import type { Icon } from './icon';
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 180,
+    flexBasis: 180 * PixelRatio.getFontScale(),
     minHeight: size.target,
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,11 +6,6 @@ import { DateField } from './date-field';
 import { DateTimeField } from './date-time-field';
 import { TimeField } from './time-field';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 jest.mock('@/lib/clock-style', () => ({ uses12HourClock: jest.fn(() => false) }));
 
 const android = Platform.OS === 'android';

@@ -1,3 +1,4 @@
+import { FUTURE_TIME_MESSAGE } from '@potty/core/entry-time';
 import { needsSpot } from '@potty/core/entry-changes';
 import { noteField, spotNameField } from '@potty/core/fields';
 import { ENTRY_TYPES, type EntryFacts } from '@potty/core/records';
@@ -36,7 +37,7 @@ export function entrySchema(before: EntryFacts, now: () => number): typeof field
       context.addIssue({ code: 'custom', path: [field], message });
     // An untouched time may come from a clock that runs ahead of this one.
     if (values.occurredAt !== before.occurredAt && values.occurredAt > now()) {
-      refuse('occurredAt', "The time can't be in the future");
+      refuse('occurredAt', FUTURE_TIME_MESSAGE);
     }
     if (!needsSpot(values)) return;
     if (values.spotId === null) refuse('spotId', 'Choose where the accident happened');

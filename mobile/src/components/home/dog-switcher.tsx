@@ -123,7 +123,7 @@ const useStyles = themedStyles((colors) => ({
   switcher: { flexDirection: 'row', alignItems: 'center' },
   choices: { flexDirection: 'row', gap: 6 },
   choice: {
-    maxWidth: 200,
+    maxWidth: 170,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -1,7 +1,7 @@
 import { SESSIONS } from '@potty/core/dog-state';
 import type { DogStatus } from '@potty/core/dog-status';
 import { SNOOZE_LABEL, type DogStatusText } from '@potty/core/dog-status-text';
-import { formatDuration } from '@potty/core/time';
+import { formatDuration, HOUR } from '@potty/core/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,7 +11,7 @@ import { Text } from '@/components/controls/text';
 import { useLog } from '@/lib/hooks/use-log';
 import { cancelSnooze, snooze } from '@/lib/reminders/snooze';
 import { radius, space, themedStyles } from '@/theme';
-import { HERO_TEXT_SCALE } from './hero-frame';
+import { HERO_TEXT_SCALE, useHeroSize } from './hero-frame';
 import { reportFailure } from './home-actions';
 import { showSheet } from './home-state';
 
@@ -31,19 +31,25 @@ function HeroButton({ label, onPress }: { label: string; onPress: () => void }):
   );
 }
 
+/** Three of these share a line, and after so many hours the minutes no longer matter. */
+function roughDuration(elapsed: number): string {
+  return formatDuration(elapsed < 6 * HOUR ? elapsed : elapsed - (elapsed % HOUR));
+}
+
 function TimesSince({ dogId, now }: { dogId: string; now: number }): ReactNode {
   const styles = useStyles();
+  const variant = useHeroSize().lines > 1 ? 'tiny' : 'caption';
   const state = useLog((snapshot) => snapshot.states[dogId]);
   return (
     <View style={styles.times}>
       {(['pee', 'poop', 'meal'] as const).map((type) => {
         const entry = state?.[type];
-        const since = entry && formatDuration(now - entry.occurredAt);
+        const since = entry && roughDuration(now - entry.occurredAt);
         const label = since ? `Last ${type} ${since} ago` : `No ${type} logged yet`;
         return (
           <View key={type} accessible role="img" aria-label={label} style={styles.time}>
             <EntryIcon type={type} color="accent" size={16} />
-            <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.shrink}>
+            <Text variant={variant} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.shrink}>
               {since ?? '—'}
             </Text>
           </View>
@@ -123,7 +129,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   fill: { height: '100%', minWidth: 6, borderRadius: radius.pill, backgroundColor: colors.accentFill },
-  times: { flexDirection: 'row', gap: space.md },
+  times: { flexDirection: 'row', gap: 10 },
   time: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   shrink: { flexShrink: 1 },
 }));

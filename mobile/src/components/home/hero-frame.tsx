@@ -9,7 +9,8 @@ import { radius, space, useColors } from '@/theme';
 
 /** The hero's text grows this much with the phone's text size, and no more: the buttons must stay within reach. */
 export const HERO_TEXT_SCALE = 1.5;
-const HEIGHT = 148;
+const SPACING_HEIGHT = 68;
+const TEXT_HEIGHT = 80;
 const LINE_HEIGHT = 18;
 /** What the longest reminder line needs to stay on one line. */
 const ONE_LINE_WIDTH = 370;
@@ -19,7 +20,7 @@ export function useHeroSize(): { height: number; lines: number } {
   const { width, fontScale } = useWindowDimensions();
   const scale = Math.min(Math.max(fontScale, 1), HERO_TEXT_SCALE);
   const lines = width / scale < ONE_LINE_WIDTH ? 2 : 1;
-  return { height: Math.round((HEIGHT + (lines - 1) * LINE_HEIGHT) * scale), lines };
+  return { height: Math.round(SPACING_HEIGHT + (TEXT_HEIGHT + (lines - 1) * LINE_HEIGHT) * scale), lines };
 }
 
 interface BackdropProps {

@@ -106,7 +106,7 @@ const useStyles = themedStyles((colors) => {
       borderRadius: radius.card,
     },
     outside: { minHeight: 86, gap: 6, backgroundColor: colors.main },
-    accident: { ...outlined, minHeight: 54, flexDirection: 'row', gap: space.sm },
+    accident: { ...outlined, minHeight: 54, flexDirection: 'row', gap: 6, paddingHorizontal: 0 },
     routine: { ...outlined, minHeight: 58 },
     running: { ...outlined, minHeight: 58, borderColor: colors.accentEdge, backgroundColor: colors.accentTint },
     icons: { flexDirection: 'row' },

@@ -15,7 +15,7 @@ import { receiptText } from './receipt-text';
 
 /** An error stays until it is dismissed: it is the only sign that a tap was not saved. */
 const SHOWN_FOR = { saved: 5 * SECOND, undone: 2 * SECOND, error: null };
-const TEXT_SCALE = 1.4;
+const TEXT_SCALE = 1.2;
 
 function ToastButton({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
   return (

@@ -1,7 +1,6 @@
 import { Navigator } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Screen, ScreenContainer } from 'react-native-screens';
+import { Scene, Stage } from './scene';
 
 /** The current screen of the enclosing `Navigator`. Each mounts on its first visit, then keeps its state while hidden. */
 export function Scenes(): ReactNode {
@@ -11,23 +10,15 @@ export function Scenes(): ReactNode {
   if (!visited.includes(current?.key)) setVisited([...visited, current?.key]);
   return (
     <NavigationContent>
-      <ScreenContainer enabled hasTwoStates style={styles.fill}>
+      <Stage>
         {state.routes
           .filter((route) => visited.includes(route.key))
           .map((route) => (
-            <Screen
-              key={route.key}
-              enabled
-              freezeOnBlur
-              activityState={route === current ? 2 : 0}
-              style={StyleSheet.absoluteFill}
-            >
+            <Scene key={route.key} shown={route === current}>
               {descriptors[route.key]?.render()}
-            </Screen>
+            </Scene>
           ))}
-      </ScreenContainer>
+      </Stage>
     </NavigationContent>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -13,14 +13,14 @@ export function AdSlot({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   return (
     <Tappable testID="ad-slot" onPress={() => router.push('/paywall')} style={[styles.slot, style]}>
       <View style={styles.mark}>
-        <Text variant="tinyStrong" color="quiet">
+        <Text maxFontSizeMultiplier={1.3} variant="tinyStrong" color="quiet">
           Ad
         </Text>
       </View>
-      <Text variant="caption" color="quiet" style={styles.words}>
+      <Text maxFontSizeMultiplier={1.3} variant="caption" color="quiet" style={styles.words}>
         Know when the next break is due, and see the trend.
       </Text>
-      <Text variant="captionStrong" color="accent">
+      <Text maxFontSizeMultiplier={1.3} variant="captionStrong" color="accent">
         Premium
       </Text>
     </Tappable>

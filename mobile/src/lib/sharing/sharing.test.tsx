@@ -8,7 +8,6 @@ import { renderApp, seedFamily } from '../../../test/render-app';
 import { shareFile } from './share-file';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
 
 const SLOW = { timeout: 60_000 };
 

@@ -6,6 +6,9 @@ import { Field } from '@/components/controls/field';
 import { useLog } from '@/lib/hooks/use-log';
 import { useNames } from '@/lib/hooks/use-names';
 
+/** More than these would push the spots and times out of sight. */
+const MOST_WRAPPED = 6;
+
 interface DogChipsProps {
   label: string;
   role: 'checkbox' | 'radio' | 'button';
@@ -19,7 +22,7 @@ export function DogChips({ label, role, dogIds, chosen, onPress }: DogChipsProps
   const names = useNames();
   return (
     <Field label={label}>
-      <ChipRow label={label} role={role === 'radio' ? 'radiogroup' : 'group'}>
+      <ChipRow scroll={dogs.length > MOST_WRAPPED} label={label} role={role === 'radio' ? 'radiogroup' : 'group'}>
         {dogs.map(({ id, name, color }) => (
           <Chip
             key={id}
