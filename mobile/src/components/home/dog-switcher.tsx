@@ -9,11 +9,12 @@ import { IconButton } from '@/components/controls/icon-button';
 import { Tappable } from '@/components/controls/tappable';
 import { Text } from '@/components/controls/text';
 import { uses12HourClock } from '@/lib/clock-style';
-import { ALL_DOGS } from '@/lib/log/snapshot';
+import { useLog } from '@/lib/hooks/use-log';
+import { ALL_DOGS, selectedDogId } from '@/lib/log/snapshot';
 import { radius, space, themedStyles } from '@/theme';
 import { selectDog } from './home-actions';
 import { showSheet } from './home-state';
-import type { HomeDog } from './use-home-dogs';
+import { useHomeDogs } from './use-home-dogs';
 
 interface ChoiceProps {
   id: string;
@@ -60,8 +61,34 @@ const MoreButton = memo(function MoreButton({ list }: { list: boolean }): ReactN
   );
 });
 
-export function DogSwitcher({ dogs, selected }: { dogs: readonly HomeDog[]; selected: string }): ReactNode {
+/** The part that ticks, kept apart so that a tap doesn't render the scroller around it. */
+function Choices({ selected, onPlaced }: { selected: string } & Pick<ChoiceProps, 'onPlaced'>): ReactNode {
   const styles = useStyles();
+  const dogs = useHomeDogs();
+  const hour12 = uses12HourClock();
+  const all = <Choice id={ALL_DOGS} name="All dogs" selected={selected === ALL_DOGS} onPlaced={onPlaced} />;
+  return (
+    <View role="radiogroup" aria-label="Dog" style={styles.choices}>
+      {dogs.length > 2 && all}
+      {dogs.map(({ status, ...dog }) => (
+        <Choice
+          key={dog.id}
+          {...dog}
+          state={dogStatusText(status, hour12).short}
+          due={status.due}
+          selected={dog.id === selected}
+          onPlaced={onPlaced}
+        />
+      ))}
+      {dogs.length === 2 && all}
+    </View>
+  );
+}
+
+export function DogSwitcher(): ReactNode {
+  const styles = useStyles();
+  const selected = useLog(selectedDogId) ?? ALL_DOGS;
+  const hasSeveral = useLog(({ dogs }) => dogs.length > 1);
   const scroller = useRef<ScrollView>(null);
   const view = useRef({ selected, x: 0, width: 0, places: new Map<string, LayoutRectangle>() }).current;
   // Scrolls only as far as needed, so that a chip never slides away from under a finger.
@@ -84,8 +111,6 @@ export function DogSwitcher({ dogs, selected }: { dogs: readonly HomeDog[]; sele
     reveal();
   }, [selected, view, reveal]);
 
-  const hour12 = uses12HourClock();
-  const all = <Choice id={ALL_DOGS} name="All dogs" selected={selected === ALL_DOGS} onPlaced={onPlaced} />;
   return (
     <View testID="dog-switcher" style={styles.switcher}>
       <ScrollView
@@ -99,22 +124,9 @@ export function DogSwitcher({ dogs, selected }: { dogs: readonly HomeDog[]; sele
           reveal();
         }}
       >
-        <View role="radiogroup" aria-label="Dog" style={styles.choices}>
-          {dogs.length > 2 && all}
-          {dogs.map(({ status, ...dog }) => (
-            <Choice
-              key={dog.id}
-              {...dog}
-              state={dogStatusText(status, hour12).short}
-              due={status.due}
-              selected={dog.id === selected}
-              onPlaced={onPlaced}
-            />
-          ))}
-          {dogs.length === 2 && all}
-        </View>
+        <Choices selected={selected} onPlaced={onPlaced} />
       </ScrollView>
-      <MoreButton list={dogs.length > 1} />
+      <MoreButton list={hasSeveral} />
     </View>
   );
 }

@@ -9,9 +9,10 @@ import { AdSlot } from '@/components/premium/ad-slot';
 import { PermissionNotice } from '@/components/reminders/permission-notice';
 import { useLog } from '@/lib/hooks/use-log';
 import { size, space, themedStyles } from '@/theme';
+import { DogSwitcher } from './dog-switcher';
 import { Feed } from './feed';
+import { Hero } from './hero';
 import { LogGrid } from './log-grid';
-import { Overview } from './overview';
 import { SheetHost } from './sheet-host';
 import { SyncNotices } from './sync-notices';
 import { Toast } from './toast';
@@ -35,7 +36,8 @@ export function Home(): ReactNode {
   return (
     <View role="main" style={[styles.page, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={[styles.column, { paddingBottom }]}>
-        <Overview />
+        <DogSwitcher />
+        <Hero />
         <LogGrid />
         <SyncNotices />
         <PermissionNotice />

@@ -1,11 +1,12 @@
 import { SECOND } from '@potty/core/time';
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { Tappable } from '@/components/controls/tappable';
 import { Text } from '@/components/controls/text';
 import { useTabBarClearance } from '@/components/navigation/tab-bar-metrics';
 import { uses12HourClock } from '@/lib/clock-style';
 import { useNames } from '@/lib/hooks/use-names';
+import type { TapReceipt } from '@/lib/log/taps';
 import { phone } from '@/lib/this-phone';
 import { FLOATING_SHADOW, radius, size, space, themedStyles } from '@/theme';
 import { DogLine } from './dog-line';
@@ -27,6 +28,21 @@ function ToastButton({ label, onPress }: { label: string; onPress: () => void })
   );
 }
 
+function withReceipt(act: (receipt: TapReceipt) => void): void {
+  const { toast } = useHomeState.getState();
+  if (toast?.kind === 'saved') act(toast.receipt);
+}
+
+const SavedButtons = memo(function SavedButtons(): ReactNode {
+  return (
+    <>
+      <ToastButton label="Earlier" onPress={() => withReceipt((receipt) => showSheet({ kind: 'correct', receipt }))} />
+      <ToastButton label="Undo" onPress={() => withReceipt(undo)} />
+    </>
+  );
+});
+
+/** Stays mounted while hidden, so that a tap only has to fill in the words. */
 export function Toast(): ReactNode {
   const styles = useStyles();
   const toast = useHomeState((state) => state.toast);
@@ -48,30 +64,29 @@ export function Toast(): ReactNode {
 
   return (
     <View aria-live="polite" style={[styles.dock, { bottom }]}>
-      {toast && (
-        <View testID="toast" style={[styles.toast, toast.kind === 'error' && styles.error]}>
-          <View style={styles.words}>
-            {text && <DogLine dog={text.dogs} words={text.event} variant="small" maxFontSizeMultiplier={TEXT_SCALE} />}
-            {note ? (
-              <Text variant="tiny" color="quiet" numberOfLines={2} maxFontSizeMultiplier={TEXT_SCALE}>
-                {note}
-              </Text>
-            ) : null}
-            {toast.kind === 'error' && (
-              <Text role="alert" variant="caption" color="danger" maxFontSizeMultiplier={TEXT_SCALE}>
-                {toast.message}
-              </Text>
-            )}
-          </View>
-          {toast.kind === 'error' && <ToastButton label="OK" onPress={() => showToast(null)} />}
-          {toast.kind === 'saved' && (
-            <>
-              <ToastButton label="Earlier" onPress={() => showSheet({ kind: 'correct', receipt: toast.receipt })} />
-              <ToastButton label="Undo" onPress={() => undo(toast.receipt)} />
-            </>
+      <View testID="toast" style={[styles.toast, toast?.kind === 'error' && styles.error, !toast && styles.hidden]}>
+        <View style={styles.words}>
+          {toast?.kind === 'error' ? (
+            <Text role="alert" variant="caption" color="danger" maxFontSizeMultiplier={TEXT_SCALE}>
+              {toast.message}
+            </Text>
+          ) : (
+            <DogLine
+              dog={text ? text.dogs : ''}
+              words={text ? text.event : ''}
+              variant="small"
+              maxFontSizeMultiplier={TEXT_SCALE}
+            />
           )}
+          {note ? (
+            <Text variant="tiny" color="quiet" numberOfLines={2} maxFontSizeMultiplier={TEXT_SCALE}>
+              {note}
+            </Text>
+          ) : null}
         </View>
-      )}
+        {toast?.kind === 'error' && <ToastButton label="OK" onPress={() => showToast(null)} />}
+        {(!toast || toast.kind === 'saved') && <SavedButtons />}
+      </View>
     </View>
   );
 }
@@ -92,6 +107,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: FLOATING_SHADOW,
   },
+  hidden: { display: 'none' },
   error: { borderColor: colors.dangerEdge, backgroundColor: colors.dangerTint },
   words: { flex: 1, paddingVertical: space.xs },
   button: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.sm },

@@ -3,6 +3,7 @@ import { MINUTE, SECOND } from '@potty/core/time';
 import { focusManager, QueryObserver, type QueryClient } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
+import { afterPaint } from '../after-paint';
 import { ApiError } from '../api/errors';
 import { serverUrl } from '../api/server-url';
 import type { Phone } from '../phone';
@@ -67,7 +68,7 @@ export function keepInSync({ log, sync, account, identity }: Phone, queryClient:
   });
   const stops = [
     observer.subscribe(() => undefined),
-    log.onChange(syncNow),
+    log.onChange(() => afterPaint(syncNow)),
     log.store.subscribe(followMembership),
     sync.store.subscribe(followMembership),
     () => network.remove(),
