@@ -1,4 +1,5 @@
 import { formatClock } from '@potty/core/time';
+import { afterPaint } from '../src/lib/after-paint';
 import { LocalScheduler } from '../src/lib/reminders/local-scheduler';
 import { changeSettings } from '../src/lib/reminders/preferences';
 import { Reconciler } from '../src/lib/reminders/reconciler';
@@ -41,7 +42,7 @@ export class RemindingPhone {
   async settle() {
     do {
       await Promise.all(this.begun.splice(0));
-      await new Promise((resolve) => setTimeout(resolve));
+      await new Promise(afterPaint);
     } while (this.begun.length > 0);
   }
 

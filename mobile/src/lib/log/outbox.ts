@@ -35,6 +35,12 @@ export class Outbox {
     return [...this.winners.values()];
   }
 
+  /** Every waiting version of one record. */
+  versions(id: string): Change[] {
+    const changes = [...new Set(this.places.get(id))].flatMap((number) => this.values.get(number) ?? []);
+    return changes.filter(({ record }) => record.id === id);
+  }
+
   entries(): ReadonlyMap<string, LoggedEntry> {
     this.entryCache ??= new Map(
       this.latest().flatMap((change) => {

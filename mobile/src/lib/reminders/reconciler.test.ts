@@ -1,5 +1,6 @@
 import { DAY, MINUTE } from '@potty/core/time';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { afterPaint } from '../after-paint';
 import { at, moveToZone } from '../../../../core/test/reminder-scene';
 import { RemindingPhone } from '../../../test/reminding-phone';
 import { syncAll, TestPhone, TestWorld } from '../../../test/test-phones';
@@ -196,7 +197,7 @@ test('a slow run overtaken by a change leaves no stale reminder', async () => {
   await vi.waitFor(() => expect(slow).toHaveBeenCalled());
   await sam.tap('nap_start');
   void samRings.reconciler.run();
-  await new Promise((resolve) => setTimeout(resolve));
+  await new Promise(afterPaint);
   release();
   expect(await samRings.times()).toEqual([]);
 });

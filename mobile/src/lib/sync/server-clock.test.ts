@@ -73,3 +73,21 @@ test('an edit from a slow clock beats the version that it edits', async () => {
   await syncAll(phones);
   expect(await sam.log.read()).toMatchObject([{ note: 'Left some' }]);
 });
+
+test('an Undo from a clock far ahead holds when the upload before it arrives late', async () => {
+  const { sam, lee } = await startFamily();
+  sam.skew = HOUR;
+  const receipt = await sam.tap('meal', { at: sam.clock.now() - 2 * HOUR });
+  let deliverLate;
+  sam.intercept = (request, deliver) => {
+    if (request.method !== 'POST') return deliver();
+    [sam.intercept, deliverLate] = [null, deliver];
+    throw new Error('Timed out');
+  };
+  await expect(sam.sync.now()).rejects.toThrow();
+  await sam.taps.undo(receipt);
+  await sam.sync.now();
+  await deliverLate();
+  await syncAll([sam, lee]);
+  expect([await sam.log.read(), await lee.log.read()]).toEqual([[], []]);
+});

@@ -4,6 +4,7 @@ import { ApiError } from '../api/errors';
 import { compareVersions, type Change } from '../log/change';
 import type { Contents, Household } from '../log/contents';
 import type { Clock, Log } from '../log/log';
+import { isSafeToSend, restampFutureChanges } from './future-stamps';
 import { mergePage, mergeRecords, updateHousehold } from './merge';
 import { prepareToPutBack } from './put-back';
 import { learnServerClock } from './server-clock';
@@ -32,6 +33,8 @@ export class SyncRun {
     private readonly clock: Clock,
     private readonly api: ApiClient,
     private readonly household: Household,
+    /** Kept from run to run, so that a tap soon after a sync goes up without asking the time first. */
+    private readonly lastHeard: { serverTime: number },
     private readonly onProgress: (progress: Progress | null) => void,
   ) {}
 
@@ -46,11 +49,13 @@ export class SyncRun {
 
   private dueChanges(): Promise<Change[]> {
     return this.apply((contents) =>
-      waitingChanges(contents).filter(
-        // Entries are put back only once the server has listed those that it still has.
-        ({ kind, record, putBack, refusals }) =>
-          !(refusals && this.refusedIds.has(record.id)) && (this.caughtUp || !putBack || kind !== 'entry'),
-      ),
+      waitingChanges(contents)
+        .filter((change) => isSafeToSend(change, this.lastHeard.serverTime))
+        .filter(
+          // Entries are put back only once the server has listed those that it still has.
+          ({ kind, record, putBack, refusals }) =>
+            !(refusals && this.refusedIds.has(record.id)) && (this.caughtUp || !putBack || kind !== 'entry'),
+        ),
     );
   }
 
@@ -129,7 +134,9 @@ export class SyncRun {
     await this.apply(async (contents) => {
       await merge(contents, reply);
       await learnServerClock(contents, sample);
+      await restampFutureChanges(contents, reply.serverTime);
     });
+    this.lastHeard.serverTime = reply.serverTime;
   }
 
   private async unlessRefused(changes: readonly Change[], send: () => Promise<void>): Promise<void> {

@@ -32,6 +32,7 @@ export class Sync {
   readonly store: StoreApi<SyncStatus> = createStore<SyncStatus>(() => ({ connection: 'online', progress: null }));
   /** The member who asked to leave. The end of that membership is no removal, whichever call hears of it first. */
   leavingMemberId: string | null = null;
+  private readonly lastHeard = { serverTime: 0 };
   private running: Promise<unknown> = Promise.resolve();
   private next: Promise<void> | null = null;
 
@@ -61,7 +62,9 @@ export class Sync {
       const api = await this.openApi();
       // Android's own backup can bring the log to a new phone without its token.
       if (!api) return this.report('needs-code');
-      await new SyncRun(this.log, this.clock, api, household, (progress) => this.report('online', progress)).run();
+      await new SyncRun(this.log, this.clock, api, household, this.lastHeard, (progress) =>
+        this.report('online', progress),
+      ).run();
       this.report('online');
     } catch (error) {
       const { memberId, epoch } = this.log.store.getState().membership ?? {};

@@ -1,0 +1,43 @@
+/**
+ * The server counts a far-future `updatedAt` as an edit made on arrival, so two such uploads that overtake each other
+ * would swap their order. A phone therefore never sends one: it asks the server's time first, and stamps it again.
+ */
+import { MAX_CLOCK_LEAD } from '@potty/core/limits';
+import { SECOND } from '@potty/core/time';
+import type { Change } from '../log/change';
+import type { Contents } from '../log/contents';
+import { householdOf } from '../log/edits';
+import { pieceNumber } from '../log/piece';
+
+/** Edits of a version at the very limit step past it, a millisecond each. */
+const ROOM_FOR_EDITS = SECOND;
+
+export function isSafeToSend({ record }: Change, lastServerTime: number): boolean {
+  return record.updatedAt <= lastServerTime + MAX_CLOCK_LEAD + ROOM_FOR_EDITS;
+}
+
+async function syncedVersion(contents: Contents, change: Change): Promise<{ updatedAt: number } | undefined> {
+  const { id } = change.record;
+  if (change.kind !== 'entry') {
+    const { dogs, spots } = householdOf(contents);
+    return [...dogs, ...spots].find((record) => record.id === id);
+  }
+  const { serial } = change.record;
+  return serial === null ? undefined : (await contents.archive.load([pieceNumber(serial)]))[0]?.get(id);
+}
+
+/** The new stamp still beats the server's version, and every version that this phone may have sent. */
+export async function restampFutureChanges(contents: Contents, serverTime: number): Promise<void> {
+  const isSafe = (change: Change): boolean => isSafeToSend(change, serverTime);
+  for (const winner of contents.outbox.latest().filter((change) => !isSafe(change))) {
+    const { id } = winner.record;
+    const maybeSent = contents.outbox.versions(id).filter(isSafe);
+    const beaten = [await syncedVersion(contents, winner), ...maybeSent.map(({ record }) => record)];
+    const updatedAt = Math.max(serverTime, ...beaten.map((record) => (record?.updatedAt ?? 0) + 1));
+    contents.outbox.rewrite(id, (change) => {
+      if (change === winner) return { ...winner, record: { ...winner.record, updatedAt } } as Change;
+      return isSafe(change) ? change : null;
+    });
+    contents.entriesChanged = true;
+  }
+}
