@@ -211,11 +211,30 @@ test('a write that storage refuses is reported, and not shown as saved', async (
 
 test('a crash in one screen leaves the rest working', async ({ world }) => {
   const prepare = (context) =>
-    context.route(/history-screen.*\.js/, (route) => route.fulfill({ contentType: 'text/javascript', body: '' }));
+    context.route(/edit-entry-screen.*\.js/, (route) => route.fulfill({ contentType: 'text/javascript', body: '' }));
   const [sam] = (await world.family({ prepare, serviceWorkers: 'block' })).phones;
-  await sam.getByRole('tab', { name: 'History' }).click();
+  await button(sam, 'Water').click();
+  await feedRows(sam).click();
   await expect(sam.getByText("This screen couldn't open")).toBeVisible();
-  await sam.getByRole('tab', { name: 'Home' }).click();
+  await button(sam, 'Back').click();
   await button(sam, 'Meal').click();
-  await expect(feedRows(sam)).toHaveText([/Meal/]);
+  await expect(feedRows(sam)).toHaveText([/Meal/, /Water/]);
+});
+
+test('a finger that scrolls from a button, or holds it, logs nothing', async ({ world }) => {
+  const [sam] = (await world.family()).phones;
+  const devtools = await sam.context().newCDPSession(sam);
+  const { x, y } = await button(sam, 'Meal').boundingBox();
+  const touch = (type, ...offsets) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints: offsets.map((dy) => ({ x: x + 20, y: y + dy })) });
+  await touch('touchStart', 20);
+  await touch('touchMove', -60);
+  await touch('touchEnd');
+
+  await touch('touchStart', 20);
+  await expect(button(sam, '5 min ago')).toBeInViewport();
+  await touch('touchEnd');
+  await finishSheet(sam, 'Close');
+  await button(sam, 'Water').tap();
+  await expect(feedRows(sam)).toHaveText([/Water/]);
 });

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/components/navigation/lazy-screen';
-
-export default lazyScreen(async () => (await import('@/components/history/history-screen')).HistoryScreen);
+export { HistoryScreen as default } from '@/components/history/history-screen';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/components/navigation/lazy-screen';
-
-export default lazyScreen(async () => (await import('@/components/insights/insights-screen')).InsightsScreen);
+export { InsightsScreen as default } from '@/components/insights/insights-screen';

@@ -1,6 +1,6 @@
 import { entryLabel } from '@potty/core/labels';
 import type { EntryType, Outcome } from '@potty/core/records';
-import { formatClock, startOfDay } from '@potty/core/time';
+import { formatClock, HOUR } from '@potty/core/time';
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
@@ -16,13 +16,16 @@ import { useMinute } from '@/lib/hooks/use-now';
 import { ALL_DOGS, FEED_LENGTH, selectedDogId, type SyncState } from '@/lib/log/snapshot';
 import { space } from '@/theme';
 
+/** At 3 a.m., last evening needs no date. */
+const UNDATED_FOR = 18 * HOUR;
+
 /** Plain values, so that a new entry renders one row and not five. */
 interface FeedRowProps {
   id: string;
   type: EntryType;
   outcome: Outcome;
   time: string;
-  /** Null for today. */
+  /** Null when the time alone is clear. */
   day: string | null;
   timeWidth: number;
   title: string;
@@ -59,7 +62,7 @@ export function Feed(): ReactNode {
   const selected = useLog(selectedDogId);
   const recent = useLog((snapshot) => snapshot.recent);
   const names = useNames();
-  const today = startOfDay(useMinute());
+  const datedBefore = useMinute() - UNDATED_FOR;
   const hour12 = uses12HourClock();
   const timeWidth = (hour12 ? 58 : 42) * Math.min(useWindowDimensions().fontScale, 1.4);
   const all = selected === ALL_DOGS;
@@ -77,7 +80,7 @@ export function Feed(): ReactNode {
           key={id}
           {...{ id, type, outcome, timeWidth, syncState }}
           time={formatClock(occurredAt, hour12)}
-          day={occurredAt < today ? dayjs(occurredAt).format('D MMM') : null}
+          day={occurredAt < datedBefore ? dayjs(occurredAt).format('D MMM') : null}
           title={[all && names.dog(dogId), entryLabel({ type, outcome }), spotId && names.spot(spotId)]
             .filter(Boolean)
             .join(' · ')}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { EntryIcon } from '@/components/controls/entry-icon';
 import { Tappable } from '@/components/controls/tappable';
 import { Text } from '@/components/controls/text';
+import { useQuickPress } from '@/components/controls/use-quick-press';
 import { useLog } from '@/lib/hooks/use-log';
 import { radius, space, themedStyles } from '@/theme';
 import { hold, press, shownDogIds } from './home-actions';
@@ -30,11 +31,11 @@ interface LogButtonProps {
 function LogButton({ action, look, icon, secondIcon }: LogButtonProps): ReactNode {
   const styles = useStyles();
   const { icon: color, iconSize, ink, variant } = LOOKS[look];
+  const handlers = useQuickPress({ onPress: () => press(action), onLongPress: () => hold(action) });
   const first = <EntryIcon type={icon} color={color} size={iconSize} />;
   return (
     <Tappable
-      onPress={() => press(action)}
-      onLongPress={() => hold(action)}
+      {...handlers}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={() => hold(action)}
       style={[styles.button, styles[look]]}
