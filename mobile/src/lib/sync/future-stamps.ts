@@ -33,11 +33,11 @@ export async function restampFutureChanges(contents: Contents, serverTime: numbe
     const { id } = winner.record;
     const maybeSent = contents.outbox.versions(id).filter(isSafe);
     const beaten = [await syncedVersion(contents, winner), ...maybeSent.map(({ record }) => record)];
-    const updatedAt = Math.max(serverTime, ...beaten.map((record) => (record?.updatedAt ?? 0) + 1));
-    contents.outbox.rewrite(id, (change) => {
-      if (change === winner) return { ...winner, record: { ...winner.record, updatedAt } } as Change;
-      return isSafe(change) ? change : null;
-    });
+    let updatedAt = Math.max(serverTime, ...beaten.map((record) => (record?.updatedAt ?? 0) + 1));
+    // Older versions are stamped too, in order. Dropped, they could go before the one that replaces them is stored.
+    contents.outbox.rewrite(id, (change) =>
+      isSafe(change) ? change : ({ ...change, record: { ...change.record, updatedAt: updatedAt++ } } as Change),
+    );
     contents.entriesChanged = true;
   }
 }
