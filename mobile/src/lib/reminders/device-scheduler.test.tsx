@@ -1,4 +1,5 @@
 // First, so that it is in place when the library loads.
+import { FEW_FRAMES } from '../after-paint';
 import { deliver, system } from '../../../test/fake-notifications';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as BackgroundTask from 'expo-background-task';
@@ -38,10 +39,16 @@ let day = 9;
 let biscuit, juno;
 
 const at = (time) => new Date(`2026-06-${day}T${time}`).getTime();
-const settle = () => act(() => jest.advanceTimersByTimeAsync(0));
 const runTask = (name, data) => new Map(require('expo-task-manager').defineTask.mock.calls).get(name)({ data });
 const report = (response) => Notifications.addNotificationResponseReceivedListener.mock.calls[0][0](response);
 const ringsAt = (dogId) => system.pending.get(dogId)?.trigger.timestamp;
+
+/** Runs what waits for the paint, and leaves the clock where it was. */
+async function settle() {
+  const now = Date.now();
+  await act(() => jest.advanceTimersByTimeAsync(FEW_FRAMES));
+  jest.setSystemTime(now);
+}
 
 async function pee(dogId = biscuit) {
   await act(() => phone.taps.tap({ action: 'pee_outside', dogIds: [dogId] }));

@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { seedFamily } from '../../../test/render-app';
+import { FEW_FRAMES } from '../after-paint';
 import { ApiError } from '../api/errors';
 import { queryClient } from '../query-client';
 import { phone } from '../this-phone';
@@ -49,8 +50,8 @@ test('it syncs at the start, on news, on foreground, on regaining the network, a
   expect(await syncsAfter(() => {}, 125)).toBe(2);
 });
 
-test('a tap syncs at once, and is tried again while it is waiting', async () => {
-  expect(await syncsAfter(tap)).toBe(1);
+test('a tap syncs once it is drawn, and is tried again while it is waiting', async () => {
+  expect(await syncsAfter(tap, FEW_FRAMES / 1000)).toBe(1);
   expect(await syncsAfter(() => {}, 8)).toBeGreaterThanOrEqual(3);
 });
 
