@@ -1,6 +1,6 @@
 import { DAY } from './time';
 
-export const FUTURE_TIME_MESSAGE = "The time can't be in the future.";
+export const FUTURE_TIME_MESSAGE = "The time can't be in the future";
 
 /** An old time is allowed, but is more often a slip in the date picker. */
 export function oldTimeWarning(occurredAt: number, now: number): string | null {

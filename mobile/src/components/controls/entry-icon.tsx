@@ -28,7 +28,7 @@ function Poop({ size, color }: IconProps): ReactNode {
   );
 }
 
-export const ENTRY_ICONS: Record<EntryType, Icon> = {
+const ENTRY_ICONS: Record<EntryType, Icon> = {
   pee: Droplet,
   poop: Poop,
   meal: Bone,

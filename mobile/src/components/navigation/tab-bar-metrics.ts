@@ -3,7 +3,7 @@ import { space } from '@/theme';
 
 export const TAB_BAR_HEIGHT = 64;
 /** The least gap between the floating bar and the bottom of the screen. */
-export const TAB_BAR_OFFSET = space.sm;
+const TAB_BAR_OFFSET = space.sm;
 
 /** From the bottom of the screen to the bottom of the bar. */
 export function useTabBarBottom(): number {

@@ -1,5 +1,6 @@
 /** Changes to entries, dogs and spots. All work offline. Text arrives already checked by `@potty/core/fields`. */
 import { nextUpdatedAt } from '@potty/core/conflict';
+import { FUTURE_TIME_MESSAGE } from '@potty/core/entry-time';
 import { isPotty, type Dog, type EntryFacts, type Spot } from '@potty/core/records';
 import { distinctSpots, spotKey } from '@potty/core/spots';
 import type { Contents, Household } from './contents';
@@ -65,7 +66,7 @@ export class Edits {
   editEntry(id: string, changes: Partial<EntryFacts>): Promise<void> {
     return this.log.change(async (contents) => {
       const now = this.log.now();
-      if ((changes.occurredAt ?? now) > now) throw new Error("The time can't be in the future.");
+      if ((changes.occurredAt ?? now) > now) throw new Error(FUTURE_TIME_MESSAGE);
       if (changes.dogId) liveDog(contents, changes.dogId);
       const entry = await findEntry(contents, id);
       if (!entry || entry.deleted) throw new Error('This entry has been deleted.');

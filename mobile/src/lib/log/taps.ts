@@ -1,4 +1,5 @@
 /** Records taps on Home's buttons and on a notification's, and takes them back. */
+import { FUTURE_TIME_MESSAGE } from '@potty/core/entry-time';
 import type { Entry } from '@potty/core/records';
 import {
   buttonOf,
@@ -90,7 +91,7 @@ export class Taps {
 
   private async write(contents: Contents, request: TapRequest, now: number): Promise<TapReceipt> {
     const { action, at = now, spotName, skipOthers } = request;
-    if (at > now) throw new Error("The time can't be in the future.");
+    if (at > now) throw new Error(FUTURE_TIME_MESSAGE);
     if (isAccident(action) && spotName === undefined) throw new Error('Choose where the accident happened.');
     const { memberId } = householdOf(contents);
     const { states } = await readRecent(contents);
