@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
 import { TestServer } from './test-server';
 
+/** Longer than the app waits for a paint. */
+const AFTER_PAINT = 100;
 const DOG_COLORS = ['#147AA3', '#8659C4', '#BC5514', '#35804F', '#C4407F'];
 
 /** A 24-hour phone in UTC, so that `world.setTime('2026-06-10T10:00Z')` shows as 10:00. */
@@ -99,7 +101,11 @@ class World {
     // A request answered between the two moves would make a phone correct its clock.
     let release;
     this.server.gate = new Promise((resolve) => (release = resolve));
-    for (const { clock } of this.contexts) await (jump > 0 ? clock.fastForward(jump) : clock.setSystemTime(time));
+    for (const { clock } of this.contexts) {
+      // What waits for the paint, such as setting a reminder, happens before the time passes, as it would in life.
+      await clock.runFor(AFTER_PAINT);
+      await (jump > AFTER_PAINT ? clock.fastForward(jump - AFTER_PAINT) : clock.setSystemTime(time));
+    }
     this.server.clockOffset += jump;
     release();
   }
