@@ -11,13 +11,14 @@ import type { Log } from '../log/log';
 import { reminderInput, settingsOf } from './preferences';
 import type { ReminderState } from './reminder-store';
 import type { Reminder, ReminderScheduler } from './scheduler';
+import { noticeTimeZone } from './time-zone';
 
 /** Setting a reminder again this close to its time could ring it twice. */
 const ABOUT_TO_RING = 2 * SECOND;
 /** How long the dog's next reminder waits for the system to deliver one that is due. */
 const DELIVERY_GRACE = MINUTE;
 
-export interface ReconcilerParts {
+interface ReconcilerParts {
   log: Log;
   scheduler: ReminderScheduler;
   store: StoreApi<ReminderState>;
@@ -77,6 +78,7 @@ export class Reconciler {
 
   private async runOnce(renew: boolean): Promise<void> {
     const { log, scheduler } = this.parts;
+    noticeTimeZone();
     // A log that cannot be read throws here, rather than looking empty and cancelling everything.
     await log.open();
     await this.refreshEstimates();
