@@ -1,9 +1,9 @@
 import { formatClock } from '@potty/core/time';
 import dayjs from 'dayjs';
 import { uses12HourClock } from '@/lib/clock-style';
-import { dayOf, minutesOf, onPlainDay, timeOf } from './wall-clock';
+import { dayOf, minutesOf, onPlainDay } from './wall-clock';
 
-export type PickerMode = 'date' | 'time';
+type PickerMode = 'date' | 'time';
 
 export interface PickerProps {
   mode: PickerMode;
@@ -17,21 +17,35 @@ export interface PickerProps {
   invalid?: boolean;
 }
 
-export function toPickerDate(mode: PickerMode, value: string): Date {
-  if (!value) return new Date();
-  return mode === 'date' ? dayjs(value).toDate() : onPlainDay(minutesOf(value));
+interface SystemPickerProps {
+  mode: PickerMode;
+  value: Date;
+  maximumDate: Date | undefined;
+  timeZoneName: string | undefined;
+  onValueChange: (event: unknown, date: Date) => void;
 }
 
-export function fromPickerDate(mode: PickerMode, date: Date): string {
-  return mode === 'date' ? dayOf(date.getTime()) : timeOf(date.getTime());
-}
-
-export function lastPickerDate(max: string | undefined): Date | undefined {
-  return max ? dayjs(max).endOf('day').toDate() : undefined;
+/**
+ * The system's picker deals in instants, and Hermes gives every past date the zone's present offset, which the system
+ * does not. So that the two agree, a time travels in GMT, and a day as its noon.
+ */
+export function systemPickerProps({ mode, value, onChange, max }: PickerProps): SystemPickerProps {
+  const isTime = mode === 'time';
+  return {
+    mode,
+    value: isTime
+      ? new Date(`2001-01-15T${value}:00Z`)
+      : dayjs(value || undefined)
+          .hour(12)
+          .toDate(),
+    maximumDate: max ? dayjs(max).endOf('day').toDate() : undefined,
+    timeZoneName: isTime ? 'GMT' : undefined,
+    onValueChange: (_event, date) => onChange(isTime ? date.toISOString().slice(11, 16) : dayOf(date.getTime())),
+  };
 }
 
 export function describeValue(mode: PickerMode, value: string): string {
   if (!value) return 'Choose a date';
-  const date = toPickerDate(mode, value);
-  return mode === 'date' ? dayjs(date).format('MMM D, YYYY') : formatClock(date.getTime(), uses12HourClock());
+  if (mode === 'date') return dayjs(value).format('MMM D, YYYY');
+  return formatClock(onPlainDay(minutesOf(value)).getTime(), uses12HourClock());
 }

@@ -27,7 +27,7 @@ test('a date and a time are picked apart, and each keeps the other', () => {
   date.onValueChange({}, new Date(2026, 5, 8));
   expect(onChange).toHaveBeenLastCalledWith(new Date(2026, 5, 8, 20, 30, 42, 123).getTime());
 
-  systemPicker('Time').onValueChange({}, new Date(2030, 0, 1, 7, 5));
+  systemPicker('Time').onValueChange({}, new Date('2030-01-01T07:05Z'));
   expect(onChange).toHaveBeenLastCalledWith(new Date(2026, 5, 10, 7, 5).getTime());
 });
 
@@ -37,6 +37,12 @@ test('confirming the time that was offered keeps the exact instant', () => {
   const time = systemPicker('Time');
   time.onValueChange({}, time.value);
   expect(onChange).toHaveBeenLastCalledWith(INSTANT);
+});
+
+test("what the system's picker shows does not depend on the zone's past offsets", () => {
+  render(<DateTimeField label="When" value={INSTANT} onChange={jest.fn()} />);
+  expect(systemPicker('Time')).toMatchObject({ timeZoneName: 'GMT', value: new Date('2001-01-15T20:30Z') });
+  expect(systemPicker('Date')).toMatchObject({ timeZoneName: undefined, value: new Date(2026, 5, 10, 12) });
 });
 
 test('an empty date can be set', () => {

@@ -4,25 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { space, useColors, useScheme } from '@/theme';
 import { useInputStyles } from './field';
 import { PickerButton } from './picker-button';
-import { fromPickerDate, lastPickerDate, type PickerProps, toPickerDate } from './picker-value';
+import { type PickerProps, systemPickerProps } from './picker-value';
+import { dayOf } from './wall-clock';
 
 /** iOS: the system's compact picker, which follows the 12 or 24-hour setting by itself. */
 export function Picker(props: PickerProps): ReactNode {
-  const { mode, label, value, onChange, max, invalid } = props;
+  const { label, value, onChange, invalid } = props;
   const input = useInputStyles();
   const colors = useColors();
   const scheme = useScheme();
   // The system picker cannot be empty, so the first press sets today.
-  if (!value) return <PickerButton {...props} onPress={() => onChange(fromPickerDate(mode, new Date()))} />;
+  if (!value) return <PickerButton {...props} onPress={() => onChange(dayOf(Date.now()))} />;
   return (
     <View style={[input.box, styles.box, invalid && input.invalid]}>
       <DateTimePicker
+        {...systemPickerProps(props)}
         accessibilityLabel={label}
-        mode={mode}
         display="compact"
-        value={toPickerDate(mode, value)}
-        maximumDate={lastPickerDate(max)}
-        onValueChange={(_event, date) => onChange(fromPickerDate(mode, date))}
         themeVariant={scheme}
         accentColor={colors.accent}
       />
