@@ -2,7 +2,7 @@
 import * as schemas from '@potty/core/api';
 import type { Dog, Member, Spot } from '@potty/core/records';
 import * as z from 'zod';
-import { ApiError, UnreachableError } from './errors';
+import { ApiError, NoAddressError, UnreachableError } from './errors';
 import type { ApiRequest, Transport } from './transport';
 
 const toText = (time: number): string => z.encode(schemas.instant, time);
@@ -74,7 +74,7 @@ export class ApiClient {
     body?: unknown,
   ): Promise<Reply> {
     const response = await this.transport({ method, path, token: this.token, body }).catch((error: unknown) => {
-      throw new UnreachableError(error);
+      throw error instanceof NoAddressError ? error : new UnreachableError(error);
     });
     if (response.status < 300) {
       const parsed = reply.safeParse(response.body);

@@ -7,6 +7,13 @@ export class UnreachableError extends Error {
   }
 }
 
+/** A fault of the build, which no connection can cure. */
+export class NoAddressError extends Error {
+  constructor() {
+    super('This build has no server address. Set EXPO_PUBLIC_API_URL and build it again.');
+  }
+}
+
 /** Our own server's error, with its message. */
 export class ApiError extends Error {
   constructor(
