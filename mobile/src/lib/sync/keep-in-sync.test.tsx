@@ -50,6 +50,15 @@ test('it syncs at the start, on news, on foreground, on regaining the network, a
   expect(await syncsAfter(() => {}, 125)).toBe(2);
 });
 
+test('a network that is reported again unchanged starts no sync', async () => {
+  const report = (state) => syncsAfter(() => lastListener(addNetworkStateListener)(state));
+  const wifi = { type: 'WIFI', isConnected: true, isInternetReachable: false };
+  expect(await report(wifi)).toBe(1);
+  expect(await report({ ...wifi })).toBe(0);
+  expect(await report({ ...wifi, isInternetReachable: true })).toBe(1);
+  expect(await report({ ...wifi, isInternetReachable: true, type: 'CELLULAR' })).toBe(1);
+});
+
 test('a tap syncs once it is drawn, and is tried again while it is waiting', async () => {
   expect(await syncsAfter(tap, FEW_FRAMES / 1000)).toBe(1);
   expect(await syncsAfter(() => {}, 8)).toBeGreaterThanOrEqual(3);

@@ -61,7 +61,15 @@ export function keepInSync({ log, sync, account, identity }: Phone, queryClient:
     hub?.connectNow();
   }
 
-  const network = addNetworkStateListener(({ isConnected }) => (isConnected ? wake() : syncNow()));
+  let lastNetwork = '';
+  const network = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+    // Android repeats the state whenever anything about the network changes, such as the strength of its signal.
+    const current = [type, isConnected, isInternetReachable].join();
+    if (current === lastNetwork) return;
+    lastNetwork = current;
+    if (isConnected) wake();
+    else syncNow();
+  });
   const appState = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
     if (state === 'active') wake();
