@@ -1,10 +1,19 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useColors } from '@/theme';
+import { ResumeGate } from '@/components/onboarding/resume-gate';
+import { useColors, useScheme } from '@/theme';
 
 export function RootStack({ children }: { children: ReactNode }): ReactNode {
-  const contentStyle = { backgroundColor: useColors().page };
-  return <Stack screenOptions={{ headerShown: false, contentStyle }}>{children}</Stack>;
+  // The stack paints this behind its screens, where a swipe back shows it. The router's own is light in dark mode too.
+  const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const colors = { ...theme.colors, background: useColors().page };
+  return (
+    <ThemeProvider value={{ ...theme, colors }}>
+      <ResumeGate>
+        <Stack screenOptions={{ headerShown: false }}>{children}</Stack>
+      </ResumeGate>
+    </ThemeProvider>
+  );
 }
 
 export const RootScreen = Stack.Screen;

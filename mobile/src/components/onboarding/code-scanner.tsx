@@ -6,7 +6,7 @@ import { BLACK, radius } from '@/theme';
 import { prepareScanner } from './prepare-scanner';
 import { scannedCode } from './typed-code';
 
-export interface CodeScannerProps {
+interface CodeScannerProps {
   onCode: (code: string) => void;
   onUnavailable: (reason: string) => void;
 }

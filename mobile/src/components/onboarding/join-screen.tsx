@@ -10,6 +10,7 @@ import { ErrorNotice } from '@/components/controls/error-notice';
 import { Screen } from '@/components/controls/screen';
 import { Text } from '@/components/controls/text';
 import { useFamily } from '@/components/family/use-family';
+import { goBack } from '@/components/navigation/go-back';
 import { haptics } from '@/lib/haptics';
 import { useSyncStatus } from '@/lib/hooks/use-log';
 import { phone } from '@/lib/this-phone';
@@ -53,7 +54,8 @@ export function JoinScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Join family">
+    // An invite link may have opened this with nothing behind it, and Home is closed to someone with no family.
+    <Screen title="Join family" onBack={() => goBack(me ? '/' : '/onboarding')}>
       <Text variant="small" color="quiet">
         {forgotten
           ? 'The server no longer knows this phone. Your log is safe here: enter the family code to share it again.'
