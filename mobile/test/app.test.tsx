@@ -85,6 +85,6 @@ describe('every route renders', () => {
     if (url === '/join' || url === '/onboarding') await phone.log.erase();
     renderApp(url);
     expect(await screen.findAllByText(text, {}, { timeout: 5000 })).not.toHaveLength(0);
-    jest.advanceTimersByTime(1000);
+    await act(() => jest.advanceTimersByTimeAsync(1000));
   });
 });
