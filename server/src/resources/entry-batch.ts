@@ -3,11 +3,12 @@ import { compareEntryVersions } from '@potty/core/conflict';
 import { MAX_CLOCK_LEAD } from '@potty/core/limits';
 import type { EntryFacts } from '@potty/core/records';
 import type * as z from 'zod';
-import { flag, type DroppedEntryRow, type EntryRow, type Tables } from '../database/tables';
+import { flag, type DroppedEntryRow, type EntryRow } from '../database/tables';
 import { showEntry } from '../http/replies';
 import { storeEntries } from './entry-rows';
 import type { FamilyChange } from './family-change';
-import { addMember, findMember } from './members';
+import { addMember } from './members';
+import { findRow, findRows } from './rows';
 import { withBelievableTime } from './versions';
 
 export type EntryResult = z.input<typeof batchReply>['results'][number];
@@ -41,10 +42,10 @@ export class EntryBatch {
     const ids = uploads.map((upload) => upload.id);
     const dogIds = uploads.map((upload) => upload.dogId);
     const spotIds = uploads.flatMap((upload) => upload.spotId ?? []);
-    this.dogs = await this.find('dogs', dogIds);
-    this.spots = await this.find('spots', spotIds);
-    this.stored = await this.find('entries', ids);
-    this.dropped = await this.find('droppedEntries', ids);
+    this.dogs = await findRows(this.change, 'dogs', dogIds);
+    this.spots = await findRows(this.change, 'spots', spotIds);
+    this.stored = await findRows(this.change, 'entries', ids);
+    this.dropped = await findRows(this.change, 'droppedEntries', ids);
   }
 
   async apply(upload: EntryUpload): Promise<EntryResult> {
@@ -103,25 +104,10 @@ export class EntryBatch {
     // A phone may edit such an entry before it hears of the restore.
     const isPutBack = this.restoredAt !== null && Math.min(occurredAt, updatedAt) <= this.restoredAt + MAX_CLOCK_LEAD;
     if (!firstLoggedBy || !isPutBack) return this.callerId;
-    if (!this.knownAuthors.has(firstLoggedBy.id) && !(await findMember(this.change, firstLoggedBy.id))) {
+    if (!this.knownAuthors.has(firstLoggedBy.id) && !(await findRow(this.change, 'members', firstLoggedBy.id))) {
       await addMember(this.change, { ...firstLoggedBy, tokenHash: null, joinedWithCode: null });
     }
     this.knownAuthors.add(firstLoggedBy.id);
     return firstLoggedBy.id;
-  }
-
-  private async find<Table extends 'dogs' | 'spots' | 'entries' | 'droppedEntries'>(
-    table: Table,
-    ids: string[],
-  ): Promise<Map<string, Tables[Table]>> {
-    if (ids.length === 0) return new Map();
-    const rows = await this.change.trx
-      // Kysely cannot follow a table given as a type parameter. All four have these two columns.
-      .selectFrom(table as 'droppedEntries')
-      .selectAll()
-      .where('familyId', '=', this.change.family.id)
-      .where('id', 'in', [...new Set(ids)])
-      .execute();
-    return new Map(rows.map((row) => [row.id, row as Tables[Table]]));
   }
 }

@@ -7,6 +7,7 @@ import { forbidden, notFound, parse } from '../http/errors';
 import { showMember } from '../http/replies';
 import { regenerateCode } from './codes';
 import { changeFamily, type FamilyChange } from './family-change';
+import { findRow } from './rows';
 
 const memberParams = z.object({ memberId: id });
 
@@ -28,17 +29,8 @@ export async function addMember(
   return member;
 }
 
-export function findMember({ trx, family }: FamilyChange, memberId: string): Promise<MemberRow | undefined> {
-  return trx
-    .selectFrom('members')
-    .selectAll()
-    .where('familyId', '=', family.id)
-    .where('id', '=', memberId)
-    .executeTakeFirst();
-}
-
 async function requireMember(change: FamilyChange, memberId: string): Promise<MemberRow> {
-  const member = await findMember(change, memberId);
+  const member = await findRow(change, 'members', memberId);
   if (!member) throw notFound('Your family has no such member');
   return member;
 }

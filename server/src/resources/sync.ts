@@ -4,29 +4,17 @@ import { ENTRY_TYPES, type Dog } from '@potty/core/records';
 import type { FastifyInstance } from 'fastify';
 import type * as z from 'zod';
 import type { Context } from '../context';
-import type { EntryRow, MemberRow, Queries } from '../database/tables';
+import type { EntryRow, Queries } from '../database/tables';
 import { familyOf, type Caller } from '../http/auth';
 import { parse } from '../http/errors';
 import { iso, serverStamp, showDog, showEntry, showFamily, showMember, showSpot } from '../http/replies';
-import { dogsChangedAfter } from './dogs';
-import { spotsChangedAfter } from './spots';
+import { BEFORE_EVERYTHING, rosterRows } from './rows';
 
-export const PAGE_SIZE = 1000;
+const PAGE_SIZE = 1000;
 /** As many as Home's feed shows. */
 const FEED_LENGTH = 5;
-const BEFORE_EVERYTHING = -1;
 
 type Page = Omit<z.input<typeof syncReply>, keyof ReturnType<typeof serverStamp>>;
-
-function membersChangedAfter(trx: Queries, familyId: string, since: number): Promise<MemberRow[]> {
-  return trx
-    .selectFrom('members')
-    .selectAll()
-    .where('familyId', '=', familyId)
-    .where('changedAt', '>', since)
-    .orderBy('seniority')
-    .execute();
-}
 
 /** What Home needs of a dog: its latest entry of each type, and its latest few of all. */
 async function latestEntriesOf(trx: Queries, dog: Dog): Promise<EntryRow[]> {
@@ -66,9 +54,9 @@ async function readPage(trx: Queries, caller: Caller, since: number): Promise<Pa
 
   // These run ahead of the cursor, so that no entry arrives before its dog, spot or author.
   const rosterChanged = family.rosterChangedAt > since;
-  const members = rosterChanged ? await membersChangedAfter(trx, family.id, since) : [];
-  const dogs = rosterChanged ? await dogsChangedAfter(trx, family.id, since) : [];
-  const spots = rosterChanged ? await spotsChangedAfter(trx, family.id, since) : [];
+  const members = rosterChanged ? await rosterRows(trx, 'members', family.id, since) : [];
+  const dogs = rosterChanged ? await rosterRows(trx, 'dogs', family.id, since) : [];
+  const spots = rosterChanged ? await rosterRows(trx, 'spots', family.id, since) : [];
 
   if (hasMore && since === BEFORE_EVERYTHING) {
     for (const dog of dogs.filter(({ deletedAt }) => deletedAt === null)) {
