@@ -7,6 +7,7 @@ import Fastify, { LogController, type FastifyInstance, type FastifyRequest, type
 import type { Context } from './context';
 import type { Database } from './database/database';
 import { loadIdentity } from './database/identity';
+import { Housekeeper } from './housekeeper';
 import { authenticate } from './http/auth';
 import { errorHandler, invalid, notFound } from './http/errors';
 import { isPageVisit, serveWebApp } from './http/web-app';
@@ -46,7 +47,7 @@ async function parseBody(_request: FastifyRequest, text: string): Promise<unknow
   }
 }
 
-function apiRoutes(api: FastifyInstance, context: Context, hub: Hub): void {
+function apiRoutes(api: FastifyInstance, context: Context, hub: Hub, housekeeper: Housekeeper): void {
   api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
   api.get('/health', async () => {
     await context.database.queries.selectFrom('server').select('id').execute();
@@ -58,7 +59,7 @@ function apiRoutes(api: FastifyInstance, context: Context, hub: Hub): void {
     members.decorateRequest('caller');
     members.addHook('onRequest', authenticate(context));
     for (const routes of [familyRoutes, memberRoutes, dogRoutes, spotRoutes, entryRoutes, syncRoutes]) {
-      routes(members, context);
+      routes(members, context, housekeeper);
     }
     hubRoutes(members, hub);
   });
@@ -101,7 +102,8 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     threshold: COMPRESS_FROM_BYTES,
     globalDecompression: false,
   });
-  app.register(async (api) => apiRoutes(api, context, hub));
+  const housekeeper = new Housekeeper(context, app.log);
+  app.register(async (api) => apiRoutes(api, context, hub, housekeeper));
   if (webRoot) serveWebApp(app, webRoot);
   app.setNotFoundHandler(async (request, reply) => {
     if (webRoot && isPageVisit(request)) return reply.sendFile('index.html');
@@ -120,7 +122,10 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     stopListening();
     cutOff = setTimeout(() => app.server.closeAllConnections(), CLOSING_GRACE);
   });
-  app.addHook('onClose', async () => clearTimeout(cutOff));
+  app.addHook('onClose', async () => {
+    clearTimeout(cutOff);
+    await housekeeper.stop();
+  });
 
   await app.ready();
   return app;

@@ -33,7 +33,8 @@ export async function serve(settings: Settings, webRoot: string): Promise<void> 
       logger: { level: 'warn', stream: process.stderr },
     });
     const stopRequested = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-    const address = await app.listen({ port: settings.port, host: settings.host }).catch((error) => {
+    const address = await app.listen({ port: settings.port, host: settings.host }).catch(async (error) => {
+      await app.close();
       throw new Error(explainListenFailure(error, settings), { cause: error });
     });
     console.log(`Puppy Potty Log is listening on ${address}${hasWebApp ? '' : ' (API only: no web build found)'}`);

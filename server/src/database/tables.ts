@@ -27,6 +27,8 @@ export interface FamilyRow extends Family {
   /** The stamp of the last change to a member, dog or spot, so that most syncs need not look at them. */
   rosterChangedAt: number;
   nextSerial: number;
+  /** Whether rows of a deleted dog, or of the whole family, are still to be erased. */
+  erasing: Flag;
 }
 
 export interface MemberRow extends Omit<Member, 'removed'>, Stamped {

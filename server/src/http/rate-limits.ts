@@ -26,22 +26,26 @@ export function networkOf(forwarded: string): string {
   return `${groups.slice(0, 4).join(':')}::/64`;
 }
 
+export async function forgetOldAttempts({ database, now }: Context): Promise<void> {
+  await database.queries.deleteFrom('attempts').where('expiresAt', '<=', now()).execute();
+}
+
 /**
  * Runs `work` in a transaction unless the address has used up the limit. `work` calls `count` to use one attempt.
  * An address's attempts run one at a time, so sending many at once gains nothing.
  */
 export async function writeWithinLimit<T>(
-  { database, now }: Context,
+  context: Context,
   limit: Limit,
   address: string,
   work: (trx: Queries, announce: Announce, count: () => Promise<void>) => Promise<T>,
 ): Promise<T> {
-  const time = now();
+  const time = context.now();
   const bucket = `${limit.what} ${networkOf(address)}`;
   const expiresAt = time + MINUTE;
-  await database.queries.deleteFrom('attempts').where('expiresAt', '<=', time).execute();
+  await forgetOldAttempts(context);
 
-  return database.write(async (trx, announce) => {
+  return context.database.write(async (trx, announce) => {
     const locked = await trx
       .insertInto('attempts')
       .values({ bucket, times: '[]', expiresAt })

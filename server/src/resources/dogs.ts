@@ -6,9 +6,10 @@ import { HOUR } from '@potty/core/time';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context';
+import type { Housekeeper } from '../housekeeper';
 import { invalid, parse } from '../http/errors';
 import { showDog } from '../http/replies';
-import { dropEntriesOf } from './dropped-entries';
+import { takeErasingStep } from './erasing';
 import { changeFamily, type FamilyChange } from './family-change';
 import { rosterRows } from './rows';
 import { VersionedRecords } from './versioned-records';
@@ -33,11 +34,11 @@ async function saveDog(change: FamilyChange, dogId: string, body: z.output<typeo
 
 async function deleteDog(change: FamilyChange, dogId: string): Promise<Dog> {
   const dog = await dogs.delete(change, dogId);
-  await dropEntriesOf(change, dogId);
+  await takeErasingStep(change);
   return dog;
 }
 
-export function dogRoutes(app: FastifyInstance, context: Context): void {
+export function dogRoutes(app: FastifyInstance, context: Context, housekeeper: Housekeeper): void {
   app.get('/families/:familyId/dogs', async ({ caller }) => {
     const rows = await rosterRows(context.database.queries, 'dogs', caller.familyId);
     return rows.filter((dog) => dog.deletedAt === null).map(showDog);
@@ -51,6 +52,8 @@ export function dogRoutes(app: FastifyInstance, context: Context): void {
 
   app.delete('/families/:familyId/dogs/:dogId', async (request) => {
     const { dogId } = parse(dogParams, request.params);
-    return showDog(await changeFamily(context, request.caller, (change) => deleteDog(change, dogId)));
+    const dog = await changeFamily(context, request.caller, (change) => deleteDog(change, dogId));
+    housekeeper.wake();
+    return showDog(dog);
   });
 }

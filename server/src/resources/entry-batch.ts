@@ -6,6 +6,7 @@ import type * as z from 'zod';
 import { flag, type DroppedEntryRow, type EntryRow } from '../database/tables';
 import { showEntry } from '../http/replies';
 import { storeEntries } from './entry-rows';
+import { dropLeftovers } from './erasing';
 import type { FamilyChange } from './family-change';
 import { addMember } from './members';
 import { findRow, findRows } from './rows';
@@ -42,6 +43,7 @@ export class EntryBatch {
     const ids = uploads.map((upload) => upload.id);
     const dogIds = uploads.map((upload) => upload.dogId);
     const spotIds = uploads.flatMap((upload) => upload.spotId ?? []);
+    if (this.change.family.erasing && ids.length > 0) await dropLeftovers(this.change, ids);
     this.dogs = await findRows(this.change, 'dogs', dogIds);
     this.spots = await findRows(this.change, 'spots', spotIds);
     this.stored = await findRows(this.change, 'entries', ids);

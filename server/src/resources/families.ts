@@ -55,6 +55,7 @@ async function createFamily(context: Context, { tokenHash, displayName, address 
       lastChangeAt: 0,
       rosterChangedAt: 0,
       nextSerial: 0,
+      erasing: 0,
     };
     await trx.insertInto('families').values(family).execute();
     const change = new FamilyChange(trx, family, family.createdAt);

@@ -3,9 +3,11 @@ import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context';
 import { flag, type MemberRow } from '../database/tables';
+import type { Housekeeper } from '../housekeeper';
 import { forbidden, notFound, parse } from '../http/errors';
 import { showMember } from '../http/replies';
 import { regenerateCode } from './codes';
+import { endFamily } from './erasing';
 import { changeFamily, type FamilyChange } from './family-change';
 import { findRow } from './rows';
 
@@ -60,7 +62,7 @@ async function leave(change: FamilyChange, memberId: string): Promise<void> {
     .orderBy('seniority')
     .limit(1)
     .executeTakeFirst();
-  if (!longestStanding) await trx.deleteFrom('families').where('id', '=', family.id).execute();
+  if (!longestStanding) await endFamily(change);
   else if (family.createdBy === memberId) family.createdBy = longestStanding.id;
 }
 
@@ -71,7 +73,7 @@ async function remove(change: FamilyChange, memberId: string): Promise<void> {
   await regenerateCode(change);
 }
 
-export function memberRoutes(app: FastifyInstance, context: Context): void {
+export function memberRoutes(app: FastifyInstance, context: Context, housekeeper: Housekeeper): void {
   app.patch('/members/:memberId', async (request) => {
     const { memberId } = parse(memberParams, request.params);
     if (memberId !== request.caller.memberId) throw forbidden('You can change only your own name');
@@ -91,6 +93,7 @@ export function memberRoutes(app: FastifyInstance, context: Context): void {
       if (change.family.createdBy !== caller.memberId) throw forbidden("Only the family's creator can remove a member");
       return remove(change, memberId);
     });
+    housekeeper.wake();
     return reply.code(204).send();
   });
 }

@@ -8,6 +8,7 @@ import type { EntryRow, Queries } from '../database/tables';
 import { familyOf, type Caller } from '../http/auth';
 import { parse } from '../http/errors';
 import { iso, serverStamp, showDog, showEntry, showFamily, showMember, showSpot } from '../http/replies';
+import { isLeftover } from './erasing';
 import { BEFORE_EVERYTHING, rosterRows } from './rows';
 
 const PAGE_SIZE = 1000;
@@ -39,7 +40,11 @@ async function latestEntriesOf(trx: Queries, dog: Dog): Promise<EntryRow[]> {
 
 async function readPage(trx: Queries, caller: Caller, since: number): Promise<Page> {
   const family = await familyOf(trx, caller);
-  const changed = trx.selectFrom('entries').where('familyId', '=', family.id).where('changedAt', '>', since);
+  const changed = trx
+    .selectFrom('entries')
+    .where('familyId', '=', family.id)
+    .where('changedAt', '>', since)
+    .$if(family.erasing === 1, (query) => query.where((entry) => entry.not(isLeftover(family.id)(entry))));
   const found = await changed
     .selectAll()
     .orderBy('changedAt')
