@@ -20,6 +20,9 @@ export const instant = z.codec(
   { decode: (text) => Date.parse(text), encode: (milliseconds) => new Date(milliseconds).toISOString() },
 );
 
+/** A later time has no four-digit year in UTC, so no phone could parse the sync that brought it. */
+const LAST_INSTANT = Date.parse('9999-12-31T23:59:59.999Z');
+
 export const createFamilyBody = z.object({ displayName: displayNameField });
 export const joinFamilyBody = z.object({ code: codeField, displayName: displayNameField });
 export const renameMemberBody = createFamilyBody;
@@ -43,7 +46,7 @@ export const entryUpload = z
     outcome: z.enum(OUTCOMES),
     spotId: id.nullable().default(null),
     note: noteField.nullable().default(null),
-    occurredAt: instant,
+    occurredAt: instant.refine((time) => time <= LAST_INSTANT, 'A time cannot be after the year 9999'),
     updatedAt: instant,
     deleted: z.boolean().default(false),
     /** Who first logged an entry that a phone puts back after a backup was restored. */

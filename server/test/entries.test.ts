@@ -93,6 +93,7 @@ onBothDatabases((newStorage) => {
       [sam.entry(dogId, { outcome: 'accident' }), /needs a spot/],
       [sam.entry(dogId, { occurredAt: iso(START + MAX_CLOCK_LEAD + 1) }), /future/],
       [sam.entry(dogId, { note: 'x'.repeat(201) }), /at most 200 characters/],
+      [sam.entry(dogId, { deleted: true, occurredAt: '9999-12-31T23:59:59-05:00' }), /after the year 9999/],
       [null, /expected object/],
     ];
     const good = sam.entry(dogId, { occurredAt: iso(START + MAX_CLOCK_LEAD) });
