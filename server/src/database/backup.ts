@@ -1,7 +1,7 @@
 /** Backups of the SQLite database. PostgreSQL has pg_dump. */
 import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import BetterSqlite3 from 'better-sqlite3';
 import { DATABASE_FILE } from './sqlite';
 
@@ -36,6 +36,7 @@ export function writeBackup(dataDir: string, file: string): void {
   const source = join(dataDir, DATABASE_FILE);
   if (!existsSync(source)) throw new Error(`there is no database in ${dataDir}. Set DATA_DIR to the server's folder`);
   if (existsSync(file)) throw new Error(`${file} already exists. Choose another name`);
+  if (!existsSync(dirname(file))) throw new Error(`the folder ${dirname(file)} does not exist`);
   withMarkedCopy(source, file, (copy) => renameSync(copy, file));
 }
 

@@ -16,7 +16,6 @@ export interface Listener {
 export type Announce = (notice: Notice) => void;
 
 export interface Database {
-  readonly engine: 'sqlite' | 'postgres';
   /** For single statements. Inside `read` or `write`, use the transaction instead. */
   readonly queries: Queries;
   /** Runs `work` on one consistent snapshot. */

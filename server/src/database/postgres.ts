@@ -24,7 +24,6 @@ export async function postgresDatabase(connectionString: string): Promise<Databa
   const queries = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 
   return {
-    engine: 'postgres',
     queries,
     read: (work) => queries.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
     write: (work) =>

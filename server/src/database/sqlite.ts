@@ -42,6 +42,8 @@ export function sqliteDatabase(connection: BetterSqlite3.Database): Database {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Otherwise a deleted note stays readable in the file's free space.
+  connection.pragma('secure_delete = ON');
   const queries = new Kysely<Tables>({
     dialect: new AtomicMigrationsDialect({ database: withStatementCache(connection) }),
   });
@@ -49,7 +51,6 @@ export function sqliteDatabase(connection: BetterSqlite3.Database): Database {
   const listeners = new Set<Listener>();
 
   return {
-    engine: 'sqlite',
     queries,
     read: (work) => queries.transaction().execute(work),
     async write(work) {
