@@ -72,6 +72,16 @@ onBothDatabases((newStorage) => {
     expect(await server.dump()).toBe(before);
   });
 
+  it('says that a body is missing', async () => {
+    const { sam, writes } = await setUp();
+    for (const [method, url] of writes()) {
+      expect((await sam.call(method, url)).body).toEqual({
+        code: 'invalid',
+        message: 'The body must be a JSON object',
+      });
+    }
+  });
+
   it('answers odd addresses', async () => {
     const { sam } = await setUp();
     const base = fc.constantFrom('/', '/members/', '/families/', sam.path('dogs/'), sam.path('spots/'), '/sync?since=');

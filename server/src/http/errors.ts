@@ -26,12 +26,15 @@ export function describeProblem({ issues: [issue] }: z.ZodError): string {
 
 export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const result = schema.safeParse(input);
-  if (!result.success) throw invalid(describeProblem(result.error));
-  return result.data;
+  if (result.success) return result.data;
+  // Only a body can be wrong as a whole.
+  throw invalid(
+    result.error.issues[0]!.path.length > 0 ? describeProblem(result.error) : 'The body must be a JSON object',
+  );
 }
 
-/** Network failures, PostgreSQL's classes for connections, resources and shutdown, and SQLite's busy or full disk. */
-const OUTAGE_CODE = /^(E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_)|08|53|57|SQLITE_(BUSY|FULL|IOERR))/;
+/** Network failures, PostgreSQL refusing a connection, out of resources or stopping, and SQLite's busy or full disk. */
+const OUTAGE_CODE = /^(E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_)|08|28|3D|53|57|SQLITE_(BUSY|FULL|IOERR))/;
 /** `pg` gives these failures no telling code. */
 const OUTAGE_MESSAGE = /^connect E|Connection terminated|not queryable|timeout exceeded when trying to connect/;
 
