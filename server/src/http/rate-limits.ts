@@ -1,12 +1,12 @@
 /** Limits by address. They are counted in the database, so they hold across processes and restarts. */
-import { isIPv6 } from 'node:net';
 import { MINUTE, SECOND } from '@potty/core/time';
+import ipaddr from 'ipaddr.js';
 import type { Context } from '../context';
 import type { Announce } from '../database/database';
 import type { Queries } from '../database/tables';
 import { ApiError } from './errors';
 
-export interface Limit {
+interface Limit {
   what: string;
   perMinute: number;
 }
@@ -16,14 +16,10 @@ export const NEW_FAMILIES: Limit = { what: 'new families', perMinute: 60 };
 
 /** One IPv6 customer holds a whole /64, so that counts as one address. Some proxies append a port. */
 export function networkOf(forwarded: string): string {
-  const address = forwarded.replace(/^\[(.*)\](?::\d+)?$/, '$1').replace(/%.*/, '');
-  const ipv4 = /^(?:::ffff:)?(\d+\.\d+\.\d+\.\d+)(?::\d+)?$/i.exec(address)?.[1];
-  if (ipv4) return ipv4;
-  if (!isIPv6(address)) return 'unknown';
-  const canonical = new URL(`http://[${address}]`).hostname.slice(1, -1);
-  const [head = [], tail = []] = canonical.split('::').map((half) => half.split(':').filter(Boolean));
-  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
-  return `${groups.slice(0, 4).join(':')}::/64`;
+  const text = forwarded.replace(/^\[(.*)\](?::\d+)?$|^([\d.]+):\d+$/, '$1$2');
+  if (!ipaddr.isValid(text)) return 'unknown';
+  const address = ipaddr.process(text);
+  return address.kind() === 'ipv4' ? String(address) : `${ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`)}/64`;
 }
 
 export async function forgetOldAttempts({ database, now }: Context): Promise<void> {
