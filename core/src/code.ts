@@ -1,7 +1,7 @@
 export const CODE_LENGTH = 6;
 /** Letters and digits without O, 0, I and 1, which people confuse. */
 export const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
-export const APP_SCHEME = 'puppypottylog';
+const APP_SCHEME = 'puppypottylog';
 
 export function inviteLink(code: string): string {
   return `${APP_SCHEME}://join?code=${code}`;

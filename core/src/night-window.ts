@@ -11,7 +11,7 @@ export interface Night {
 }
 
 /** When the wall clock shows `time` (`HH:MM`), `addDays` after the day of `instant`. */
-export function atTimeOfDay(instant: number, time: string, addDays = 0): number {
+function atTimeOfDay(instant: number, time: string, addDays = 0): number {
   const [hour = 0, minute = 0] = time.split(':').map(Number);
   return dayjs(instant).startOf('day').add(addDays, 'day').hour(hour).minute(minute).valueOf();
 }

@@ -44,8 +44,8 @@ export interface Snooze {
 export const SNOOZE_MINUTES = 15;
 export const OVERNIGHT_MINUTES = [120, 180, 240] as const;
 
-export const MIN_INTERVAL_MINUTES = 5;
-export const MAX_INTERVAL_MINUTES = 720;
+const MIN_INTERVAL_MINUTES = 5;
+const MAX_INTERVAL_MINUTES = 720;
 export const INTERVAL_MESSAGE = `Enter a whole number of minutes from ${MIN_INTERVAL_MINUTES} to ${MAX_INTERVAL_MINUTES}`;
 
 /** Reads "90", " 90 min" or full-width digits. Null for anything else, or outside the limits. */
