@@ -143,3 +143,18 @@ test("scanning another phone's QR image joins its family, with no outside reques
     await world.browser.close();
   }
 });
+
+test('a link is kept while a token with no log gets its family back', async ({ world }) => {
+  const { tokens } = await world.seedFamily();
+  const page = await world.phone({ token: tokens[0], path: '/settings' });
+  await expect(button(page, 'Leave family')).toBeVisible();
+});
+
+test('someone with no family can leave an invite link, or one that leads nowhere', async ({ world }) => {
+  const page = await world.phone({ path: '/join?code=K7M2QX' });
+  await button(page, 'Back').click();
+  await expect(button(page, 'Create family')).toBeVisible();
+  await page.goto('/nowhere');
+  await button(page, 'Go to Home').click();
+  await expect(button(page, 'Create family')).toBeVisible();
+});

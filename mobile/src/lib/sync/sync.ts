@@ -60,7 +60,7 @@ export class Sync {
     if (!household) return;
     try {
       const api = await this.openApi();
-      // Android's own backup can bring the log to a new phone without its token.
+      // The token is stored apart from the log, and can be lost without it.
       if (!api) return this.report('needs-code');
       await new SyncRun(this.log, this.clock, api, household, this.lastHeard, (progress) =>
         this.report('online', progress),
