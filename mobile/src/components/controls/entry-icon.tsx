@@ -9,9 +9,9 @@ import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { memo, type ReactNode } from 'react';
-import Svg, { Path } from 'react-native-svg';
 import { type ColorName, size as sizes, useColors } from '@/theme';
 import type { Icon, IconProps } from './icon';
+import { Path, Svg } from './svg';
 
 function Poop({ size, color }: IconProps): ReactNode {
   return (

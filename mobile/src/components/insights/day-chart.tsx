@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from '@/components/controls/svg';
 import { Text } from '@/components/controls/text';
 import { type ColorName, space, themedStyles, useColors } from '@/theme';
 

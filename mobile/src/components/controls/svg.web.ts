@@ -1,0 +1,3 @@
+/** The browser's own elements, which keeps react-native-svg's web layer out of launch. */
+export const Svg = 'svg';
+export const Path = 'path';
