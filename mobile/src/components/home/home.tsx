@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AfterPaint } from '@/components/controls/after-paint';
 import { EmptyState } from '@/components/controls/empty-state';
 import { Screen } from '@/components/controls/screen';
 import { useTabBarClearance } from '@/components/navigation/tab-bar-metrics';
@@ -42,10 +43,14 @@ export function Home(): ReactNode {
         <SyncNotices />
         <PermissionNotice />
         <Feed />
-        <AdSlot />
+        <AfterPaint>
+          <AdSlot />
+        </AfterPaint>
       </ScrollView>
-      <Toast />
-      <SheetHost />
+      <AfterPaint>
+        <Toast />
+        <SheetHost />
+      </AfterPaint>
     </View>
   );
 }

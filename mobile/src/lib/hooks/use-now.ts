@@ -22,10 +22,9 @@ function subscribe(onTick: () => void): () => void {
   };
 }
 
-/** Renders again every few seconds and on foreground, and returns the log's time at that render. */
-export function useNow(): number {
-  useSyncExternalStore(subscribe, () => Math.floor(phone.log.now() / TICK));
-  return phone.log.now();
+/** A number that changes every few seconds, and at once on foreground. */
+export function useTick(): number {
+  return useSyncExternalStore(subscribe, () => Math.floor(phone.log.now() / TICK));
 }
 
 /** The start of the current minute, for screens that only need to notice midnight or a change of zone. */

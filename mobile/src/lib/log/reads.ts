@@ -1,7 +1,7 @@
 /** Questions about entries. Each reads only the pieces that could change its answer. */
 import { latestOf, type DogState } from '@potty/core/dog-state';
 import { newestFirst } from '@potty/core/order';
-import { ENTRY_TYPES, type EntryType } from '@potty/core/records';
+import { ENTRY_TYPES, type Entry, type EntryType } from '@potty/core/records';
 import type { Contents } from './contents';
 import { pieceNumber, tallyEntry, type DogTally, type Piece, type PieceSummary } from './piece';
 import { FEED_LENGTH, type LoggedEntry } from './snapshot';
@@ -29,7 +29,7 @@ export interface EntryCounts {
 /** Few enough that reading them never holds up a frame for long. */
 const PIECES_PER_READ = 8;
 
-/** The unsent entries, then those of each piece that `matters` at its turn, newest piece first. */
+/** The unsent entries, then those of each piece that `matters` at its turn, roughly newest first. */
 async function visit(
   contents: Contents,
   matters: (summary: PieceSummary) => boolean,
@@ -38,7 +38,9 @@ async function visit(
 ): Promise<void> {
   const unsent = contents.outbox.entries();
   unsent.forEach(take);
-  const takeSynced = (piece: Piece): void => piece.forEach((entry) => unsent.has(entry.id) || take(entry));
+  const takeSynced = (piece: Piece): void => {
+    for (const entry of [...piece.values()].reverse()) if (!unsent.has(entry.id)) take(entry);
+  };
   const numbers: number[] = [];
   for (const summary of contents.archive.newestFirst()) {
     if (matters(summary)) numbers.push(summary.piece);
@@ -133,17 +135,22 @@ export async function readRecent(
   const dogs = new Map(
     [...contents.liveDogIds()].map((id) => [id, { state: {} as DogState, feed: [] as LoggedEntry[] }]),
   );
+  const mayBeat = (known: Entry | undefined, time: number): boolean => !known || known.occurredAt <= time;
   const matters = ({ newest, dogs: tallies }: PieceSummary): boolean =>
-    Object.entries(tallies).some(([id, { types }]) => {
-      const dog = dogs.get(id);
-      const mayBeat = (known?: { occurredAt: number }): boolean => !known || known.occurredAt <= newest;
-      if (!dog) return false;
-      return mayBeat(dog.feed[FEED_LENGTH - 1]) || ENTRY_TYPES.some((type, i) => types[i] && mayBeat(dog.state[type]));
+    [...dogs].some(([id, { state, feed }]) => {
+      const types = tallies[id]?.types;
+      if (!types) return false;
+      return (
+        mayBeat(feed[FEED_LENGTH - 1], newest) ||
+        ENTRY_TYPES.some((type, i) => types[i] && mayBeat(state[type], newest))
+      );
     });
   await visit(contents, matters, (entry) => {
     const dog = dogs.get(entry.dogId);
     if (!dog || entry.deleted) return;
-    dog.state[entry.type] = latestOf(dog.state[entry.type], entry);
+    if (mayBeat(dog.state[entry.type], entry.occurredAt))
+      dog.state[entry.type] = latestOf(dog.state[entry.type], entry);
+    if (!mayBeat(dog.feed[FEED_LENGTH - 1], entry.occurredAt)) return;
     const place = dog.feed.findIndex((other) => newestFirst(entry, other) < 0);
     dog.feed.splice(place < 0 ? dog.feed.length : place, 0, entry);
     if (dog.feed.length > FEED_LENGTH) dog.feed.pop();

@@ -27,13 +27,17 @@ export const deviceStorage: Storage = {
   },
 
   async write(writes) {
-    const { store, done } = (await database).transaction(STORE, 'readwrite');
+    const transaction = (await database).transaction(STORE, 'readwrite');
+    const { store } = transaction;
     const putAll = async (): Promise<void> => {
       if (((await store.get(REVISION)) ?? 0) !== seenRevision) throw new StaleStorageError();
       const requests = writes.map(([key, value]) => (value === null ? store.delete(key) : store.put(value, key)));
-      await Promise.all([...requests, store.put(seenRevision + 1, REVISION)]);
+      requests.push(store.put(seenRevision + 1, REVISION));
+      // Left to itself, it would commit only after this thread had heard back from each request.
+      transaction.commit();
+      await Promise.all(requests);
     };
-    await Promise.all([putAll(), done]);
+    await Promise.all([putAll(), transaction.done]);
     seenRevision += 1;
     otherTabs.postMessage(seenRevision);
   },
