@@ -10,17 +10,8 @@ export const SESSIONS = {
 } as const;
 export type SessionKind = keyof typeof SESSIONS;
 
-export function latestOf(...entries: (Entry | undefined)[]): Entry | undefined {
+export function latestOf<Logged extends Entry>(...entries: (Logged | undefined)[]): Logged | undefined {
   return entries.reduce((a, b) => (a && (!b || oldestFirst(a, b) > 0) ? a : b), undefined);
-}
-
-/** Takes entries in any order; skips deleted ones and those of other dogs. */
-export function dogState(entries: Iterable<Entry>, dogId: string): DogState {
-  const state: DogState = {};
-  for (const entry of entries) {
-    if (entry.dogId === dogId && !entry.deleted) state[entry.type] = latestOf(state[entry.type], entry);
-  }
-  return state;
 }
 
 export function lastPotty(state: DogState): Entry | undefined {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { at, entry, scene, type Scene } from '../test/reminder-scene';
-import { dogState } from './dog-state';
+import { dogState } from '../test/dog-state-of';
 import { dogStatus, mostUrgentFirst } from './dog-status';
 import { dogStatusText } from './dog-status-text';
 

@@ -2,6 +2,8 @@ import { MINUTE } from './time';
 
 export const MAX_NAME_LENGTH = 30;
 export const MAX_NOTE_LENGTH = 200;
+/** How many entries Home shows, and so how many of each dog's a first sync page must have. */
+export const FEED_LENGTH = 5;
 export const MAX_BATCH_ENTRIES = 500;
 export const MAX_BODY_BYTES = 1024 * 1024;
 /** How far past the server's clock a phone's time may be. */

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { at, entries, scene, type Scene } from '../test/reminder-scene';
-import { dogState } from './dog-state';
+import { dogState } from '../test/dog-state-of';
 import { planReminder } from './reminder-plan';
 
 type Case = [name: string, scene: Scene, fireAt: string | null];

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { entry, moveToZone } from '../test/reminder-scene';
-import { dogState, openSession } from './dog-state';
+import { dogState } from '../test/dog-state-of';
+import { openSession } from './dog-state';
 import { dogStatus } from './dog-status';
 import { dogStatusText, MAX_LINE_LENGTH } from './dog-status-text';
 import { ENTRY_TYPES } from './records';

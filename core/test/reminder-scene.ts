@@ -1,4 +1,4 @@
-import { dogState } from '../src/dog-state';
+import { dogState } from './dog-state-of';
 import { isPotty, type Entry, type EntryType } from '../src/records';
 import { startSnooze, type ReminderInput } from '../src/reminder-plan';
 import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from '../src/reminder-settings';

@@ -1,9 +1,9 @@
 /** Checks that a phone agrees with the server, and with itself. */
-import { dogState } from '@potty/core/dog-state';
+import { FEED_LENGTH } from '@potty/core/limits';
 import { compareText, newestFirst } from '@potty/core/order';
 import { expect } from 'vitest';
+import { dogState } from '../../core/test/dog-state-of';
 import { ApiClient } from '../src/lib/api/api-client';
-import { FEED_LENGTH } from '../src/lib/log/snapshot';
 
 const byId = (records) => [...records].sort((a, b) => compareText(a.id, b.id));
 

@@ -1,4 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+
+// The default timer would let a screen draw a frame without an answer that the log already has in memory.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 /** Calls run whatever the device says about its network: offline, they must fail with a message, not wait. */
 export const queryClient = new QueryClient({

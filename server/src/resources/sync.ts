@@ -1,4 +1,5 @@
 import { syncQuery, type syncReply } from '@potty/core/api';
+import { FEED_LENGTH } from '@potty/core/limits';
 import { newestFirst } from '@potty/core/order';
 import { ENTRY_TYPES, type Dog } from '@potty/core/records';
 import type { FastifyInstance } from 'fastify';
@@ -12,8 +13,6 @@ import { isLeftover } from './erasing';
 import { BEFORE_EVERYTHING, rosterRows } from './rows';
 
 const PAGE_SIZE = 1000;
-/** As many as Home's feed shows. */
-const FEED_LENGTH = 5;
 
 type Page = Omit<z.input<typeof syncReply>, keyof ReturnType<typeof serverStamp>>;
 

@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { size, space, useColors } from '@/theme';
+import { View } from 'react-native';
+import { size, useColors } from '@/theme';
 import type { Icon } from './icon';
 import { IconCircle } from './icon-circle';
+import { rowStyles, RowWords } from './row-parts';
 import { Tappable } from './tappable';
-import { Text } from './text';
 
 interface ListRowProps {
   title: string;
@@ -23,16 +23,9 @@ export function ListRow({ title, detail, icon, leading, trailing, onPress, testI
   const colors = useColors();
   const Row = onPress ? Tappable : View;
   return (
-    <Row style={styles.row} testID={testID} {...(onPress && { onPress })}>
+    <Row style={rowStyles.row} testID={testID} {...(onPress && { onPress })}>
       {icon ? <IconCircle icon={icon} /> : leading}
-      <View style={styles.words}>
-        <Text variant="strong">{title}</Text>
-        {detail ? (
-          <Text variant="caption" color="quiet">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowWords title={title} detail={detail} />
       {trailing === undefined && onPress ? (
         <ChevronRight aria-hidden size={size.icon} color={colors.quiet} />
       ) : (
@@ -41,15 +34,3 @@ export function ListRow({ title, detail, icon, leading, trailing, onPress, testI
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 60,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
-  words: { flex: 1, gap: 2 },
-});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
-import { size, space, useColors, WHITE } from '@/theme';
-import { Text } from './text';
+import { useColors, WHITE } from '@/theme';
+import { rowStyles, RowWords } from './row-parts';
 
 interface SwitchRowProps {
   label: string;
@@ -17,7 +17,7 @@ const WEB_THUMB = { activeThumbColor: WHITE };
 export function SwitchRow({ label, detail, value, onChange, disabled }: SwitchRowProps): ReactNode {
   const colors = useColors();
   return (
-    <View style={styles.row}>
+    <View style={rowStyles.row}>
       {/* The whole row toggles, while screen readers and the keyboard meet only the switch. */}
       <Pressable
         aria-hidden
@@ -26,16 +26,7 @@ export function SwitchRow({ label, detail, value, onChange, disabled }: SwitchRo
         onPress={() => !disabled && onChange(!value)}
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.words}>
-        <Text variant="strong" color={disabled ? 'quiet' : 'text'}>
-          {label}
-        </Text>
-        {detail ? (
-          <Text variant="caption" color="quiet">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowWords title={label} detail={detail} dim={disabled} />
       <Switch
         aria-label={label}
         value={value}
@@ -48,15 +39,3 @@ export function SwitchRow({ label, detail, value, onChange, disabled }: SwitchRo
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: size.control + space.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
-  words: { flex: 1, gap: 2, pointerEvents: 'none' },
-});

@@ -16,7 +16,7 @@ import { ErrorNotice } from '@/components/controls/error-notice';
 import { Field } from '@/components/controls/field';
 import { FormTextField } from '@/components/controls/form-text-field';
 import { Notice } from '@/components/controls/notice';
-import { DogChoice } from '@/components/history/dog-choice';
+import { DogChoice } from '@/components/dogs/dog-choice';
 import { useDiscardQuestion } from '@/components/navigation/use-discard-question';
 import { haptics } from '@/lib/haptics';
 import { useLog } from '@/lib/hooks/use-log';

@@ -11,14 +11,14 @@ import { type Choice, ChoiceChips } from '@/components/controls/choice-chips';
 import { ErrorNotice } from '@/components/controls/error-notice';
 import { Notice } from '@/components/controls/notice';
 import { Screen } from '@/components/controls/screen';
+import { DogChoice } from '@/components/dogs/dog-choice';
+import { useDogFilter } from '@/components/dogs/use-dog-filter';
 import { useLog } from '@/lib/hooks/use-log';
 import { useNames } from '@/lib/hooks/use-names';
 import { shareText } from '@/lib/sharing/share-text';
 import { phone } from '@/lib/this-phone';
 import { space } from '@/theme';
-import { DogChoice } from './dog-choice';
 import { HistoryList } from './history-list';
-import { useDogFilter } from './use-dog-filter';
 
 type Types = readonly EntryType[] | undefined;
 

@@ -6,7 +6,7 @@ import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { Avatar } from '@/components/controls/avatar';
 import { IconButton } from '@/components/controls/icon-button';
-import { Tappable } from '@/components/controls/tappable';
+import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
 import { uses12HourClock } from '@/lib/clock-style';
 import { useLog } from '@/lib/hooks/use-log';
@@ -29,7 +29,7 @@ interface ChoiceProps {
 const Choice = memo(function Choice({ id, name, selected, color, state, due, onPlaced }: ChoiceProps): ReactNode {
   const styles = useStyles();
   return (
-    <Tappable
+    <QuickTappable
       role="radio"
       aria-checked={selected}
       onPress={() => selectDog(id)}
@@ -47,7 +47,7 @@ const Choice = memo(function Choice({ id, name, selected, color, state, due, onP
           </Text>
         )}
       </View>
-    </Tappable>
+    </QuickTappable>
   );
 });
 

@@ -1,4 +1,5 @@
 import { entryLabel } from '@potty/core/labels';
+import { FEED_LENGTH } from '@potty/core/limits';
 import type { EntryType, Outcome } from '@potty/core/records';
 import { formatClock, HOUR } from '@potty/core/time';
 import dayjs from 'dayjs';
@@ -7,13 +8,13 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RowGroup } from '@/components/controls/card';
 import { EntryIcon } from '@/components/controls/entry-icon';
-import { Tappable } from '@/components/controls/tappable';
+import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
 import { uses12HourClock } from '@/lib/clock-style';
 import { useLog } from '@/lib/hooks/use-log';
 import { useNames } from '@/lib/hooks/use-names';
 import { useMinute } from '@/lib/hooks/use-now';
-import { ALL_DOGS, FEED_LENGTH, selectedDogId, type SyncState } from '@/lib/log/snapshot';
+import { ALL_DOGS, selectedDogId, type SyncState } from '@/lib/log/snapshot';
 import { space } from '@/theme';
 
 /** At 3 a.m., last evening needs no date. */
@@ -36,7 +37,7 @@ interface FeedRowProps {
 const FeedRow = memo(function FeedRow(row: FeedRowProps): ReactNode {
   const { id, type, outcome, time, day, timeWidth, title, author, syncState } = row;
   return (
-    <Tappable testID="feed-row" onPress={() => router.push(`/entry/${id}`)} style={styles.row}>
+    <QuickTappable testID="feed-row" onPress={() => router.push(`/entry/${id}`)} style={styles.row}>
       <Text variant="tiny" color="quiet" maxFontSizeMultiplier={1.4} style={{ width: timeWidth }}>
         {day ? `${day}\n${time}` : time}
       </Text>
@@ -54,7 +55,7 @@ const FeedRow = memo(function FeedRow(row: FeedRowProps): ReactNode {
           </Text>
         )}
       </View>
-    </Tappable>
+    </QuickTappable>
   );
 });
 

@@ -4,9 +4,8 @@ import { sessionAction, tapLabel, type TapAction } from '@potty/core/taps';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EntryIcon } from '@/components/controls/entry-icon';
-import { Tappable } from '@/components/controls/tappable';
+import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
-import { useQuickPress } from '@/components/controls/use-quick-press';
 import { useLog } from '@/lib/hooks/use-log';
 import { radius, space, themedStyles } from '@/theme';
 import { hold, press, shownDogIds } from './home-actions';
@@ -31,11 +30,11 @@ interface LogButtonProps {
 function LogButton({ action, look, icon, secondIcon }: LogButtonProps): ReactNode {
   const styles = useStyles();
   const { icon: color, iconSize, ink, variant } = LOOKS[look];
-  const handlers = useQuickPress({ onPress: () => press(action), onLongPress: () => hold(action) });
   const first = <EntryIcon type={icon} color={color} size={iconSize} />;
   return (
-    <Tappable
-      {...handlers}
+    <QuickTappable
+      onPress={() => press(action)}
+      onLongPress={() => hold(action)}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={() => hold(action)}
       style={[styles.button, styles[look]]}
@@ -51,7 +50,7 @@ function LogButton({ action, look, icon, secondIcon }: LogButtonProps): ReactNod
       <Text variant={variant} color={ink} centered maxFontSizeMultiplier={1.6} style={styles.label}>
         {tapLabel(action)}
       </Text>
-    </Tappable>
+    </QuickTappable>
   );
 }
 

@@ -1,14 +1,15 @@
 import { SECOND } from '@potty/core/time';
 import { memo, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
-import { Tappable } from '@/components/controls/tappable';
+import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
+import { Dock, FloatingBar } from '@/components/navigation/dock';
 import { useTabBarClearance } from '@/components/navigation/tab-bar-metrics';
 import { uses12HourClock } from '@/lib/clock-style';
 import { useNames } from '@/lib/hooks/use-names';
 import type { TapReceipt } from '@/lib/log/taps';
 import { phone } from '@/lib/this-phone';
-import { FLOATING_SHADOW, radius, size, space, themedStyles } from '@/theme';
+import { radius, space, themedStyles } from '@/theme';
 import { DogLine } from './dog-line';
 import { undo } from './home-actions';
 import { showSheet, showToast, useHomeState } from './home-state';
@@ -20,11 +21,11 @@ const TEXT_SCALE = 1.2;
 
 function ToastButton({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
   return (
-    <Tappable onPress={onPress} style={useStyles().button}>
+    <QuickTappable onPress={onPress} style={useStyles().button}>
       <Text variant="smallStrong" color="accent" maxFontSizeMultiplier={TEXT_SCALE}>
         {label}
       </Text>
-    </Tappable>
+    </QuickTappable>
   );
 }
 
@@ -63,8 +64,11 @@ export function Toast(): ReactNode {
   }, [spoken, toast]);
 
   return (
-    <View aria-live="polite" style={[styles.dock, { bottom }]}>
-      <View testID="toast" style={[styles.toast, toast?.kind === 'error' && styles.error, !toast && styles.hidden]}>
+    <Dock aria-live="polite" bottom={bottom}>
+      <FloatingBar
+        testID="toast"
+        style={[styles.toast, toast?.kind === 'error' && styles.error, !toast && styles.hidden]}
+      >
         <View style={styles.words}>
           {toast?.kind === 'error' ? (
             <Text role="alert" variant="caption" color="danger" maxFontSizeMultiplier={TEXT_SCALE}>
@@ -86,26 +90,19 @@ export function Toast(): ReactNode {
         </View>
         {toast?.kind === 'error' && <ToastButton label="OK" onPress={() => showToast(null)} />}
         {(!toast || toast.kind === 'saved') && <SavedButtons />}
-      </View>
-    </View>
+      </FloatingBar>
+    </Dock>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  dock: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
-    width: '100%',
-    maxWidth: size.column - 2 * space.lg,
     minHeight: 50,
-    flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space.lg,
     paddingRight: space.sm,
     borderRadius: radius.card,
-    borderWidth: 1,
     borderColor: colors.outline,
-    backgroundColor: colors.card,
-    boxShadow: FLOATING_SHADOW,
   },
   hidden: { display: 'none' },
   error: { borderColor: colors.dangerEdge, backgroundColor: colors.dangerTint },

@@ -1,6 +1,7 @@
 import { successRate, type Trend } from '@potty/core/trends';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { AfterPaint } from '@/components/controls/after-paint';
 import { Card } from '@/components/controls/card';
 import { Text } from '@/components/controls/text';
 import { DayChart, valueText } from './day-chart';
@@ -33,19 +34,21 @@ export function TrendCards({ trend: { days, total } }: { trend: Trend }): ReactN
         />
         <DayChart title="Success rate per day" points={rates} top={100} unit="%" color="accentFill" />
       </Card>
-      <Card>
-        <Figure
-          testID="accident-total"
-          value={String(total.accidents)}
-          meaning={`${total.accidents === 1 ? 'Accident' : 'Accidents'} in ${days.length} days`}
-        />
-        <DayChart
-          title="Accidents per day"
-          points={accidents}
-          top={Math.max(1, ...days.map((counts) => counts.accidents))}
-          color="attention"
-        />
-      </Card>
+      <AfterPaint>
+        <Card>
+          <Figure
+            testID="accident-total"
+            value={String(total.accidents)}
+            meaning={`${total.accidents === 1 ? 'Accident' : 'Accidents'} in ${days.length} days`}
+          />
+          <DayChart
+            title="Accidents per day"
+            points={accidents}
+            top={Math.max(1, ...days.map((counts) => counts.accidents))}
+            color="attention"
+          />
+        </Card>
+      </AfterPaint>
     </>
   );
 }

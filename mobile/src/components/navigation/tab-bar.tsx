@@ -3,10 +3,10 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Tappable } from '@/components/controls/tappable';
+import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
-import { FLOATING_SHADOW, radius, size, space, themedStyles, useColors } from '@/theme';
+import { radius, size, themedStyles, useColors } from '@/theme';
+import { Dock, FloatingBar } from './dock';
 import { TAB_BAR_HEIGHT, useTabBarBottom } from './tab-bar-metrics';
 
 const TABS = [
@@ -25,13 +25,13 @@ export function TabBar({ current, onSelect }: TabBarProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <View role="navigation" style={[styles.dock, { bottom: useTabBarBottom() }]}>
-      <View role="tablist" style={styles.bar}>
+    <Dock role="navigation" bottom={useTabBarBottom()}>
+      <FloatingBar role="tablist" style={styles.bar}>
         {TABS.map(({ route, label, Glyph }) => {
           const selected = route === current;
           const ink = selected ? 'text' : 'quiet';
           return (
-            <Tappable
+            <QuickTappable
               key={route}
               role="tab"
               aria-selected={selected}
@@ -47,28 +47,16 @@ export function TabBar({ current, onSelect }: TabBarProps): ReactNode {
               >
                 {label}
               </Text>
-            </Tappable>
+            </QuickTappable>
           );
         })}
-      </View>
-    </View>
+      </FloatingBar>
+    </Dock>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  dock: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
-  bar: {
-    width: '100%',
-    maxWidth: size.column - 2 * space.lg,
-    height: TAB_BAR_HEIGHT,
-    flexDirection: 'row',
-    padding: 5,
-    borderRadius: radius.bar,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-    boxShadow: FLOATING_SHADOW,
-  },
+  bar: { height: TAB_BAR_HEIGHT, padding: 5, borderRadius: radius.bar },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.bar - 6 },
   selected: { backgroundColor: colors.accentTint },
 }));

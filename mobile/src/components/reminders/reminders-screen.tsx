@@ -5,12 +5,12 @@ import Bell from 'lucide-react-native/icons/bell';
 import { Fragment, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar } from '@/components/controls/avatar';
-import { ChoiceChips } from '@/components/controls/choice-chips';
+import { AfterPaint } from '@/components/controls/after-paint';
 import { EmptyState } from '@/components/controls/empty-state';
 import { ErrorNotice } from '@/components/controls/error-notice';
 import { Screen } from '@/components/controls/screen';
 import { Text } from '@/components/controls/text';
+import { DogChoice } from '@/components/dogs/dog-choice';
 import { useLog } from '@/lib/hooks/use-log';
 import { useNames } from '@/lib/hooks/use-names';
 import { selectedDogId } from '@/lib/log/snapshot';
@@ -27,7 +27,7 @@ interface DogRemindersProps {
   dog: Dog;
   dogs: Dog[];
   status: DogStatus;
-  onChoose: (dogId: string) => void;
+  onChoose: (dogId: string | undefined) => void;
 }
 
 function DogReminders({ dog, dogs, status, onChoose }: DogRemindersProps): ReactNode {
@@ -36,11 +36,6 @@ function DogReminders({ dog, dogs, status, onChoose }: DogRemindersProps): React
   const names = useNames();
   const editor = useSettingsEditor(dog.id);
   const others = dogs.filter(({ id }) => id !== dog.id);
-  const choices = dogs.map(({ id, name, color }) => ({
-    value: id,
-    label: names.dog(id),
-    leading: <Avatar name={name} color={color} size={24} />,
-  }));
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -48,7 +43,7 @@ function DogReminders({ dog, dogs, status, onChoose }: DogRemindersProps): React
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
     >
       <View style={others.length > 0 && styles.chooser}>
-        {others.length > 0 && <ChoiceChips label="Dog" scroll options={choices} value={dog.id} onChange={onChoose} />}
+        <DogChoice label="Dog" value={dog.id} onChange={onChoose} />
       </View>
       <View style={styles.pinned}>
         <ReminderPreview dogName={names.dog(dog.id)} status={status} />
@@ -57,21 +52,23 @@ function DogReminders({ dog, dogs, status, onChoose }: DogRemindersProps): React
       <View style={styles.settings}>
         <PermissionNotice />
         {/* Half-typed text and a copy's Undo belong to one dog. */}
-        <Fragment key={dog.id}>
-          <BasicSettings editor={editor} />
-          <ExtraSettings editor={editor} dog={dog} now={status.now} />
-          {others.length > 0 && <CopySettings editor={editor} others={others} />}
-        </Fragment>
-        <Text variant="caption" color="quiet" centered>
-          These settings are for {names.dog(dog.id)} on this phone. Each member has their own.
-        </Text>
+        <BasicSettings key={dog.id} editor={editor} />
+        <AfterPaint>
+          <Fragment key={dog.id}>
+            <ExtraSettings editor={editor} dog={dog} now={status.now} />
+            {others.length > 0 && <CopySettings editor={editor} others={others} />}
+          </Fragment>
+          <Text variant="caption" color="quiet" centered>
+            These settings are for {names.dog(dog.id)} on this phone. Each member has their own.
+          </Text>
+        </AfterPaint>
       </View>
     </ScrollView>
   );
 }
 
 export function RemindersScreen(): ReactNode {
-  const [chosenId, setChosenId] = useState(useLocalSearchParams().dog);
+  const [chosenId, setChosenId] = useState(useLocalSearchParams<{ dog?: string }>().dog);
   const dogs = useLog((snapshot) => snapshot.dogs);
   const onHomeId = useLog(selectedDogId);
   const statuses = useDogStatuses();

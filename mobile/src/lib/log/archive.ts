@@ -17,6 +17,7 @@ export class Archive {
   private readonly summaries = new Map<number, PieceSummary>();
   private readonly loaded = new Map<number, Piece>();
   private readonly changed = new Set<number>();
+  private sorted: PieceSummary[] | null = null;
 
   constructor(
     private readonly storage: Storage,
@@ -36,8 +37,9 @@ export class Archive {
     for (const number of this.summaries.keys()) if (!stored.has(number)) this.lose(number, 'interruption');
   }
 
-  newestFirst(): PieceSummary[] {
-    return [...this.summaries.values()].sort((a, b) => b.newest - a.newest);
+  /** The same list until any entry changes. */
+  newestFirst(): readonly PieceSummary[] {
+    return (this.sorted ??= [...this.summaries.values()].sort((a, b) => b.newest - a.newest));
   }
 
   async load(numbers: readonly number[]): Promise<Piece[]> {
@@ -108,6 +110,7 @@ export class Archive {
     if (piece.size > 0) this.summaries.set(number, summarize(number, piece));
     else this.summaries.delete(number);
     this.changed.add(number);
+    this.sorted = null;
   }
 
   private lose(number: number, cause: 'damage' | 'interruption'): void {

@@ -4,15 +4,8 @@ import type { Identity } from '../identity/identity';
 import { StaleStorageError, type Storage } from '../storage/storage';
 import { failureOf } from './change';
 import { Contents } from './contents';
-import {
-  countEntries,
-  findEntry,
-  readEntries,
-  readRecent,
-  type EntryCounts,
-  type EntryQuery,
-  type EntryRange,
-} from './reads';
+import { countEntries, findEntry, readEntries, type EntryCounts, type EntryQuery, type EntryRange } from './reads';
+import { readRecent } from './recent';
 import { UNREAD_SNAPSHOT, type LoggedEntry, type LogSnapshot, type Preferences } from './snapshot';
 
 export { SaveError } from '../storage/storage';

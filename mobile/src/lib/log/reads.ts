@@ -1,10 +1,10 @@
 /** Questions about entries. Each reads only the pieces that could change its answer. */
-import { latestOf, type DogState } from '@potty/core/dog-state';
 import { newestFirst } from '@potty/core/order';
-import { ENTRY_TYPES, type Entry, type EntryType } from '@potty/core/records';
+import { ENTRY_TYPES, type EntryType } from '@potty/core/records';
 import type { Contents } from './contents';
-import { pieceNumber, tallyEntry, type DogTally, type Piece, type PieceSummary } from './piece';
-import { FEED_LENGTH, type LoggedEntry } from './snapshot';
+import { pieceNumber, tallyEntry, type DogTally, type PieceSummary } from './piece';
+import type { LoggedEntry } from './snapshot';
+import { visit } from './visit';
 
 export interface EntryRange {
   /** Included. */
@@ -28,26 +28,6 @@ export interface EntryCounts {
 
 /** Few enough that reading them never holds up a frame for long. */
 const PIECES_PER_READ = 8;
-
-/** The unsent entries, then those of each piece that `matters` at its turn, roughly newest first. */
-async function visit(
-  contents: Contents,
-  matters: (summary: PieceSummary) => boolean,
-  take: (entry: LoggedEntry) => void,
-  piecesPerRead = 1,
-): Promise<void> {
-  const unsent = contents.outbox.entries();
-  unsent.forEach(take);
-  const takeSynced = (piece: Piece): void => {
-    for (const entry of [...piece.values()].reverse()) if (!unsent.has(entry.id)) take(entry);
-  };
-  const numbers: number[] = [];
-  for (const summary of contents.archive.newestFirst()) {
-    if (matters(summary)) numbers.push(summary.piece);
-    if (numbers.length === piecesPerRead) (await contents.archive.load(numbers.splice(0))).forEach(takeSynced);
-  }
-  (await contents.archive.load(numbers)).forEach(takeSynced);
-}
 
 function filtersFor(
   contents: Contents,
@@ -80,7 +60,8 @@ export async function readEntries(contents: Contents, query: EntryQuery): Promis
     return found[limit - 1]?.occurredAt ?? Infinity;
   };
   await visit(
-    contents,
+    contents.archive,
+    contents.outbox.entries(),
     (summary) => summary.newest >= cutoff() && mayMatch(summary),
     (entry) => matches(entry) && found.push(entry),
     query.limit === undefined ? PIECES_PER_READ : 1,
@@ -104,7 +85,13 @@ export async function countEntries(contents: Contents, range: EntryRange): Promi
     tallies.push(summary.dogs);
     return false;
   };
-  await visit(contents, needsReading, (entry) => matches(entry) && tallyEntry(counted, entry), PIECES_PER_READ);
+  await visit(
+    contents.archive,
+    contents.outbox.entries(),
+    needsReading,
+    (entry) => matches(entry) && tallyEntry(counted, entry),
+    PIECES_PER_READ,
+  );
 
   const counts: EntryCounts = { entries: 0, accidents: {} };
   for (const { types, spots } of tallies.flatMap((dogs) => dogIds.flatMap((id) => dogs[id] ?? []))) {
@@ -122,41 +109,10 @@ export async function findEntry(
 ): Promise<LoggedEntry | undefined> {
   let found: LoggedEntry | undefined;
   await visit(
-    contents,
+    contents.archive,
+    contents.outbox.entries(),
     (summary) => !found && summary.newest >= notBefore,
     (entry) => entry.id === id && (found = entry),
   );
   return found;
-}
-
-export async function readRecent(
-  contents: Contents,
-): Promise<{ states: Record<string, DogState>; recent: LoggedEntry[] }> {
-  const dogs = new Map(
-    [...contents.liveDogIds()].map((id) => [id, { state: {} as DogState, feed: [] as LoggedEntry[] }]),
-  );
-  const mayBeat = (known: Entry | undefined, time: number): boolean => !known || known.occurredAt <= time;
-  const matters = ({ newest, dogs: tallies }: PieceSummary): boolean =>
-    [...dogs].some(([id, { state, feed }]) => {
-      const types = tallies[id]?.types;
-      if (!types) return false;
-      return (
-        mayBeat(feed[FEED_LENGTH - 1], newest) ||
-        ENTRY_TYPES.some((type, i) => types[i] && mayBeat(state[type], newest))
-      );
-    });
-  await visit(contents, matters, (entry) => {
-    const dog = dogs.get(entry.dogId);
-    if (!dog || entry.deleted) return;
-    if (mayBeat(dog.state[entry.type], entry.occurredAt))
-      dog.state[entry.type] = latestOf(dog.state[entry.type], entry);
-    if (!mayBeat(dog.feed[FEED_LENGTH - 1], entry.occurredAt)) return;
-    const place = dog.feed.findIndex((other) => newestFirst(entry, other) < 0);
-    dog.feed.splice(place < 0 ? dog.feed.length : place, 0, entry);
-    if (dog.feed.length > FEED_LENGTH) dog.feed.pop();
-  });
-  return {
-    states: Object.fromEntries([...dogs].map(([id, { state }]) => [id, state])),
-    recent: [...dogs.values()].flatMap(({ feed }) => feed).sort(newestFirst),
-  };
 }

@@ -3,7 +3,6 @@ import type { Dog, Entry, Family, Member, Spot } from '@potty/core/records';
 import type { ReminderSettings, Snooze } from '@potty/core/reminder-settings';
 
 export const ALL_DOGS = 'all';
-export const FEED_LENGTH = 5;
 
 export type SyncState = 'pending' | 'synced' | 'failed';
 

@@ -15,7 +15,8 @@ import { DAY } from '@potty/core/time';
 import type { Contents } from './contents';
 import { deleteEntries, householdOf, liveDog, spotNamed } from './edits';
 import type { Log } from './log';
-import { findEntry, readRecent } from './reads';
+import { findEntry } from './reads';
+import { readRecent } from './recent';
 
 const SLIP_WINDOW = 500;
 /** How long a notification might stay on screen before its button is pressed a second time. */
