@@ -238,3 +238,16 @@ test('a finger that scrolls from a button, or holds it, logs nothing', async ({ 
   await button(sam, 'Water').tap();
   await expect(feedRows(sam)).toHaveText([/Water/]);
 });
+
+test('a finger on Undo, a feed row or a tab acts once, and presses nothing that takes its place', async ({ world }) => {
+  const [sam] = (await world.family({ entries: [{ type: 'meal', at: at('09:00') }] })).phones;
+  await button(sam, 'Water').tap();
+  await button(sam, 'Undo').tap();
+  await expect(toast(sam)).toContainText('Undone');
+  await expect(feedRows(sam)).toHaveText([/Meal/]);
+  await feedRows(sam).tap();
+  await expect(sam.getByRole('radio', { name: 'Meal' })).toBeChecked();
+  await button(sam, 'Back').tap();
+  await sam.getByRole('tab', { name: 'History' }).tap();
+  await expect(sam.getByTestId('history-row')).toHaveText([/Meal/]);
+});
