@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { entry } from '../test/reminder-scene';
-import { entryChanges, isLongAgo } from './entry-changes';
-import { DAY } from './time';
+import { entryChanges } from './entry-changes';
 
 const accident = entry('pee', 1234, { outcome: 'accident', spotId: 'rug' });
 
@@ -13,8 +12,4 @@ test.each([
   [{ type: 'meal' }, { type: 'meal', outcome: 'none', spotId: null }],
 ])('editing an accident with %j changes %j', (edit, changes) => {
   expect(entryChanges(accident, { ...accident, ...edit })).toEqual(changes);
-});
-
-test('the warning starts after 30 days', () => {
-  expect([isLongAgo(0, 30 * DAY), isLongAgo(0, 30 * DAY + 1)]).toEqual([false, true]);
 });

@@ -1,13 +1,5 @@
 /** The rules of Entry Edit. */
 import { isPotty, type EntryFacts } from './records';
-import { DAY } from './time';
-
-export const LONG_AGO_DAYS = 30;
-
-/** So old that the date may be a slip. It earns a warning, not a refusal. */
-export function isLongAgo(occurredAt: number, now: number): boolean {
-  return now - occurredAt > LONG_AGO_DAYS * DAY;
-}
 
 export function needsSpot(facts: Pick<EntryFacts, 'type' | 'outcome'>): boolean {
   return isPotty(facts) && facts.outcome === 'accident';

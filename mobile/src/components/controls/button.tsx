@@ -13,9 +13,19 @@ export interface ButtonProps extends Omit<TappableProps, 'children'> {
   icon?: Icon;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
-export function Button({ label, kind = 'main', icon: Glyph, busy, disabled, style, ...props }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  kind = 'main',
+  icon: Glyph,
+  busy,
+  disabled,
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}: ButtonProps): ReactNode {
   const styles = useStyles();
   const ink = useColors()[INKS[kind]];
   return (
@@ -30,7 +40,13 @@ export function Button({ label, kind = 'main', icon: Glyph, busy, disabled, styl
       ) : (
         Glyph && <Glyph aria-hidden size={size.icon} color={ink} />
       )}
-      <Text variant={kind === 'link' ? 'smallStrong' : 'strong'} color={INKS[kind]} centered style={styles.label}>
+      <Text
+        variant={kind === 'link' ? 'smallStrong' : 'strong'}
+        color={INKS[kind]}
+        centered
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Tappable>

@@ -9,12 +9,19 @@ export interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'text', centered, style, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  centered,
+  maxFontSizeMultiplier = 2,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const inks = useInks();
   const font = useTypeface()[textStyles[variant].fontWeight];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
       style={[styles[variant], font, inks[color], centered && styles.centered, style]}
     />

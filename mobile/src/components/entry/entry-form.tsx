@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { entryChanges, isLongAgo, LONG_AGO_DAYS, needsSpot } from '@potty/core/entry-changes';
+import { entryChanges, needsSpot } from '@potty/core/entry-changes';
+import { oldTimeWarning } from '@potty/core/entry-time';
 import { countCharacters, spotNameField } from '@potty/core/fields';
 import { TYPE_LABELS } from '@potty/core/labels';
 import { MAX_NOTE_LENGTH } from '@potty/core/limits';
@@ -74,6 +75,7 @@ export function EntryForm({ entry, onSaved, above, below }: EntryFormProps): Rea
 
   const paddingBottom = useSafeAreaInsets().bottom + space.md;
   const now = phone.log.now();
+  const warning = oldTimeWarning(time.value, now);
   const facts = { type: type.value, outcome: outcome.value };
   return (
     <>
@@ -86,9 +88,7 @@ export function EntryForm({ entry, onSaved, above, below }: EntryFormProps): Rea
           max={now}
           error={timeState.error?.message}
         />
-        {isLongAgo(time.value, now) && (
-          <Notice tone="attention">This is more than {LONG_AGO_DAYS} days ago. Check the date before you save.</Notice>
-        )}
+        {warning && <Notice tone="attention">{warning}</Notice>}
         {severalDogs && (
           <Field label="Dog">
             <DogChoice scroll={false} label="Dog" value={dog.value} onChange={dog.onChange} />

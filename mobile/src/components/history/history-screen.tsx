@@ -50,7 +50,14 @@ export function HistoryScreen(): ReactNode {
     },
   });
   const share = dogs.length > 0 && (
-    <Button kind="link" icon={ShareIcon} label="Share today" onPress={() => sharing.mutate()} style={styles.share} />
+    <Button
+      kind="link"
+      icon={ShareIcon}
+      label="Share today"
+      maxFontSizeMultiplier={1.4}
+      onPress={() => sharing.mutate()}
+      style={styles.share}
+    />
   );
 
   return (

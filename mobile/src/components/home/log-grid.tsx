@@ -2,7 +2,7 @@ import type { EntryType } from '@potty/core/records';
 import type { SessionKind } from '@potty/core/dog-state';
 import { sessionAction, tapLabel, type TapAction } from '@potty/core/taps';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { EntryIcon } from '@/components/controls/entry-icon';
 import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
@@ -94,6 +94,8 @@ export const LogGrid = memo(function LogGrid(): ReactNode {
 
 const useStyles = themedStyles((colors) => {
   const outlined = { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card };
+  // A narrow phone needs the whole width for one line. Larger text takes two, and would push the icon to the edge.
+  const accidentInset = PixelRatio.getFontScale() > 1 ? space.sm : 0;
   return {
     grid: { gap: space.sm },
     row: { flexDirection: 'row', gap: space.sm },
@@ -106,7 +108,7 @@ const useStyles = themedStyles((colors) => {
       borderRadius: radius.card,
     },
     outside: { minHeight: 86, gap: 6, backgroundColor: colors.main },
-    accident: { ...outlined, minHeight: 54, flexDirection: 'row', gap: 6, paddingHorizontal: 0 },
+    accident: { ...outlined, minHeight: 54, flexDirection: 'row', gap: 6, paddingHorizontal: accidentInset },
     routine: { ...outlined, minHeight: 58 },
     running: { ...outlined, minHeight: 58, borderColor: colors.accentEdge, backgroundColor: colors.accentTint },
     icons: { flexDirection: 'row' },
