@@ -80,7 +80,7 @@ test('All dogs lists the most urgent first', async ({ world }) => {
   const entries = ['09:50', '08:30', '09:20'].map((time, dog) => ({ type: 'pee', at: at(time), dog }));
   const [sam] = (await world.family({ dogs: ['Biscuit', 'Juno', 'Alfie'], entries })).phones;
   await chooseDog(sam, 'All dogs');
-  await expect(sam.getByTestId('pack-row')).toHaveText([/Juno · Time to go out/, /Alfie · 10:20/]);
+  await expect(sam.getByTestId('pack-row')).toHaveText([/Juno · Time to go out/, /Alfie · Next 10:20/]);
   await expect(hero(sam)).toContainText('1 more');
 });
 

@@ -28,7 +28,8 @@ export function PackHero({ dogs }: { dogs: readonly HomeDog[] }): ReactNode {
       <View style={styles.list}>
         {listed.map(({ id, name, color, status }) => {
           const { short, headline, lastPotty } = dogStatusText(status, hour12);
-          const next = status.kind === 'counting' && status.plan ? formatClock(status.plan.fireAt, hour12) : short;
+          const next =
+            status.kind === 'counting' && status.plan ? `Next ${formatClock(status.plan.fireAt, hour12)}` : short;
           return (
             <Tappable key={id} testID="pack-row" onPress={() => selectDog(id)} style={styles.row}>
               <Avatar name={name} color={color} />
