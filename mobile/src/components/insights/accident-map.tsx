@@ -38,37 +38,42 @@ function SpotBar({ name, count, most }: SpotCount & { most: number }): ReactNode
   );
 }
 
-export function AccidentMap(): ReactNode {
+function Ranking({ dogId, dayCount }: { dogId: string | undefined; dayCount: number | null }): ReactNode {
   const styles = useStyles();
-  const [dayCount, setDayCount] = useState<number | null>(7);
-  const [dogId, setDogId] = useDogFilter();
   const now = useMinute();
   const from = dayCount === null ? undefined : periodStart(now, dayCount);
   const { data, error } = useLogQuery(['accidents', from, dogId], (log) => log.count({ from, dogId }));
   const spots = useLog((snapshot) => snapshot.spots);
   const names = useNames();
-  const ranking = data && rankSpots(data.accidents, spots, names);
+  if (!data) return <ErrorNotice error={error} />;
+  const ranking = rankSpots(data.accidents, spots, names);
+  return (
+    <Card>
+      {ranking.map((spot) => (
+        <SpotBar key={spot.name} {...spot} most={ranking[0]?.count ?? spot.count} />
+      ))}
+      {ranking.length === 0 && (
+        <View style={styles.spot}>
+          <Text variant="strong">No accidents{dayCount === null ? ' logged' : ` in ${dayCount} days`}</Text>
+          <Text variant="caption" color="quiet">
+            When you log one on Home, its spot is counted here.
+          </Text>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export function AccidentMap(): ReactNode {
+  const styles = useStyles();
+  const [dayCount, setDayCount] = useState<number | null>(7);
+  const [dogId, setDogId] = useDogFilter();
   return (
     <View testID="accident-map" style={styles.section}>
       <SectionLabel style={styles.heading}>Accident Map</SectionLabel>
       <DogChoice offerAll label="Dog for the Accident Map" value={dogId} onChange={setDogId} />
       <ChoiceChips label="Period for the Accident Map" options={PERIODS} value={dayCount} onChange={setDayCount} />
-      <ErrorNotice error={error} />
-      {ranking && (
-        <Card>
-          {ranking.map((spot) => (
-            <SpotBar key={spot.name} {...spot} most={ranking[0]?.count ?? spot.count} />
-          ))}
-          {ranking.length === 0 && (
-            <View style={styles.spot}>
-              <Text variant="strong">No accidents{dayCount === null ? ' logged' : ` in ${dayCount} days`}</Text>
-              <Text variant="caption" color="quiet">
-                When you log one on Home, its spot is counted here.
-              </Text>
-            </View>
-          )}
-        </Card>
-      )}
+      <Ranking dogId={dogId} dayCount={dayCount} />
     </View>
   );
 }

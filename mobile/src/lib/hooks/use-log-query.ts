@@ -1,9 +1,24 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 import type { Log } from '../log/log';
 import { queryKeys } from '../query-client';
 import { phone } from '../this-phone';
-import { useLog } from './use-log';
+
+const currentVersion = (): number => phone.log.store.getState().entriesVersion;
+
+/** Stands still while the screen is out of sight. The router's focus hooks would each cost the screen a render. */
+function useEntriesVersion(): number {
+  const navigation = useNavigation();
+  const [version, setVersion] = useState(currentVersion);
+  useEffect(() => {
+    const catchUp = (): void => void (navigation.isFocused() && setVersion(currentVersion()));
+    const stops = [phone.log.store.subscribe(catchUp), navigation.addListener('focus', catchUp)];
+    catchUp();
+    return () => stops.forEach((stop) => stop());
+  }, [navigation]);
+  return version;
+}
 
 /**
  * Asks the local log, and asks again when entries change. `question` must name everything that `ask` depends on.
@@ -13,12 +28,9 @@ export function useLogQuery<Answer>(
   question: readonly unknown[],
   ask: (log: Log) => Promise<Answer>,
 ): UseQueryResult<Answer> {
-  const focused = useIsFocused();
-  const entriesVersion = useLog((snapshot) => (focused ? snapshot.entriesVersion : -1));
   return useQuery({
-    queryKey: queryKeys.log(question, entriesVersion),
+    queryKey: queryKeys.log(question, useEntriesVersion()),
     queryFn: () => ask(phone.log),
-    enabled: focused,
     placeholderData: keepPreviousData,
     structuralSharing: false,
     staleTime: Infinity,
