@@ -1,6 +1,7 @@
 /** The night follows the phone's wall clock, so it keeps its hours through clock changes and travel. */
 import dayjs from 'dayjs';
 import type { ReminderSettings } from './reminder-settings';
+import { startOfDay } from './time';
 
 export type NightSettings = Pick<ReminderSettings, 'nightOn' | 'nightStart' | 'nightEnd'>;
 
@@ -13,7 +14,7 @@ export interface Night {
 /** When the wall clock shows `time` (`HH:MM`), `addDays` after the day of `instant`. */
 function atTimeOfDay(instant: number, time: string, addDays = 0): number {
   const [hour = 0, minute = 0] = time.split(':').map(Number);
-  return dayjs(instant).startOf('day').add(addDays, 'day').hour(hour).minute(minute).valueOf();
+  return dayjs(startOfDay(instant, addDays)).hour(hour).minute(minute).valueOf();
 }
 
 export function nextTimeOfDay(after: number, time: string): number {

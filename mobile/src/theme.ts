@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { createContext, useContext } from 'react';
 import { Appearance, StyleSheet, type TextStyle } from 'react-native';
 
 const light = {
@@ -56,7 +56,7 @@ const dark: Colors = {
 };
 
 export const palettes = { light, dark };
-export type Scheme = keyof typeof palettes;
+type Scheme = keyof typeof palettes;
 
 /** For what is the same in both schemes: a QR code, a switch's thumb, an initial on a dog's colour. */
 export const WHITE = '#FFFFFF';
@@ -117,27 +117,11 @@ export function inkOn(color: string): string {
   return contrast(color, WHITE) >= 4.5 ? WHITE : BLACK;
 }
 
-function readScheme(): Scheme {
-  return Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
-}
-
-// Every text and button reads the scheme, so they share one platform listener.
-let scheme = readScheme();
-const listeners = new Set<() => void>();
-Appearance.addChangeListener(() => {
-  scheme = readScheme();
-  listeners.forEach((listener) => listener());
-});
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-const currentScheme = (): Scheme => scheme;
+/** Every text and button reads the scheme, so they share the app's one listener. A crash of the app gets the default. */
+export const SystemScheme = createContext(Appearance.getColorScheme());
 
 export function useScheme(): Scheme {
-  return useSyncExternalStore(subscribe, currentScheme);
+  return useContext(SystemScheme) === 'dark' ? 'dark' : 'light';
 }
 
 export function useColors(): Colors {

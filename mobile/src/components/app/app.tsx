@@ -2,11 +2,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { RootScreen, RootStack } from '@/components/navigation/root-stack';
 import { useLog } from '@/lib/hooks/use-log';
 import { queryClient } from '@/lib/query-client';
 import { startServices } from '@/lib/start-services';
 import { phone } from '@/lib/this-phone';
+import { SystemScheme } from '@/theme';
 
 const MEMBER_ROUTES = [
   '(tabs)',
@@ -24,6 +26,7 @@ const MEMBER_ROUTES = [
 export function App(): ReactNode {
   // Not the snapshot's `ready`: the router's first render is a transition, which would draw Home slowly and twice.
   const [ready, setReady] = useState(false);
+  const scheme = useColorScheme();
   const isMember = useLog((snapshot) => snapshot.membership !== null);
   const [unreadable, setUnreadable] = useState<Error | null>(null);
   useEffect(() => void phone.log.open().then(() => setReady(true), setUnreadable), []);
@@ -35,16 +38,18 @@ export function App(): ReactNode {
   return (
     <QueryClientProvider client={queryClient}>
       <StatusBar style="auto" />
-      <RootStack>
-        <Stack.Protected guard={isMember}>
-          {MEMBER_ROUTES.map((name) => (
-            <RootScreen key={name} name={name} />
-          ))}
-        </Stack.Protected>
-        <Stack.Protected guard={!isMember}>
-          <RootScreen name="onboarding" />
-        </Stack.Protected>
-      </RootStack>
+      <SystemScheme value={scheme}>
+        <RootStack>
+          <Stack.Protected guard={isMember}>
+            {MEMBER_ROUTES.map((name) => (
+              <RootScreen key={name} name={name} />
+            ))}
+          </Stack.Protected>
+          <Stack.Protected guard={!isMember}>
+            <RootScreen name="onboarding" />
+          </Stack.Protected>
+        </RootStack>
+      </SystemScheme>
     </QueryClientProvider>
   );
 }

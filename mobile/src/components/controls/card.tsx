@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { radius, space, themedStyles } from '@/theme';
 
@@ -13,6 +13,10 @@ export function Card({ danger, style, ...props }: CardProps): ReactNode {
   return <View {...props} style={[styles.card, styles.padded, danger && styles.danger, style]} />;
 }
 
+const Hairline = memo(function Hairline(): ReactNode {
+  return <View style={useStyles().hairline} />;
+});
+
 /** A card of rows with a hairline between each two. The rows bring their own padding. */
 export function RowGroup({ children, style, ...props }: ViewProps): ReactNode {
   const styles = useStyles();
@@ -20,7 +24,7 @@ export function RowGroup({ children, style, ...props }: ViewProps): ReactNode {
     <View {...props} style={[styles.card, style]}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={isValidElement(row) ? row.key : index}>
-          {index > 0 && <View style={styles.hairline} />}
+          {index > 0 && <Hairline />}
           {row}
         </Fragment>
       ))}

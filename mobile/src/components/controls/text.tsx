@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { useTypeface } from '@/lib/fonts';
 import { type ColorName, type TextVariant, textStyles, themedStyles } from '@/theme';
@@ -9,7 +9,7 @@ export interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   centered,
@@ -26,7 +26,7 @@ export function Text({
       style={[styles[variant], font, inks[color], centered && styles.centered, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ ...textStyles, centered: { textAlign: 'center' } });
 

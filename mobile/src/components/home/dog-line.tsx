@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, type TextProps } from '@/components/controls/text';
 import type { ColorName } from '@/theme';
@@ -10,7 +10,7 @@ interface DogLineProps extends Pick<TextProps, 'variant' | 'color' | 'maxFontSiz
 }
 
 /** "Biscuit · Meal" on one line. A long name gives way, so that the words after it stay. */
-export function DogLine({ dog, words, wordsColor, ...text }: DogLineProps): ReactNode {
+export const DogLine = memo(function DogLine({ dog, words, wordsColor, ...text }: DogLineProps): ReactNode {
   return (
     <View style={styles.line}>
       <Text {...text} numberOfLines={1} style={styles.dog}>
@@ -21,7 +21,7 @@ export function DogLine({ dog, words, wordsColor, ...text }: DogLineProps): Reac
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },

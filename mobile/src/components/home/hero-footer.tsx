@@ -1,16 +1,17 @@
 import { SESSIONS } from '@potty/core/dog-state';
 import type { DogStatus } from '@potty/core/dog-status';
 import { SNOOZE_LABEL, type DogStatusText } from '@potty/core/dog-status-text';
+import type { EntryType } from '@potty/core/records';
 import { formatDuration, HOUR } from '@potty/core/time';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EntryIcon } from '@/components/controls/entry-icon';
 import { Tappable } from '@/components/controls/tappable';
 import { Text } from '@/components/controls/text';
 import { useLog } from '@/lib/hooks/use-log';
 import { cancelSnooze, snooze } from '@/lib/reminders/snooze';
-import { radius, space, themedStyles } from '@/theme';
+import { radius, space, themedStyles, type TextVariant } from '@/theme';
 import { HERO_TEXT_SCALE, useHeroSize } from './hero-frame';
 import { reportFailure } from './home-actions';
 import { showSheet } from './home-state';
@@ -36,6 +37,25 @@ function roughDuration(elapsed: number): string {
   return formatDuration(elapsed < 6 * HOUR ? elapsed : elapsed - (elapsed % HOUR));
 }
 
+interface TimeSinceProps {
+  type: EntryType;
+  since: string | undefined;
+  variant: TextVariant;
+}
+
+const TimeSince = memo(function TimeSince({ type, since, variant }: TimeSinceProps): ReactNode {
+  const styles = useStyles();
+  const label = since ? `Last ${type} ${since} ago` : `No ${type} logged yet`;
+  return (
+    <View accessible role="img" aria-label={label} style={styles.time}>
+      <EntryIcon type={type} color="accent" size={16} />
+      <Text variant={variant} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.shrink}>
+        {since ?? '—'}
+      </Text>
+    </View>
+  );
+});
+
 function TimesSince({ dogId, now }: { dogId: string; now: number }): ReactNode {
   const styles = useStyles();
   const variant = useHeroSize().lines > 1 ? 'tiny' : 'caption';
@@ -45,19 +65,20 @@ function TimesSince({ dogId, now }: { dogId: string; now: number }): ReactNode {
       {(['pee', 'poop', 'meal'] as const).map((type) => {
         const entry = state?.[type];
         const since = entry && roughDuration(now - entry.occurredAt);
-        const label = since ? `Last ${type} ${since} ago` : `No ${type} logged yet`;
-        return (
-          <View key={type} accessible role="img" aria-label={label} style={styles.time}>
-            <EntryIcon type={type} color="accent" size={16} />
-            <Text variant={variant} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.shrink}>
-              {since ?? '—'}
-            </Text>
-          </View>
-        );
+        return <TimeSince key={type} type={type} since={since} variant={variant} />;
       })}
     </View>
   );
 }
+
+const ProgressBar = memo(function ProgressBar({ percent }: { percent: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.track}>
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+});
 
 /** The hero's last rows: a question or an action when there is one, and otherwise the running times. */
 export function HeroFooter({ dogId, status, text }: HeroFooterProps): ReactNode {
@@ -96,11 +117,7 @@ export function HeroFooter({ dogId, status, text }: HeroFooterProps): ReactNode 
           {text.session}
         </Text>
       ) : (
-        progress !== null && (
-          <View style={styles.track}>
-            <View style={[styles.fill, { width: `${Math.round(progress * 100)}%` }]} />
-          </View>
-        )
+        progress !== null && <ProgressBar percent={Math.round(progress * 100)} />
       )}
       <TimesSince dogId={dogId} now={now} />
     </View>
