@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import type { Names } from './names';
 import { oldestFirst } from './order';
 import type { Entry } from './records';
-import { startOfDay } from './time';
+import { MINUTE, startOfDay } from './time';
 
 export type ExportFormat = 'csv' | 'json';
 
@@ -44,8 +44,17 @@ export function instantsOf({ firstDay, lastDay }: DayRange): { from: number; to:
   return { from: dayjs(firstDay).valueOf(), to: startOfDay(dayjs(lastDay).valueOf(), 1) };
 }
 
+const offsetTexts = new Map<number, string>();
+
+/** "2026-11-01T01:06:00-05:00". Formatting each row with dayjs would take a quarter of a long export's time. */
+function localTimeText(instant: number): string {
+  const offset = new Date(instant).getTimezoneOffset();
+  if (!offsetTexts.has(offset)) offsetTexts.set(offset, dayjs(instant).format('Z'));
+  return new Date(instant - offset * MINUTE).toISOString().slice(0, 19) + offsetTexts.get(offset);
+}
+
 function rowOf(entry: Entry, names: Names): Row {
-  const localTime = dayjs(entry.occurredAt).format();
+  const localTime = localTimeText(entry.occurredAt);
   return {
     date: localTime.slice(0, 10),
     time: localTime.slice(11, 16),
