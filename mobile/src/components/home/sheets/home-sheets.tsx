@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+// Other imports run at their first use. This starts the animation libraries before a sheet is asked for.
+import '@gorhom/bottom-sheet';
 import type { HomeSheet } from '../home-state';
 import { CorrectSheet } from './correct-sheet';
 import { DogListSheet } from './dog-list-sheet';
