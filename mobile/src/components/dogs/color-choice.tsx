@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '@/components/controls/field';
 import { Tappable } from '@/components/controls/tappable';
@@ -13,7 +13,12 @@ export function leastUsedColor(dogs: readonly { color: string }[]): string {
   return DOG_COLORS.map(({ color }) => color).reduce((best, color) => (uses(color) < uses(best) ? color : best));
 }
 
-export function ColorChoice({ value, onChange }: { value: string; onChange: (color: string) => void }): ReactNode {
+interface ColorChoiceProps {
+  value: string;
+  onChange: (color: string) => void;
+}
+
+export const ColorChoice = memo(function ColorChoice({ value, onChange }: ColorChoiceProps): ReactNode {
   return (
     <Field label={LABEL}>
       <View role="radiogroup" aria-label={LABEL} style={styles.swatches}>
@@ -37,7 +42,7 @@ export function ColorChoice({ value, onChange }: { value: string; onChange: (col
       </View>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   swatches: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },

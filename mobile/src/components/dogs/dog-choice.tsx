@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Avatar } from '@/components/controls/avatar';
 import { ChoiceChips } from '@/components/controls/choice-chips';
 import { useLog } from '@/lib/hooks/use-log';
@@ -15,7 +15,7 @@ interface DogChoiceProps {
 }
 
 /** A chip for each dog. A family with one dog has nothing to choose, and sees nothing. */
-export function DogChoice({ offerAll, ...chips }: DogChoiceProps): ReactNode {
+export const DogChoice = memo(function DogChoice({ offerAll, ...chips }: DogChoiceProps): ReactNode {
   const dogs = useLog((snapshot) => snapshot.dogs);
   const names = useNames();
   if (dogs.length < 2) return null;
@@ -31,4 +31,4 @@ export function DogChoice({ offerAll, ...chips }: DogChoiceProps): ReactNode {
       options={offerAll ? [{ value: undefined, label: 'All dogs' }, ...options] : options}
     />
   );
-}
+});
