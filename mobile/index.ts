@@ -1,4 +1,9 @@
-import './src/lib/open-log-early';
-import 'expo-router/entry';
+// Fast Refresh needs this one first.
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { Launch } from './src/components/app/launch';
 import './src/lib/reminders/background-tasks';
-import './src/lib/shared-script';
+import { loadSharedScriptLate } from './src/lib/shared-script';
+
+registerRootComponent(Launch);
+loadSharedScriptLate();

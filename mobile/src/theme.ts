@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { Appearance, StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet, type ColorSchemeName, type TextStyle } from 'react-native';
 
 const light = {
   page: '#F5F8F9',
@@ -117,8 +117,8 @@ export function inkOn(color: string): string {
   return contrast(color, WHITE) >= 4.5 ? WHITE : BLACK;
 }
 
-/** Every text and button reads the scheme, so they share the app's one listener. A crash of the app gets the default. */
-export const SystemScheme = createContext(Appearance.getColorScheme());
+/** Every text and button reads the scheme, so they share the app's one listener. */
+export const SystemScheme = createContext<ColorSchemeName>('light');
 
 export function useScheme(): Scheme {
   return useContext(SystemScheme) === 'dark' ? 'dark' : 'light';

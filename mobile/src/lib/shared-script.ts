@@ -1,2 +1,2 @@
-// A phone has one bundle. The web twin handles the scripts that the web build is split into.
-export {};
+/** A phone has one bundle. */
+export function loadSharedScriptLate(): void {}

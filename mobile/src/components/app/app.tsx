@@ -2,13 +2,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { RootScreen, RootStack } from '@/components/navigation/root-stack';
 import { useLog } from '@/lib/hooks/use-log';
 import { queryClient } from '@/lib/query-client';
 import { startServices } from '@/lib/start-services';
 import { phone } from '@/lib/this-phone';
-import { SystemScheme } from '@/theme';
 
 const MEMBER_ROUTES = [
   '(tabs)',
@@ -24,12 +22,10 @@ const MEMBER_ROUTES = [
 ];
 
 export function App(): ReactNode {
-  // Not the snapshot's `ready`: the router's first render is a transition, which would draw Home slowly and twice.
-  const [ready, setReady] = useState(false);
-  const scheme = useColorScheme();
+  const ready = useLog((snapshot) => snapshot.ready);
   const isMember = useLog((snapshot) => snapshot.membership !== null);
   const [unreadable, setUnreadable] = useState<Error | null>(null);
-  useEffect(() => void phone.log.open().then(() => setReady(true), setUnreadable), []);
+  useEffect(() => void phone.log.open().catch(setUnreadable), []);
   useEffect(() => (ready ? startServices() : undefined), [ready]);
 
   // A log that can't be read is not an empty one: Onboarding must not offer to start afresh.
@@ -38,18 +34,16 @@ export function App(): ReactNode {
   return (
     <QueryClientProvider client={queryClient}>
       <StatusBar style="auto" />
-      <SystemScheme value={scheme}>
-        <RootStack>
-          <Stack.Protected guard={isMember}>
-            {MEMBER_ROUTES.map((name) => (
-              <RootScreen key={name} name={name} />
-            ))}
-          </Stack.Protected>
-          <Stack.Protected guard={!isMember}>
-            <RootScreen name="onboarding" />
-          </Stack.Protected>
-        </RootStack>
-      </SystemScheme>
+      <RootStack>
+        <Stack.Protected guard={isMember}>
+          {MEMBER_ROUTES.map((name) => (
+            <RootScreen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={!isMember}>
+          <RootScreen name="onboarding" />
+        </Stack.Protected>
+      </RootStack>
     </QueryClientProvider>
   );
 }
