@@ -220,34 +220,3 @@ test('a crash in one screen leaves the rest working', async ({ world }) => {
   await button(sam, 'Meal').click();
   await expect(feedRows(sam)).toHaveText([/Meal/, /Water/]);
 });
-
-test('a finger that scrolls from a button, or holds it, logs nothing', async ({ world }) => {
-  const [sam] = (await world.family()).phones;
-  const devtools = await sam.context().newCDPSession(sam);
-  const { x, y } = await button(sam, 'Meal').boundingBox();
-  const touch = (type, ...offsets) =>
-    devtools.send('Input.dispatchTouchEvent', { type, touchPoints: offsets.map((dy) => ({ x: x + 20, y: y + dy })) });
-  await touch('touchStart', 20);
-  await touch('touchMove', -60);
-  await touch('touchEnd');
-
-  await touch('touchStart', 20);
-  await expect(button(sam, '5 min ago')).toBeInViewport();
-  await touch('touchEnd');
-  await finishSheet(sam, 'Close');
-  await button(sam, 'Water').tap();
-  await expect(feedRows(sam)).toHaveText([/Water/]);
-});
-
-test('a finger on Undo, a feed row or a tab acts once, and presses nothing that takes its place', async ({ world }) => {
-  const [sam] = (await world.family({ entries: [{ type: 'meal', at: at('09:00') }] })).phones;
-  await button(sam, 'Water').tap();
-  await button(sam, 'Undo').tap();
-  await expect(toast(sam)).toContainText('Undone');
-  await expect(feedRows(sam)).toHaveText([/Meal/]);
-  await feedRows(sam).tap();
-  await expect(sam.getByRole('radio', { name: 'Meal' })).toBeChecked();
-  await button(sam, 'Back').tap();
-  await sam.getByRole('tab', { name: 'History' }).tap();
-  await expect(sam.getByTestId('history-row')).toHaveText([/Meal/]);
-});

@@ -6,24 +6,25 @@ import { Tappable, type TappableProps } from './tappable';
  * stays where it was, so this doesn't suit a button beside a text field.
  */
 export function QuickTappable({ onLongPress, ...props }: TappableProps): ReactNode {
-  // A finger that moved or was held is left to the browser, which knows a scroll from a tap.
-  const isPlainTap = useRef(false);
+  const touch = useRef<'tap' | 'held' | 'moved'>('moved');
   return (
     <Tappable
       {...props}
       onLongPress={
         onLongPress &&
         ((event) => {
-          isPlainTap.current = false;
+          touch.current = 'held';
           onLongPress(event);
         })
       }
-      onTouchStart={({ nativeEvent }) => void (isPlainTap.current = nativeEvent.touches.length === 1)}
-      onTouchMove={() => void (isPlainTap.current = false)}
+      onTouchStart={({ nativeEvent }) => void (touch.current = nativeEvent.touches.length === 1 ? 'tap' : 'moved')}
+      onTouchMove={() => void (touch.current === 'tap' && (touch.current = 'moved'))}
       onTouchEnd={(event) => {
-        if (!isPlainTap.current || !event.cancelable) return;
+        // A finger that moved is left to the browser, which knows a scroll from a tap.
+        if (touch.current === 'moved' || !event.cancelable) return;
+        // After a hold too: the click would land on whatever has opened under the finger.
         event.preventDefault();
-        props.onPress?.();
+        if (touch.current === 'tap') props.onPress?.();
       }}
     />
   );
