@@ -18,6 +18,8 @@ const SCENES: [name: string, scene: Scene, kindHeadlineLineShort: string][] = [
   ['by the estimate', { log: 'pee 10:00', settings: { useEstimate: true }, estimateMinutes: 95, now: '10:00' }, 'counting | Just now | Next reminder 11:35 · estimated gap 1 h 35 min | in 1 h 35 min'],
   ['due', { log: 'pee 10:00', now: '11:06' }, 'due | Time to go out | Last potty 1 h 6 min ago | Due now'],
   ['due, with a later reminder', { log: 'pee 06:35, meal 06:40', settings: { mealFirst: true }, now: '07:10' }, 'due | Time to go out | Next reminder 07:35 · last potty 35 min ago | Due now'],
+  ['fed while due', { log: 'pee 08:00, meal 10:50', now: '10:55' }, 'due | Time to go out | Next reminder 11:20 · last potty 2 h 55 min ago | Due now'],
+  ['fed while due, then crated', { log: 'pee 08:00, meal 10:50, crate_in 10:52', now: '10:55' }, 'crated | 2 h 55 min ago | Reminders paused · in crate since 10:52 | In crate'],
   ['just woke', { log: 'pee 10:00, nap_start 10:10, nap_end 12:00', now: '12:02' }, 'justWoke | Time to go out | Last potty 2 h 2 min ago | Due now'],
   ['just woke from a short nap', { log: 'pee 10:00, nap_start 10:05, nap_end 10:20', now: '10:49' }, 'justWoke | Time to go out | Next reminder 11:00 · last potty 49 min ago | Due now'],
   ['woke half an hour ago', { log: 'pee 10:00, nap_start 10:05, nap_end 10:20', now: '10:50' }, 'counting | 50 min ago | Next reminder 11:00 · 1 h after last potty | in 10 min'],

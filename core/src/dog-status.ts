@@ -74,6 +74,13 @@ function isOverdue(input: ReminderInput, sessions: OpenSession[]): boolean {
   );
 }
 
+/** A meal puts the reminder later, but a dog that was already due has still not gone. */
+function wasDueAtMeal(input: ReminderInput, sessions: OpenSession[]): boolean {
+  const { meal, ...state } = input.state;
+  if (!meal || latestOf(meal, lastPotty(state)) !== meal) return false;
+  return isOverdue({ ...input, state, now: Math.min(meal.occurredAt, input.now) }, sessions);
+}
+
 function isLong({ kind, start }: OpenSession, { settings, now }: ReminderInput): boolean {
   const open = now - start.occurredAt;
   if (kind === 'nap') return open > LONG_NAP;
@@ -88,7 +95,7 @@ function kindOf(input: ReminderInput, plan: ReminderPlan | null, sessions: OpenS
 
   if (snoozedAt !== null && snoozedAt >= (wokeAt ?? -Infinity)) return 'snoozed';
   if (wokeAt !== null) return 'justWoke';
-  if (isOverdue(input, sessions)) return 'due';
+  if (isOverdue(input, sessions) || wasDueAtMeal(input, sessions)) return 'due';
   if (sessions.length > 0) return sessions.some(({ kind }) => kind === 'nap') ? 'napping' : 'crated';
   if (!plan && !settings.hourlyOn && !settings.mealOn) return 'off';
   if (activeOffDuty(settings, now) !== null && (!plan || plan.movedBy)) return 'offDuty';
