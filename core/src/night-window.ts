@@ -39,10 +39,6 @@ export function nightsBetween(from: number, to: number, settings: NightSettings)
   }
 }
 
-export function isNight(instant: number, settings: NightSettings): boolean {
-  return nightsBetween(instant, instant, settings).length > 0;
-}
-
 /** The instant itself by day; at night, the end of that night. */
 export function afterNight(instant: number, settings: NightSettings): number {
   const [night] = nightsBetween(instant, instant, settings);

@@ -1,6 +1,6 @@
 /** When one dog's single reminder rings on this phone, and why. docs/reminders.md has the rules with examples. */
 import { lastPotty, latestOf, openSession, type DogState, type SessionKind } from './dog-state';
-import { afterNight, isNight } from './night-window';
+import { afterNight, nightsBetween } from './night-window';
 import type { Entry } from './records';
 import { SNOOZE_MINUTES, type ReminderSettings, type Snooze } from './reminder-settings';
 import { MINUTE } from './time';
@@ -84,11 +84,13 @@ function snoozeTime({ state, snooze }: ReminderInput, pauses: OpenSession[]): Re
   return countFrom(snooze.at, (snooze.until - snooze.at) / MINUTE, 'snooze');
 }
 
-function overnightTime({ state, settings }: ReminderInput): ReminderPlan | null {
+/** Once the night is over the rules take over, unless a pause from that night silences them. */
+function overnightTime({ state, settings }: ReminderInput, pauses: OpenSession[]): ReminderPlan | null {
   const potty = lastPotty(state);
   if (!potty || settings.overnightMinutes === null) return null;
   const plan = countFrom(potty.occurredAt, settings.overnightMinutes, 'overnight');
-  return isNight(plan.fireAt, settings) ? plan : null;
+  const earliest = Math.min(plan.fireAt, ...pauses.map(({ start }) => start.occurredAt));
+  return nightsBetween(plan.from, plan.fireAt, settings).some(({ end }) => earliest < end) ? plan : null;
 }
 
 /**
@@ -100,7 +102,7 @@ export function reminderTimes(input: ReminderInput): ReminderPlan[] {
   const snooze = snoozeTime(input, pauses);
   // A snooze takes the place of whatever the rules would ring until then.
   const byRules = pauses.length > 0 ? [] : ruleTimes(input).filter(({ fireAt }) => !snooze || fireAt > snooze.fireAt);
-  return [snooze, ...byRules, overnightTime(input)]
+  return [snooze, ...byRules, overnightTime(input, pauses)]
     .filter((plan) => plan !== null)
     .map((plan) => pastOffDuty(plan, input.settings))
     .sort((a, b) => a.fireAt - b.fireAt);
