@@ -103,6 +103,20 @@ test('a tap for all dogs skips a napping one and says so; Nap ends only the open
   await expect(feedRows(lee)).toHaveText([/Juno · Nap end/, /Biscuit · Pee outside/, /Juno · Nap start/]);
 });
 
+test('a potty for all dogs asks, rather than skip a crated dog that is due', async ({ world }) => {
+  const entries = [
+    { type: 'crate_in', at: at('07:00') },
+    { type: 'wake', at: at('09:55') },
+  ];
+  const [sam] = (await world.family({ ...pack, entries })).phones;
+  await chooseDog(sam, 'All dogs');
+  await button(sam, 'Pee outside').tap();
+  await expect(sheet(sam).getByRole('checkbox', { checked: true })).toHaveText([/Biscuit/]);
+  await finishSheet(sam, 'Now');
+  await expect(feedRows(sam).filter({ hasText: 'Pee outside' })).toHaveText([/Biscuit/]);
+  await expect(dogChoice(sam, 'Biscuit')).toContainText('in 1 h');
+});
+
 test('a long press picks which dogs', async ({ world }) => {
   const [sam, lee] = (await world.family({ ...pack, entries: [NAPPING_JUNO] })).phones;
   for (const page of [sam, lee]) await chooseDog(page, 'All dogs');

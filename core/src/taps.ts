@@ -66,6 +66,10 @@ export function isAccident(action: TapAction): boolean {
   return ruleFor(action).outcome === 'accident';
 }
 
+export function isOutside(action: TapAction): boolean {
+  return ruleFor(action).outcome === 'outside';
+}
+
 /** The physical button: Nap and Crate are one button each, whichever way they face. */
 export function buttonOf(action: TapAction): string {
   return sessionOf(action) ?? action;

@@ -4,6 +4,7 @@ import { ALL_DOGS, selectedDogId, type LogSnapshot } from '@/lib/log/snapshot';
 import type { TapReceipt, TapRequest } from '@/lib/log/taps';
 import { phone } from '@/lib/this-phone';
 import { showSheet, showToast, type Draft } from './home-state';
+import { likelyDogs } from './likely-dogs';
 
 export function reportFailure(error: Error): void {
   haptics.failed();
@@ -33,7 +34,8 @@ export function save(request: TapRequest): void {
 export function press(action: TapAction): void {
   const draft = draftOf(action);
   if (isAccident(action)) showSheet({ kind: 'spot', draft });
-  else save({ action, dogIds: draft.dogIds, skipOthers: true });
+  else if (likelyDogs(draft).sure) save({ action, dogIds: draft.dogIds, skipOthers: true });
+  else showSheet({ kind: 'backdate', draft });
 }
 
 export function hold(action: TapAction): void {

@@ -1,22 +1,14 @@
-import { dogsForTap, isAccident, tapLabel } from '@potty/core/taps';
+import { isAccident, tapLabel } from '@potty/core/taps';
 import { useState, type ReactNode } from 'react';
 import { Notice } from '@/components/controls/notice';
 import { Sheet } from '@/components/controls/sheet';
 import { useNames } from '@/lib/hooks/use-names';
-import { phone } from '@/lib/this-phone';
 import { save } from '../home-actions';
 import { showSheet, type Draft } from '../home-state';
+import { likelyDogs } from '../likely-dogs';
 import { DogChips } from './dog-chips';
 import { SpotChoices } from './spot-choices';
 import { TimeChoices } from './time-choices';
-
-/** An accident has no likely dog: choosing for the member could put it on the wrong one unnoticed. */
-function likelyDogIds({ action, dogIds }: Draft): string[] {
-  if (dogIds.length > 1 && isAccident(action)) return [];
-  const { states } = phone.log.store.getState();
-  const offered = dogIds.map((id) => ({ id, state: states[id] ?? {} }));
-  return dogsForTap(action, offered).map(({ id }) => id);
-}
 
 /** Asks what a tap still lacks: its time after a long press, its spot for an accident, and its dogs with All dogs. */
 export function DraftSheet({ draft, firstStep }: { draft: Draft; firstStep: 'backdate' | 'spot' }): ReactNode {
@@ -24,7 +16,7 @@ export function DraftSheet({ draft, firstStep }: { draft: Draft; firstStep: 'bac
   const names = useNames();
   const [step, setStep] = useState(firstStep);
   const [at, setAt] = useState<number | undefined>(draft.at);
-  const [dogIds, setDogIds] = useState(() => likelyDogIds(draft));
+  const [dogIds, setDogIds] = useState(() => likelyDogs(draft).ids);
   const [waitingSpot, setWaitingSpot] = useState<string>();
   const accident = isAccident(action);
   const choosesDogs = draft.dogIds.length > 1 && (step === 'spot' || !accident);
