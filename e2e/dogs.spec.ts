@@ -84,6 +84,13 @@ test('All dogs lists the most urgent first', async ({ world }) => {
   await expect(hero(sam)).toContainText('1 more');
 });
 
+test('All dogs asks about a forgotten nap, and names a reminder that waits for the morning', async ({ world }) => {
+  await world.setTime(at('21:40'));
+  const [sam] = (await world.family({ ...pack, entries: [NAPPING_JUNO, { type: 'pee', at: at('21:30') }] })).phones;
+  await chooseDog(sam, 'All dogs');
+  await expect(sam.getByTestId('pack-row')).toHaveText([/Biscuit · Next 06:30/, /Juno.*Still napping after 12 h/]);
+});
+
 test('one tap logs for all dogs, and one Undo takes it back', async ({ world }) => {
   const [sam, lee] = (await world.family(pack)).phones;
   for (const page of [sam, lee]) await chooseDog(page, 'All dogs');

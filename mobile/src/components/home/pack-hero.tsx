@@ -9,15 +9,39 @@ import { Text } from '@/components/controls/text';
 import { uses12HourClock } from '@/lib/clock-style';
 import { space } from '@/theme';
 import { DogLine } from './dog-line';
-import { HeroFrame } from './hero-frame';
+import { HeroFrame, useHeroSize } from './hero-frame';
 import { selectDog } from './home-actions';
 import type { HomeDog } from './use-home-dogs';
 
 const LISTED = 2;
 
+function PackRow({ id, name, color, status }: HomeDog): ReactNode {
+  const hour12 = uses12HourClock();
+  const cramped = useHeroSize().lines > 1;
+  const { short, headline, lastPotty, question } = dogStatusText(status, hour12);
+  const due = cramped ? short : headline;
+  const next = status.plan ? `Next ${formatClock(status.plan.fireAt, hour12)}` : short;
+  return (
+    <Tappable testID="pack-row" onPress={() => selectDog(id)} style={styles.row}>
+      <Avatar name={name} color={color} />
+      <View style={styles.words}>
+        <DogLine
+          dog={name}
+          words={status.due ? due : next}
+          variant="strong"
+          wordsColor={status.due ? 'attention' : 'text'}
+          maxFontSizeMultiplier={1.3}
+        />
+        <Text variant="tiny" color={question ? 'attention' : 'quiet'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {question ?? lastPotty}
+        </Text>
+      </View>
+    </Tappable>
+  );
+}
+
 /** The All dogs hero: who needs to go out first. */
 export function PackHero({ dogs }: { dogs: readonly HomeDog[] }): ReactNode {
-  const hour12 = uses12HourClock();
   const listed = [...dogs].sort((a, b) => mostUrgentFirst(a.status, b.status)).slice(0, LISTED);
   const more = dogs.length - listed.length;
   return (
@@ -26,28 +50,9 @@ export function PackHero({ dogs }: { dogs: readonly HomeDog[] }): ReactNode {
         {more > 0 ? `All dogs · ${more} more` : 'All dogs'}
       </Text>
       <View style={styles.list}>
-        {listed.map(({ id, name, color, status }) => {
-          const { short, headline, lastPotty } = dogStatusText(status, hour12);
-          const next =
-            status.kind === 'counting' && status.plan ? `Next ${formatClock(status.plan.fireAt, hour12)}` : short;
-          return (
-            <Tappable key={id} testID="pack-row" onPress={() => selectDog(id)} style={styles.row}>
-              <Avatar name={name} color={color} />
-              <View style={styles.words}>
-                <DogLine
-                  dog={name}
-                  words={status.due ? headline : next}
-                  variant="strong"
-                  wordsColor={status.due ? 'attention' : 'text'}
-                  maxFontSizeMultiplier={1.3}
-                />
-                <Text variant="tiny" color="quiet" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                  {lastPotty}
-                </Text>
-              </View>
-            </Tappable>
-          );
-        })}
+        {listed.map((dog) => (
+          <PackRow key={dog.id} {...dog} />
+        ))}
       </View>
     </HeroFrame>
   );
