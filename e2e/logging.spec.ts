@@ -34,7 +34,7 @@ test('Undo takes back all that the tap wrote, on both phones', async ({ world })
   const [sam, lee] = (await world.family({ ...both, entries: [{ type: 'nap_start', at: at('09:00') }] })).phones;
   await button(sam, 'Both outside').click();
   await expect(toast(sam)).toContainText('Also ended nap');
-  await expect(feedRows(lee)).toHaveCount(4);
+  await expect(feedRows(lee)).toHaveText([/Poop outside/, /Pee outside/, /Nap end/, /Nap start/]);
   await button(sam, 'Undo').click();
   for (const page of [sam, lee]) {
     await expect(feedRows(page)).toHaveText([/Nap start/]);

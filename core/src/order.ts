@@ -1,6 +1,6 @@
 import type { Entry, EntryType } from './records';
 
-/** At one instant a dog first ends a session, then wakes, eats, goes potty, and only then settles again. */
+/** At one instant a dog first ends a session, then wakes, eats, pees, poops, and only then settles again. */
 const RANK_AT_ONE_INSTANT: Record<EntryType, number> = {
   nap_end: 0,
   crate_out: 0,
@@ -9,9 +9,9 @@ const RANK_AT_ONE_INSTANT: Record<EntryType, number> = {
   water: 2,
   walk: 2,
   pee: 3,
-  poop: 3,
-  nap_start: 4,
-  crate_in: 4,
+  poop: 4,
+  nap_start: 5,
+  crate_in: 5,
 };
 
 type Ordered = Pick<Entry, 'id' | 'type' | 'occurredAt'>;
