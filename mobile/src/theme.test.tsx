@@ -13,6 +13,7 @@ describe.each(Object.entries(palettes))('the %s scheme', (_name, colors) => {
         ['accent', ground],
       ]),
       ['onMain', 'main'],
+      ['accentOnMain', 'main'],
       ['attention', 'attentionTint'],
       ['danger', 'dangerTint'],
     ];

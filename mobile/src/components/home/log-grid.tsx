@@ -11,7 +11,7 @@ import { radius, space, themedStyles } from '@/theme';
 import { hold, press, shownDogIds } from './home-actions';
 
 const LOOKS = {
-  outside: { icon: 'iconOnMain', iconSize: 26, ink: 'onMain', variant: 'smallStrong' },
+  outside: { icon: 'accentOnMain', iconSize: 26, ink: 'onMain', variant: 'smallStrong' },
   accident: { icon: 'attention', iconSize: 20, ink: 'text', variant: 'smallStrong' },
   routine: { icon: 'accent', iconSize: 20, ink: 'text', variant: 'captionStrong' },
   running: { icon: 'accent', iconSize: 20, ink: 'text', variant: 'captionStrong' },

@@ -3,13 +3,13 @@ import { memo, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
-import { Dock, FloatingBar } from '@/components/navigation/dock';
+import { Dock, FloatingBar, Ground } from '@/components/navigation/dock';
 import { useTabBarClearance } from '@/components/navigation/tab-bar-metrics';
 import { uses12HourClock } from '@/lib/clock-style';
 import { useNames } from '@/lib/hooks/use-names';
 import type { TapReceipt } from '@/lib/log/taps';
 import { phone } from '@/lib/this-phone';
-import { radius, space, themedStyles } from '@/theme';
+import { radius, space, themedStyles, type ColorName } from '@/theme';
 import { DogLine } from './dog-line';
 import { undo } from './home-actions';
 import { showSheet, showToast, useHomeState } from './home-state';
@@ -19,10 +19,16 @@ import { receiptText } from './receipt-text';
 const SHOWN_FOR = { saved: 5 * SECOND, undone: 2 * SECOND, error: null };
 const TEXT_SCALE = 1.2;
 
-function ToastButton({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+interface ToastButtonProps {
+  label: string;
+  onPress: () => void;
+  color?: ColorName;
+}
+
+function ToastButton({ label, onPress, color = 'accentOnMain' }: ToastButtonProps): ReactNode {
   return (
     <QuickTappable onPress={onPress} style={useStyles().button}>
-      <Text variant="smallStrong" color="accent" maxFontSizeMultiplier={TEXT_SCALE}>
+      <Text variant="smallStrong" color={color} maxFontSizeMultiplier={TEXT_SCALE}>
         {label}
       </Text>
     </QuickTappable>
@@ -65,6 +71,7 @@ export function Toast(): ReactNode {
 
   return (
     <Dock aria-live="polite" bottom={bottom}>
+      {toast && <Ground bottom={bottom} />}
       <FloatingBar
         testID="toast"
         style={[styles.toast, toast?.kind === 'error' && styles.error, !toast && styles.hidden]}
@@ -79,16 +86,17 @@ export function Toast(): ReactNode {
               dog={text ? text.dogs : ''}
               words={text ? text.event : ''}
               variant="small"
+              color="onMain"
               maxFontSizeMultiplier={TEXT_SCALE}
             />
           )}
           {note ? (
-            <Text variant="tiny" color="quiet" numberOfLines={2} maxFontSizeMultiplier={TEXT_SCALE}>
+            <Text variant="tinyStrong" color="onMain" numberOfLines={2} maxFontSizeMultiplier={TEXT_SCALE}>
               {note}
             </Text>
           ) : null}
         </View>
-        {toast?.kind === 'error' && <ToastButton label="OK" onPress={() => showToast(null)} />}
+        {toast?.kind === 'error' && <ToastButton label="OK" color="accent" onPress={() => showToast(null)} />}
         {(!toast || toast.kind === 'saved') && <SavedButtons />}
       </FloatingBar>
     </Dock>
@@ -102,7 +110,8 @@ const useStyles = themedStyles((colors) => ({
     paddingLeft: space.lg,
     paddingRight: space.sm,
     borderRadius: radius.card,
-    borderColor: colors.outline,
+    borderColor: colors.main,
+    backgroundColor: colors.main,
   },
   hidden: { display: 'none' },
   error: { borderColor: colors.dangerEdge, backgroundColor: colors.dangerTint },

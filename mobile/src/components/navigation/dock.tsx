@@ -7,12 +7,18 @@ export function Dock({ bottom, ...props }: ViewProps & { bottom: number }): Reac
   return <View {...props} style={[useStyles().dock, { bottom }]} />;
 }
 
+/** The page's colour from the middle of a dock's bar down. Without it, slivers of text would show under the bar. */
+export function Ground({ bottom }: { bottom: number }): ReactNode {
+  return <View style={[useStyles().ground, { bottom: -bottom }]} />;
+}
+
 export function FloatingBar({ style, ...props }: ViewProps): ReactNode {
   return <View {...props} style={[useStyles().bar, style]} />;
 }
 
 const useStyles = themedStyles((colors) => ({
   dock: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  ground: { position: 'absolute', top: '50%', left: 0, right: 0, backgroundColor: colors.page },
   bar: {
     width: '100%',
     maxWidth: size.column - 2 * space.lg,

@@ -3,11 +3,10 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
 import { radius, size, themedStyles, useColors } from '@/theme';
-import { Dock, FloatingBar } from './dock';
+import { Dock, FloatingBar, Ground } from './dock';
 import { TAB_BAR_HEIGHT, useTabBarBottom } from './tab-bar-metrics';
 
 const TABS = [
@@ -28,8 +27,7 @@ export function TabBar({ current, onSelect }: TabBarProps): ReactNode {
   const bottom = useTabBarBottom();
   return (
     <Dock role="navigation" bottom={bottom}>
-      {/* Without it, slivers of the text that scrolls past would show under the bar. */}
-      <View style={[styles.ground, { bottom: -bottom }]} />
+      <Ground bottom={bottom} />
       <FloatingBar role="tablist" style={styles.bar}>
         {TABS.map(({ route, label, Glyph }) => {
           const selected = route === current;
@@ -60,7 +58,6 @@ export function TabBar({ current, onSelect }: TabBarProps): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  ground: { position: 'absolute', top: '50%', left: 0, right: 0, backgroundColor: colors.page },
   bar: { height: TAB_BAR_HEIGHT, padding: 5, borderRadius: radius.bar },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.bar - 6 },
   selected: { backgroundColor: colors.accentTint },
