@@ -1,17 +1,19 @@
 import { hasNight } from '@potty/core/night-window';
+import type { Dog } from '@potty/core/records';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { RowGroup } from '@/components/controls/card';
 import { Notice } from '@/components/controls/notice';
 import { SectionLabel } from '@/components/controls/section-label';
 import { TimeField } from '@/components/controls/time-field';
 import { space } from '@/theme';
+import { AgeSuggestion } from './age-suggestion';
 import { IntervalField } from './interval-field';
 import { NamedSetting } from './setting';
 import type { SettingsEditor } from './use-settings-editor';
 
 /** The two rules and the three pauses. */
-export function BasicSettings({ editor }: { editor: SettingsEditor }): ReactNode {
+export function BasicSettings({ editor, dog }: { editor: SettingsEditor; dog: Dog }): ReactNode {
   const { settings, change } = editor;
   return (
     <>
@@ -24,6 +26,7 @@ export function BasicSettings({ editor }: { editor: SettingsEditor }): ReactNode
             onChange={(hourlyMinutes) => void change({ hourlyMinutes })}
           />
         </NamedSetting>
+        <AgeSuggestion editor={editor} dog={dog} />
         <NamedSetting editor={editor} name="mealOn" label="After a meal" detail="With both on, the later time rings">
           <IntervalField
             label="Minutes after the last meal"
@@ -68,5 +71,5 @@ export function BasicSettings({ editor }: { editor: SettingsEditor }): ReactNode
 
 const styles = StyleSheet.create({
   times: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  time: { flexGrow: 1, flexBasis: 110 },
+  time: { flexGrow: 1, flexBasis: 110 * PixelRatio.getFontScale() },
 });

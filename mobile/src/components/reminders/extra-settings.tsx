@@ -1,14 +1,9 @@
-import { ageOn, describeAge } from '@potty/core/dog-age';
 import { hasNight } from '@potty/core/night-window';
-import type { Dog } from '@potty/core/records';
-import { intervalForAge, OVERNIGHT_MINUTES } from '@potty/core/reminder-settings';
+import { OVERNIGHT_MINUTES } from '@potty/core/reminder-settings';
 import { formatDuration, MINUTE } from '@potty/core/time';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RowGroup } from '@/components/controls/card';
-import { Chip } from '@/components/controls/chip';
 import { ChoiceChips } from '@/components/controls/choice-chips';
-import { ListRow } from '@/components/controls/list-row';
 import { SectionLabel } from '@/components/controls/section-label';
 import { EstimateSetting } from './estimate-setting';
 import { OffDutySetting } from './off-duty-setting';
@@ -19,43 +14,12 @@ const OVERNIGHT_CHOICES = OVERNIGHT_MINUTES.map((value) => ({ value, label: form
 
 interface ExtraSettingsProps {
   editor: SettingsEditor;
-  dog: Dog;
+  dogId: string;
   now: number;
 }
 
-function AgeSuggestion({ editor: { settings, change }, dog, now }: ExtraSettingsProps): ReactNode {
-  const title = 'Interval by age';
-  if (!dog.birthDate) {
-    return (
-      <ListRow
-        title={title}
-        detail="Add a birth date to get a suggestion"
-        onPress={() => router.push(`/dogs/${dog.id}`)}
-      />
-    );
-  }
-  const hourlyMinutes = intervalForAge(ageOn(dog.birthDate, now).months);
-  const interval = formatDuration(hourlyMinutes * MINUTE);
-  const inUse = settings.hourlyOn && settings.hourlyMinutes === hourlyMinutes;
-  return (
-    <ListRow
-      title={title}
-      detail={`${describeAge(dog.birthDate, now)}: about ${interval} between breaks, as general guidance.${inUse ? ' That is your interval.' : ''}`}
-      trailing={
-        !inUse && (
-          <Chip
-            role="button"
-            label={`Use ${interval}`}
-            onPress={() => void change({ hourlyOn: true, hourlyMinutes })}
-          />
-        )
-      }
-    />
-  );
-}
-
 /** The choices that are off until a member asks for them. */
-export function ExtraSettings({ editor, dog, now }: ExtraSettingsProps): ReactNode {
+export function ExtraSettings({ editor, dogId, now }: ExtraSettingsProps): ReactNode {
   const { settings, change } = editor;
   return (
     <>
@@ -87,8 +51,7 @@ export function ExtraSettings({ editor, dog, now }: ExtraSettingsProps): ReactNo
           />
         </Setting>
         <OffDutySetting editor={editor} now={now} />
-        <EstimateSetting editor={editor} dogId={dog.id} />
-        <AgeSuggestion editor={editor} dog={dog} now={now} />
+        <EstimateSetting editor={editor} dogId={dogId} />
       </RowGroup>
     </>
   );

@@ -8,20 +8,23 @@ import { Text } from '@/components/controls/text';
 import { uses12HourClock } from '@/lib/clock-style';
 import { radius, size, space, themedStyles, useColors } from '@/theme';
 
+/** It is pinned, and must leave room for the settings. */
+const TEXT_SCALE = 1.3;
+
 /** Home's own line about the reminder, so that a change of setting shows its effect. */
 export function ReminderPreview({ dogName, status }: { dogName: string; status: DogStatus }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { headline, lastPotty, line } = dogStatusText(status, uses12HourClock());
-  const Glyph = status.plan ? Bell : BellOff;
+  const Glyph = status.plan || status.due ? Bell : BellOff;
   return (
     <View style={styles.preview} testID="reminder-preview">
       <Glyph aria-hidden size={size.icon} color={colors.accent} />
       <View style={styles.words}>
-        <Text variant="tiny" color="quiet" numberOfLines={1}>
+        <Text variant="tiny" color="quiet" numberOfLines={1} maxFontSizeMultiplier={TEXT_SCALE}>
           {dogName} · {status.due ? headline : lastPotty}
         </Text>
-        <Text variant="captionStrong" aria-live="polite">
+        <Text variant="captionStrong" aria-live="polite" maxFontSizeMultiplier={TEXT_SCALE}>
           {line}
         </Text>
       </View>

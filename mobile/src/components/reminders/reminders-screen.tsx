@@ -50,17 +50,17 @@ function DogReminders({ dog, dogs, status, onChoose }: DogRemindersProps): React
         <ErrorNotice error={editor.error} />
       </View>
       <View style={styles.settings}>
+        <Text variant="caption" color="quiet" centered>
+          For {names.dog(dog.id)}, on this phone only. Each member sets their own.
+        </Text>
         <PermissionNotice />
         {/* Half-typed text and a copy's Undo belong to one dog. */}
-        <BasicSettings key={dog.id} editor={editor} />
+        <BasicSettings key={dog.id} editor={editor} dog={dog} />
         <AfterPaint>
           <Fragment key={dog.id}>
-            <ExtraSettings editor={editor} dog={dog} now={status.now} />
+            <ExtraSettings editor={editor} dogId={dog.id} now={status.now} />
             {others.length > 0 && <CopySettings editor={editor} others={others} />}
           </Fragment>
-          <Text variant="caption" color="quiet" centered>
-            These settings are for {names.dog(dog.id)} on this phone. Each member has their own.
-          </Text>
         </AfterPaint>
       </View>
     </ScrollView>
