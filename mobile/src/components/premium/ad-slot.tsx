@@ -18,7 +18,7 @@ export function AdSlot({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
         </Text>
       </View>
       <Text maxFontSizeMultiplier={1.3} variant="caption" color="quiet" style={styles.words}>
-        Know when the next break is due, and see the trend.
+        Learn your dog's own rhythm, and see the trend.
       </Text>
       <Text maxFontSizeMultiplier={1.3} variant="captionStrong" color="accent">
         Premium

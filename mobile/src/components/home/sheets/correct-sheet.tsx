@@ -17,7 +17,11 @@ export function CorrectSheet({ receipt }: { receipt: TapReceipt }): ReactNode {
     .map((dog) => dog.id)
     .filter((id) => receipt.dogIds.length > 1 || id !== receipt.dogIds[0]);
   return (
-    <Sheet title="When did it happen?" subtitle={`${dogs} · ${event}`} onClosed={() => showSheet(null)}>
+    <Sheet
+      title={otherDogIds.length > 0 ? 'Change the time or the dog' : 'When did it happen?'}
+      subtitle={`${dogs} · ${event}`}
+      onClosed={() => showSheet(null)}
+    >
       {(close) => {
         const apply = (changes: Parameters<typeof correct>[1]): void => {
           correct(receipt, changes);

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/controls/button';
 import { space } from '@/theme';
 
-/** Large choices, two to a row. */
+/** Large choices, two to a row, or one with large text. */
 export function Tiles({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.tiles}>{children}</View>;
 }
@@ -14,5 +14,5 @@ export function Tile(props: ButtonProps): ReactNode {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { flexGrow: 1, flexBasis: '40%', minHeight: 56 },
+  tile: { flexGrow: 1, flexBasis: '40%', minWidth: 110 * Math.min(PixelRatio.getFontScale(), 2), minHeight: 56 },
 });
