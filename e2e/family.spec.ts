@@ -166,3 +166,14 @@ test('a link that leads nowhere offers the way home', async ({ world }) => {
   await button(sam, 'Go to Home').click();
   await expect(sam.getByTestId('log-grid')).toBeVisible();
 });
+
+test('Home leads a new family to its code, until someone has joined', async ({ world }) => {
+  const { phones, code } = await world.family();
+  const [sam] = phones;
+  await button(sam, 'Invite').click();
+  await expect(sam.getByTestId('family-code')).toHaveText(code);
+  await button(sam, 'Back').click();
+  await expect(button(sam, 'Invite')).toBeVisible();
+  await world.server.call(crypto.randomUUID(), 'POST', '/families/join', { code, displayName: 'Lee' });
+  await expect(button(sam, 'Invite')).toHaveCount(0);
+});

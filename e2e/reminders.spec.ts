@@ -135,6 +135,19 @@ test('two tabs ring once', async ({ world }) => {
   expect(await both()).toHaveLength(1);
 });
 
+test('crating a young puppy at bedtime offers an overnight break, which then rings', async ({ world }) => {
+  const { phones, dogIds } = await familyAt(world, '21:50', { entries: [{ type: 'pee', at: today('21:45') }] });
+  const [sam] = phones;
+  await sam.goto(`/dogs/${dogIds[0]}`);
+  await sam.getByLabel('Birth date', { exact: true }).fill('2026-04-08');
+  await button(sam, 'Save').click();
+  await button(sam, 'Crate in').click();
+  await button(sam, 'Wake me').click();
+  await expect(button(sam, 'Wake me')).toHaveCount(0);
+  const notification = '00:45 Biscuit may need to go out. Last potty 21:45 yesterday, by Sam.';
+  await expectRingAt(world, sam, tomorrow('00:45'), notification);
+});
+
 test('permission is asked for once there is a reminder, and then it rings', async ({ world }) => {
   const [sam] = (await familyAt(world, '09:00', { notifications: { permission: 'default' } })).phones;
   await world.setTime(today('10:00:10'));

@@ -43,6 +43,7 @@ export interface Snooze {
 
 export const SNOOZE_MINUTES = 15;
 export const OVERNIGHT_MINUTES = [120, 180, 240] as const;
+export const DEFAULT_OVERNIGHT_MINUTES = 180;
 
 const MIN_INTERVAL_MINUTES = 5;
 const MAX_INTERVAL_MINUTES = 720;

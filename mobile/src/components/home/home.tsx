@@ -16,6 +16,7 @@ import { Hero } from './hero';
 import { LogGrid } from './log-grid';
 import { SheetHost } from './sheet-host';
 import { SyncNotices } from './sync-notices';
+import { InviteTip, OvernightTip } from './tips';
 import { Toast } from './toast';
 
 export function Home(): ReactNode {
@@ -42,8 +43,10 @@ export function Home(): ReactNode {
         <LogGrid />
         <SyncNotices />
         <PermissionNotice />
+        <OvernightTip />
         <Feed />
         <AfterPaint>
+          <InviteTip />
           <AdSlot />
         </AfterPaint>
       </ScrollView>

@@ -7,6 +7,7 @@ export interface HomeDog {
   id: string;
   name: string;
   color: string;
+  birthDate: string | null;
   status: DogStatus;
 }
 
@@ -15,8 +16,8 @@ export function useHomeDogs(): HomeDog[] {
   const dogs = useLog((snapshot) => snapshot.dogs);
   const statuses = useDogStatuses();
   const names = useNames();
-  return dogs.flatMap(({ id, color }) => {
+  return dogs.flatMap(({ id, color, birthDate }) => {
     const status = statuses[id];
-    return status ? [{ id, name: names.dog(id), color, status }] : [];
+    return status ? [{ id, name: names.dog(id), color, birthDate, status }] : [];
   });
 }

@@ -1,5 +1,5 @@
 import { hasNight } from '@potty/core/night-window';
-import { OVERNIGHT_MINUTES } from '@potty/core/reminder-settings';
+import { DEFAULT_OVERNIGHT_MINUTES, OVERNIGHT_MINUTES } from '@potty/core/reminder-settings';
 import { formatDuration, MINUTE } from '@potty/core/time';
 import type { ReactNode } from 'react';
 import { RowGroup } from '@/components/controls/card';
@@ -41,7 +41,7 @@ export function ExtraSettings({ editor, dogId, now }: ExtraSettingsProps): React
           }
           disabled={!hasNight(settings)}
           value={hasNight(settings) && settings.overnightMinutes !== null}
-          onChange={(on) => void change({ overnightMinutes: on ? OVERNIGHT_MINUTES[1] : null })}
+          onChange={(on) => void change({ overnightMinutes: on ? DEFAULT_OVERNIGHT_MINUTES : null })}
         >
           <ChoiceChips<number | null>
             label="Overnight break after"
