@@ -123,4 +123,8 @@ test('the app follows the phone into dark mode while it is open', async ({ world
   await expect(button(sam, 'Meal')).toHaveCSS('background-color', 'rgb(23, 33, 38)');
   await button(sam, 'Pee accident').click();
   await expect(button(sam, 'Kitchen')).toHaveCSS('background-color', 'rgb(23, 33, 38)');
+  await finishSheet(sam, 'Kitchen');
+  await feedRows(sam).click();
+  await button(sam, 'Delete entry').click();
+  await expect(button(sam, 'Cancel')).toHaveCSS('background-color', 'rgb(23, 33, 38)');
 });

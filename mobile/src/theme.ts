@@ -1,5 +1,5 @@
-import { createContext, useContext } from 'react';
-import { StyleSheet, type ColorSchemeName, type TextStyle } from 'react-native';
+import { createContext, createElement, useContext, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme, type ColorSchemeName, type TextStyle } from 'react-native';
 
 const light = {
   page: '#F5F8F9',
@@ -117,8 +117,12 @@ export function inkOn(color: string): string {
   return contrast(color, WHITE) >= 4.5 ? WHITE : BLACK;
 }
 
-/** Every text and button reads the scheme, so they share the app's one listener. */
-export const SystemScheme = createContext<ColorSchemeName>('light');
+const SystemScheme = createContext<ColorSchemeName>('light');
+
+/** Goes around each React root. Every text and button reads the scheme, and they share this one listener. */
+export function SchemeProvider({ children }: { children?: ReactNode }): ReactNode {
+  return createElement(SystemScheme, { value: useColorScheme() }, children);
+}
 
 export function useScheme(): Scheme {
   return useContext(SystemScheme) === 'dark' ? 'dark' : 'light';

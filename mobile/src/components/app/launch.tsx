@@ -1,9 +1,8 @@
 import { ExpoRoot } from 'expo-router';
 import { hide as hideSplash, preventAutoHideAsync as keepSplash } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { phone } from '@/lib/this-phone';
-import { SystemScheme } from '@/theme';
+import { SchemeProvider } from '@/theme';
 import { routes } from './routes';
 
 // Storage is read while React starts. `App` opens the log again, and reports a failure then.
@@ -12,9 +11,8 @@ void keepSplash();
 
 /** Starts the router once the log is read, so that one render draws Home. The router's own entry would take three. */
 export function Launch(): ReactNode {
-  const scheme = useColorScheme();
   const [started, setStarted] = useState(false);
   useEffect(() => void logRead.then(() => setStarted(true)), []);
   useEffect(() => void (started && hideSplash()), [started]);
-  return <SystemScheme value={scheme}>{started && <ExpoRoot context={routes} />}</SystemScheme>;
+  return <SchemeProvider>{started && <ExpoRoot context={routes} />}</SchemeProvider>;
 }

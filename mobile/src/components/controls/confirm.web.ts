@@ -1,5 +1,6 @@
 import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
+import { SchemeProvider } from '@/theme';
 import type { Question } from './confirm';
 import { ConfirmDialog } from './confirm-dialog';
 
@@ -7,6 +8,6 @@ import { ConfirmDialog } from './confirm-dialog';
 export function confirm(question: Question): Promise<boolean> {
   const root = createRoot(document.createElement('div'));
   return new Promise<boolean>((onAnswer) => {
-    root.render(createElement(ConfirmDialog, { ...question, onAnswer }));
+    root.render(createElement(SchemeProvider, null, createElement(ConfirmDialog, { ...question, onAnswer })));
   }).finally(() => root.unmount());
 }
