@@ -50,7 +50,7 @@ export const HistoryRow = memo(function HistoryRow({
     >
       <EntryIcon type={entry.type} outcome={entry.outcome} />
       <View style={styles.words}>
-        <Text variant="smallStrong">
+        <Text variant="smallStrong" maxFontSizeMultiplier={1.6}>
           {showDog ? `${names.dog(entry.dogId)} · ${entryLabel(entry)}` : entryLabel(entry)}
         </Text>
         <Text variant="caption" color="quiet">
@@ -63,7 +63,7 @@ export const HistoryRow = memo(function HistoryRow({
           </Text>
         ) : null}
       </View>
-      <Text variant="caption" color="quiet" style={styles.time}>
+      <Text variant="caption" color="quiet" maxFontSizeMultiplier={1.2} style={styles.time}>
         {time}
       </Text>
     </Tappable>

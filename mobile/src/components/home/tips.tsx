@@ -31,7 +31,7 @@ export function OvernightTip(): ReactNode {
   const turnOn = (): void => void changeSettings(phone.log, puppy.id, { overnightMinutes }).catch(reportFailure);
   return (
     <Notice icon={Moon} action={{ label: 'Wake me', onPress: turnOn }}>
-      {`Nothing rings for ${puppy.name} tonight. Add a break ${formatDuration(overnightMinutes * MINUTE)} after each potty at night?`}
+      {`Nothing rings for ${puppy.name} at night. Add a break every ${formatDuration(overnightMinutes * MINUTE)}?`}
     </Notice>
   );
 }

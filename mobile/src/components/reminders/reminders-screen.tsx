@@ -51,7 +51,7 @@ function DogReminders({ dog, dogs, status, onChoose }: DogRemindersProps): React
       </View>
       <View style={styles.settings}>
         <Text variant="caption" color="quiet" centered>
-          For {names.dog(dog.id)}, on this phone only. Each member sets their own.
+          These settings apply on this phone only.
         </Text>
         <PermissionNotice />
         {/* Half-typed text and a copy's Undo belong to one dog. */}
