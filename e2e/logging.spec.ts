@@ -220,3 +220,13 @@ test('a crash in one screen leaves the rest working', async ({ world }) => {
   await button(sam, 'Meal').click();
   await expect(feedRows(sam)).toHaveText([/Meal/, /Water/]);
 });
+
+test("Home logs with nothing but the page's own scripts", async ({ world }) => {
+  const [sam] = (await world.family({ serviceWorkers: 'block' })).phones;
+  const html = await (await sam.request.get('/')).text();
+  const loadsLater = ({ pathname }) => pathname.endsWith('.js') && !html.includes(`<script src="${pathname}"`);
+  await sam.route(loadsLater, (route) => route.abort());
+  await sam.reload();
+  await button(sam, 'Pee outside').tap();
+  await expect(feedRows(sam)).toHaveText([/Pee outside.*Pending/]);
+});

@@ -11,7 +11,7 @@ import { createPhone } from '../src/lib/phone';
 export const DOG = { name: 'Biscuit', birthDate: null, color: '#147AA3' };
 const HISTORY_TYPES = ['wake', 'pee', 'meal', 'water', 'poop', 'walk', 'nap_start', 'nap_end', 'crate_in', 'crate_out'];
 
-export class MemoryStorage {
+class MemoryStorage {
   values = new Map();
   /** Called before each write; throw to refuse it. */
   beforeWrite = () => {};

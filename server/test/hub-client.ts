@@ -3,7 +3,7 @@ import { HttpTransportType, HubConnectionBuilder, LogLevel } from '@microsoft/si
 import { onTestFinished } from 'vitest';
 import WebSocket from 'ws';
 
-export const HANDSHAKE = '{"protocol":"json","version":1}\u001e';
+const HANDSHAKE = '{"protocol":"json","version":1}\u001e';
 
 /** The client that the app uses. */
 export async function connectSignalR(url: string, token: string, { skipNegotiation = true } = {}) {

@@ -15,7 +15,7 @@ const FROM_SOURCE = ['--import', 'tsx', MAIN];
 export const AS_BUILT = [fileURLToPath(new URL('../../dist/server.js', import.meta.url))];
 
 /** Starts the `puppy-potty-log` command, with no settings but those given. */
-export function spawnCommand(args: string[], settings: Record<string, string>, program = FROM_SOURCE) {
+function spawnCommand(args: string[], settings: Record<string, string>, program = FROM_SOURCE) {
   const child = spawn(process.execPath, [...program, ...args], {
     cwd: dirname(MAIN),
     env: { PATH: process.env.PATH, PORT: '0', ...settings },
