@@ -9,10 +9,15 @@ import { routes } from './routes';
 const logRead = phone.log.open().catch(() => undefined);
 void keepSplash();
 
+/** Mounts with the first screen, or the crash screen. On Android that waits for the link that opened the app. */
+function SplashEnd({ children }: { children?: ReactNode }): ReactNode {
+  useEffect(() => void hideSplash(), []);
+  return children;
+}
+
 /** Starts the router once the log is read, so that one render draws Home. The router's own entry would take three. */
 export function Launch(): ReactNode {
   const [started, setStarted] = useState(false);
   useEffect(() => void logRead.then(() => setStarted(true)), []);
-  useEffect(() => void (started && hideSplash()), [started]);
-  return <SchemeProvider>{started && <ExpoRoot context={routes} />}</SchemeProvider>;
+  return <SchemeProvider>{started && <ExpoRoot context={routes} wrapper={SplashEnd} />}</SchemeProvider>;
 }
