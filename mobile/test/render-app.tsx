@@ -6,8 +6,8 @@ export async function seedFamily(dogNames = ['Biscuit']) {
   await phone.log.erase();
   await phone.identity.write('00000000-0000-4000-8000-000000000001');
   const familyId = 'family';
-  await phone.log.transact((contents) => {
-    contents.household = {
+  await phone.log.transact((storedLog) => {
+    storedLog.household = {
       serverId: 'server',
       epoch: 'epoch',
       memberId: 'Sam',
@@ -21,7 +21,7 @@ export async function seedFamily(dogNames = ['Biscuit']) {
       hasSynced: true,
       clockOffset: 0,
     };
-    contents.entriesChanged = true;
+    storedLog.entriesChanged = true;
   });
   return phone.log.store.getState().dogs;
 }

@@ -13,7 +13,7 @@ export const queryClient = new QueryClient({
 
 export const queryKeys = {
   sync: ['sync'],
-  syncCode: ['sync-code'],
+  syncModule: ['sync-module'],
   /** A question to the local log, as of one version of its entries. */
   log: (question: readonly unknown[], entriesVersion: number) => ['log', question, entriesVersion],
 } as const;

@@ -12,7 +12,7 @@ export function startServices(): () => void {
     startReminders();
     // On web this is a download, and the connection may drop just as the page opens.
     const { keepInSync } = await queryClient.fetchQuery({
-      queryKey: queryKeys.syncCode,
+      queryKey: queryKeys.syncModule,
       queryFn: () => import('./sync/keep-in-sync'),
       retry: true,
       retryDelay: backOff,

@@ -4,7 +4,7 @@ import { MINUTE } from '@potty/core/time';
 
 const choose = (items, number) => items[number % items.length];
 
-/** Mostly a recent entry, so that members collide; sometimes one from an old piece. */
+/** Mostly a recent entry, so that members collide; sometimes one from an old chunk. */
 async function chooseEntry(phone, number) {
   const entries = await phone.log.read();
   return number < 45 ? choose(entries.slice(0, 4), number) : entries.at(-1 - (number % 2));

@@ -46,7 +46,7 @@ export const anyRun = fc.record(
   {
     /** One for each phone. */
     skews: fc.array(skew, { minLength: 2, maxLength: 5 }),
-    /** Entries that the family starts with. A storage piece holds 256. */
+    /** Entries that the family starts with. A storage chunk holds 256. */
     history: fc.constantFrom(0, 0, 0, 3, 3, 3, 254, 510),
     /** Whether the first backup is from before the others joined. */
     earlyBackup: fc.boolean(),

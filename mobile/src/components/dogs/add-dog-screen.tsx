@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Screen } from '@/components/controls/screen';
-import { goBack } from '@/components/navigation/go-back';
+import { goBack } from '@/lib/go-back';
 import { useLog } from '@/lib/hooks/use-log';
 import { phone } from '@/lib/this-phone';
 import { space } from '@/theme';

@@ -12,7 +12,7 @@ import { ErrorNotice } from '@/components/controls/error-notice';
 import { Screen } from '@/components/controls/screen';
 import { SectionLabel } from '@/components/controls/section-label';
 import { Text } from '@/components/controls/text';
-import { goBack } from '@/components/navigation/go-back';
+import { goBack } from '@/lib/go-back';
 import { useLog } from '@/lib/hooks/use-log';
 import { useNames } from '@/lib/hooks/use-names';
 import { phone } from '@/lib/this-phone';

@@ -11,7 +11,7 @@ import { ErrorNotice } from '@/components/controls/error-notice';
 import { Notice } from '@/components/controls/notice';
 import { Screen } from '@/components/controls/screen';
 import { Text } from '@/components/controls/text';
-import { goBack } from '@/components/navigation/go-back';
+import { goBack } from '@/lib/go-back';
 import { useLogQuery } from '@/lib/hooks/use-log-query';
 import { useNames } from '@/lib/hooks/use-names';
 import { phone } from '@/lib/this-phone';

@@ -12,7 +12,7 @@ import { Field } from '@/components/controls/field';
 import { Notice } from '@/components/controls/notice';
 import { Screen } from '@/components/controls/screen';
 import { dayOf } from '@/components/controls/wall-clock';
-import { goBack } from '@/components/navigation/go-back';
+import { goBack } from '@/lib/go-back';
 import { PremiumOnly } from '@/components/premium/premium-only';
 import { useLogQuery } from '@/lib/hooks/use-log-query';
 import { useNames } from '@/lib/hooks/use-names';

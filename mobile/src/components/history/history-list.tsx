@@ -7,7 +7,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/controls/empty-state';
 import { ErrorNotice } from '@/components/controls/error-notice';
 import { SectionLabel } from '@/components/controls/section-label';
-import { useTabBarClearance } from '@/components/navigation/tab-bar-metrics';
+import { useTabBarClearance } from '@/components/controls/tab-bar-metrics';
 import { AdSlot } from '@/components/premium/ad-slot';
 import { uses12HourClock } from '@/lib/clock-style';
 import { useLog } from '@/lib/hooks/use-log';

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AfterPaint } from '@/components/controls/after-paint';
 import { EmptyState } from '@/components/controls/empty-state';
 import { Screen } from '@/components/controls/screen';
-import { useTabBarClearance } from '@/components/navigation/tab-bar-metrics';
+import { useTabBarClearance } from '@/components/controls/tab-bar-metrics';
 import { AdSlot } from '@/components/premium/ad-slot';
 import { PermissionNotice } from '@/components/reminders/permission-notice';
 import { useLog } from '@/lib/hooks/use-log';

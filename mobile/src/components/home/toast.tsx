@@ -4,7 +4,7 @@ import { AccessibilityInfo, Platform, View } from 'react-native';
 import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
 import { Dock, FloatingBar, Ground } from '@/components/navigation/dock';
-import { useTabBarClearance } from '@/components/navigation/tab-bar-metrics';
+import { useTabBarClearance } from '@/components/controls/tab-bar-metrics';
 import { uses12HourClock } from '@/lib/clock-style';
 import { useNames } from '@/lib/hooks/use-names';
 import type { TapReceipt } from '@/lib/log/taps';

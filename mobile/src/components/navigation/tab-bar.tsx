@@ -7,7 +7,7 @@ import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
 import { radius, size, themedStyles, useColors } from '@/theme';
 import { Dock, FloatingBar, Ground } from './dock';
-import { TAB_BAR_HEIGHT, useTabBarBottom } from './tab-bar-metrics';
+import { TAB_BAR_HEIGHT, useTabBarBottom } from '@/components/controls/tab-bar-metrics';
 
 const TABS = [
   { route: 'index', label: 'Home', Glyph: House },

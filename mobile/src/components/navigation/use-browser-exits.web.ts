@@ -1,6 +1,6 @@
 import { useIsFocused, usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { goBack } from './go-back';
+import { goBack } from '@/lib/go-back';
 
 /** The browser's Back, reload and close all get past the navigator's guard. This makes them ask too. */
 export function useBrowserExits(guarded: boolean): void {

@@ -10,7 +10,7 @@ import { ErrorNotice } from '@/components/controls/error-notice';
 import { Screen } from '@/components/controls/screen';
 import { Text } from '@/components/controls/text';
 import { useFamily } from '@/components/family/use-family';
-import { goBack } from '@/components/navigation/go-back';
+import { goBack } from '@/lib/go-back';
 import { haptics } from '@/lib/haptics';
 import { useSyncStatus } from '@/lib/hooks/use-log';
 import { phone } from '@/lib/this-phone';

@@ -13,7 +13,7 @@ import { ListRow } from '@/components/controls/list-row';
 import { Notice } from '@/components/controls/notice';
 import { Screen } from '@/components/controls/screen';
 import { Text } from '@/components/controls/text';
-import { goBack } from '@/components/navigation/go-back';
+import { goBack } from '@/lib/go-back';
 import { billing, subscription, usePremium } from '@/lib/billing/premium';
 import { space } from '@/theme';
 import { usePlanSummary } from './use-plan-summary';

@@ -3,20 +3,20 @@ import { nextUpdatedAt } from '@potty/core/conflict';
 import { FUTURE_TIME_MESSAGE } from '@potty/core/entry-time';
 import { isPotty, type Dog, type EntryFacts, type Spot } from '@potty/core/records';
 import { distinctSpots, spotKey } from '@potty/core/spots';
-import type { Contents, Household } from './contents';
+import type { StoredLog, Household } from './stored-log';
 import type { Log } from './log';
 import { findEntry } from './reads';
 import type { LoggedEntry } from './snapshot';
 
 export type DogDetails = Pick<Dog, 'name' | 'birthDate' | 'color'>;
 
-export function householdOf(contents: Contents): Household {
-  if (!contents.household) throw new Error('This phone is no longer in a family.');
-  return contents.household;
+export function householdOf(storedLog: StoredLog): Household {
+  if (!storedLog.household) throw new Error('This phone is no longer in a family.');
+  return storedLog.household;
 }
 
 export function reviseEntry(
-  contents: Contents,
+  storedLog: StoredLog,
   { syncState, syncError, ...entry }: LoggedEntry,
   changes: Partial<EntryFacts & { deleted: boolean }>,
   now: number,
@@ -28,30 +28,30 @@ export function reviseEntry(
   if (record.outcome !== 'accident') record.spotId = null;
   else if (!record.spotId) throw new Error('Choose where the accident happened.');
   if (record.deleted) record.note = null;
-  contents.outbox.add({ kind: 'entry', record });
+  storedLog.outbox.add({ kind: 'entry', record });
 }
 
-export async function deleteEntries(contents: Contents, ids: readonly string[], now: number): Promise<void> {
+export async function deleteEntries(storedLog: StoredLog, ids: readonly string[], now: number): Promise<void> {
   for (const id of ids) {
-    const entry = await findEntry(contents, id);
-    if (entry && !entry.deleted) reviseEntry(contents, entry, { deleted: true }, now);
+    const entry = await findEntry(storedLog, id);
+    if (entry && !entry.deleted) reviseEntry(storedLog, entry, { deleted: true }, now);
   }
 }
 
 /** The family's spot of that name, which is added if there is none. */
-export function spotNamed(contents: Contents, name: string, newId: () => string, now: number): Spot {
-  const spots = distinctSpots(contents.spots());
+export function spotNamed(storedLog: StoredLog, name: string, newId: () => string, now: number): Spot {
+  const spots = distinctSpots(storedLog.spots());
   const existing = spots.find((spot) => spotKey(spot.name) === spotKey(name));
   if (existing) return existing;
   const sortOrder = (spots.at(-1)?.sortOrder ?? -1) + 1;
-  const familyId = householdOf(contents).family.id;
+  const familyId = householdOf(storedLog).family.id;
   const record = { id: newId(), familyId, name, sortOrder, updatedAt: now, deletedAt: null };
-  contents.outbox.add({ kind: 'spot', record });
+  storedLog.outbox.add({ kind: 'spot', record });
   return record;
 }
 
-export function liveDog(contents: Contents, id: string): Dog {
-  const dog = contents.dogs().find((candidate) => candidate.id === id);
+export function liveDog(storedLog: StoredLog, id: string): Dog {
+  const dog = storedLog.dogs().find((candidate) => candidate.id === id);
   if (dog?.deletedAt !== null) throw new Error(`${dog?.name ?? 'This dog'} has been deleted.`);
   return dog;
 }
@@ -64,29 +64,29 @@ export class Edits {
 
   /** Applies `changes`, and nothing else, to the latest version of the entry. */
   editEntry(id: string, changes: Partial<EntryFacts>): Promise<void> {
-    return this.log.change(async (contents) => {
+    return this.log.change(async (storedLog) => {
       const now = this.log.now();
       if ((changes.occurredAt ?? now) > now) throw new Error(FUTURE_TIME_MESSAGE);
-      if (changes.dogId) liveDog(contents, changes.dogId);
-      const entry = await findEntry(contents, id);
+      if (changes.dogId) liveDog(storedLog, changes.dogId);
+      const entry = await findEntry(storedLog, id);
       if (!entry || entry.deleted) throw new Error('This entry has been deleted.');
-      reviseEntry(contents, entry, changes, now);
+      reviseEntry(storedLog, entry, changes, now);
     });
   }
 
   deleteEntry(id: string): Promise<void> {
-    return this.log.change((contents) => deleteEntries(contents, [id], this.log.now()));
+    return this.log.change((storedLog) => deleteEntries(storedLog, [id], this.log.now()));
   }
 
   /** Adds the dog and shows it on Home. */
   addDog(details: DogDetails): Promise<Dog> {
-    return this.log.change((contents) => {
+    return this.log.change((storedLog) => {
       const now = this.log.now();
-      const createdAt = Math.max(now, ...contents.dogs().map((dog) => dog.createdAt + 1));
-      const familyId = householdOf(contents).family.id;
+      const createdAt = Math.max(now, ...storedLog.dogs().map((dog) => dog.createdAt + 1));
+      const familyId = householdOf(storedLog).family.id;
       const record = { ...details, id: this.newId(), familyId, createdAt, updatedAt: now, deletedAt: null };
-      contents.outbox.add({ kind: 'dog', record });
-      contents.preferences = { ...contents.preferences, selected: record.id };
+      storedLog.outbox.add({ kind: 'dog', record });
+      storedLog.preferences = { ...storedLog.preferences, selected: record.id };
       return record;
     });
   }
@@ -101,16 +101,19 @@ export class Edits {
   }
 
   addSpot(name: string): Promise<Spot> {
-    return this.log.change((contents) => spotNamed(contents, name, this.newId, this.log.now()));
+    return this.log.change((storedLog) => spotNamed(storedLog, name, this.newId, this.log.now()));
   }
 
   /** Removes every spot of that name from the picker. Old entries keep the name. */
   deleteSpot(name: string): Promise<void> {
-    return this.log.change((contents) => {
+    return this.log.change((storedLog) => {
       const now = this.log.now();
-      for (const spot of contents.spots()) {
+      for (const spot of storedLog.spots()) {
         if (spot.deletedAt !== null || spotKey(spot.name) !== spotKey(name)) continue;
-        contents.outbox.add({ kind: 'spot', record: { ...spot, updatedAt: nextUpdatedAt(spot, now), deletedAt: now } });
+        storedLog.outbox.add({
+          kind: 'spot',
+          record: { ...spot, updatedAt: nextUpdatedAt(spot, now), deletedAt: now },
+        });
       }
     });
   }
@@ -125,10 +128,10 @@ export class Edits {
   }
 
   private reviseDog(id: string, changes: Partial<Dog>): Promise<void> {
-    return this.log.change((contents) => {
-      const dog = liveDog(contents, id);
+    return this.log.change((storedLog) => {
+      const dog = liveDog(storedLog, id);
       const record = { ...dog, ...changes, updatedAt: nextUpdatedAt(dog, this.log.now()) };
-      contents.outbox.add({ kind: 'dog', record });
+      storedLog.outbox.add({ kind: 'dog', record });
     });
   }
 }

@@ -111,7 +111,7 @@ describe.each(['{"cut', '', 'null', '[null]', '{}'])('a value damaged into %j', 
     async (key) => expect(await damaged(() => key)).toMatchObject({ damage: 'recoverable', entries: 302 }),
   );
 
-  test('in the index is rebuilt from the pieces', async () => {
+  test('in the index is rebuilt from the chunks', async () => {
     expect(await damaged(() => 'index/0')).toMatchObject({ damage: 'none', entries: 302 });
   });
 

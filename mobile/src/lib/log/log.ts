@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Identity } from '../identity/identity';
 import { StaleStorageError, type Storage } from '../storage/storage';
 import { failureOf } from './change';
-import { Contents } from './contents';
+import { StoredLog } from './stored-log';
 import { countEntries, findEntry, readEntries, type EntryCounts, type EntryQuery, type EntryRange } from './reads';
 import { readRecent } from './recent';
 import { UNREAD_SNAPSHOT, type LoggedEntry, type LogSnapshot, type Preferences } from './snapshot';
@@ -17,7 +17,7 @@ export interface Clock {
 /** The phone's copy of the family's log. Screens, reminders and sync all go through it, one at a time. */
 export class Log {
   readonly store: StoreApi<LogSnapshot> = createStore(() => UNREAD_SNAPSHOT);
-  private contents: Contents | null = null;
+  private storedLog: StoredLog | null = null;
   private queue: Promise<unknown> = Promise.resolve();
   private readonly changeListeners = new Set<() => void>();
 
@@ -41,24 +41,24 @@ export class Log {
 
   /** Live entries of live dogs, newest first. */
   read(query: EntryQuery = {}): Promise<LoggedEntry[]> {
-    return this.inspect((contents) => readEntries(contents, query));
+    return this.inspect((storedLog) => readEntries(storedLog, query));
   }
 
   count(range: EntryRange = {}): Promise<EntryCounts> {
-    return this.inspect((contents) => countEntries(contents, range));
+    return this.inspect((storedLog) => countEntries(storedLog, range));
   }
 
   /** Null when the entry or its dog has been deleted. */
   find(id: string): Promise<LoggedEntry | null> {
-    return this.inspect(async (contents) => {
-      const entry = await findEntry(contents, id);
-      return entry && !entry.deleted && contents.liveDogIds().has(entry.dogId) ? entry : null;
+    return this.inspect(async (storedLog) => {
+      const entry = await findEntry(storedLog, id);
+      return entry && !entry.deleted && storedLog.liveDogIds().has(entry.dogId) ? entry : null;
     });
   }
 
   updatePreferences(update: (current: Preferences) => Partial<Preferences>): Promise<void> {
-    return this.transact((contents) => {
-      contents.preferences = { ...contents.preferences, ...update(contents.preferences) };
+    return this.transact((storedLog) => {
+      storedLog.preferences = { ...storedLog.preferences, ...update(storedLog.preferences) };
     });
   }
 
@@ -75,10 +75,10 @@ export class Log {
   }
 
   /** A change made by the member, which sync should upload. */
-  async change<Result>(work: (contents: Contents) => Result | Promise<Result>): Promise<Result> {
-    const result = await this.transact((contents) => {
-      contents.entriesChanged = true;
-      return work(contents);
+  async change<Result>(work: (storedLog: StoredLog) => Result | Promise<Result>): Promise<Result> {
+    const result = await this.transact((storedLog) => {
+      storedLog.entriesChanged = true;
+      return work(storedLog);
     });
     for (const listener of this.changeListeners) listener();
     return result;
@@ -90,22 +90,22 @@ export class Log {
   }
 
   /** Runs `work` alone, saves what it changed, and only then shows it. `work` runs again if another tab got in first. */
-  transact<Result>(work: (contents: Contents) => Result | Promise<Result>): Promise<Result> {
+  transact<Result>(work: (storedLog: StoredLog) => Result | Promise<Result>): Promise<Result> {
     return this.enqueue(() =>
-      this.attempt(async (contents) => {
-        const result = await work(contents);
-        if (await contents.save()) await this.publishSaved(contents);
+      this.attempt(async (storedLog) => {
+        const result = await work(storedLog);
+        if (await storedLog.save()) await this.publishSaved(storedLog);
         return result;
       }),
     );
   }
 
   /** Reads without writing, so it works on a full store. Repairs that it finds necessary wait for the next save. */
-  inspect<Result>(question: (contents: Contents) => Result | Promise<Result>): Promise<Result> {
+  inspect<Result>(question: (storedLog: StoredLog) => Result | Promise<Result>): Promise<Result> {
     return this.enqueue(() =>
-      this.attempt(async (contents) => {
-        const answer = await question(contents);
-        if (contents.damage !== 'none') await this.publish(contents);
+      this.attempt(async (storedLog) => {
+        const answer = await question(storedLog);
+        if (storedLog.damage !== 'none') await this.publish(storedLog);
         return answer;
       }),
     );
@@ -113,7 +113,7 @@ export class Log {
 
   private reopenAfter(work: () => Promise<void>): Promise<void> {
     return this.enqueue(async () => {
-      this.contents = null;
+      this.storedLog = null;
       await work();
       await this.attempt(() => undefined);
     });
@@ -125,21 +125,21 @@ export class Log {
     return result;
   }
 
-  private async attempt<Result>(work: (contents: Contents) => Result | Promise<Result>): Promise<Result> {
+  private async attempt<Result>(work: (storedLog: StoredLog) => Result | Promise<Result>): Promise<Result> {
     try {
-      if (!this.contents) await this.publish((this.contents = await Contents.open(this.storage, this.identity)));
-      return await work(this.contents);
+      if (!this.storedLog) await this.publish((this.storedLog = await StoredLog.open(this.storage, this.identity)));
+      return await work(this.storedLog);
     } catch (error) {
       // Memory may now differ from storage, and storage is the truth.
-      this.contents = null;
+      this.storedLog = null;
       if (error instanceof StaleStorageError) return this.attempt(work);
       throw error;
     }
   }
 
   /** The work is saved, so a read that fails now must neither run it again nor report it as lost. */
-  private async publishSaved(contents: Contents): Promise<void> {
-    await this.publish(contents).catch(() => this.reload());
+  private async publishSaved(storedLog: StoredLog): Promise<void> {
+    await this.publish(storedLog).catch(() => this.reload());
   }
 
   /** A reload that fails is repeated by the next use, which reports it. */
@@ -147,11 +147,11 @@ export class Log {
     this.reopenAfter(async () => undefined).catch(() => undefined);
   }
 
-  private async publish(contents: Contents): Promise<void> {
+  private async publish(storedLog: StoredLog): Promise<void> {
     const previous = this.store.getState();
-    const { states, recent } = contents.entriesChanged ? await readRecent(contents) : previous;
-    const { household, preferences, damage, entriesChanged } = contents;
-    const failures = contents.outbox.latest().map(failureOf);
+    const { states, recent } = storedLog.entriesChanged ? await readRecent(storedLog) : previous;
+    const { household, preferences, damage, entriesChanged } = storedLog;
+    const failures = storedLog.outbox.latest().map(failureOf);
     const next: LogSnapshot = {
       ready: true,
       membership: household && {
@@ -162,8 +162,8 @@ export class Log {
       },
       hasSynced: household?.hasSynced ?? false,
       members: [...(household?.members ?? [])].sort((a, b) => a.joinedAt - b.joinedAt),
-      dogs: contents.liveDogs(),
-      spots: contents.spots(),
+      dogs: storedLog.liveDogs(),
+      spots: storedLog.spots(),
       states,
       recent,
       preferences,
@@ -173,8 +173,8 @@ export class Log {
       clockOffset: household?.clockOffset ?? 0,
       damage: damage === 'none' ? previous.damage : damage,
     };
-    contents.entriesChanged = false;
-    contents.damage = 'none';
+    storedLog.entriesChanged = false;
+    storedLog.damage = 'none';
     this.store.setState(replaceEqualDeep(previous, next), true);
   }
 }

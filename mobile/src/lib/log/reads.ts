@@ -1,10 +1,10 @@
-/** Questions about entries. Each reads only the pieces that could change its answer. */
+/** Questions about entries. Each reads only the chunks that could change its answer. */
 import { newestFirst } from '@potty/core/order';
 import { ENTRY_TYPES, type EntryType } from '@potty/core/records';
-import type { Contents } from './contents';
-import { pieceNumber, tallyEntry, type DogTally, type PieceSummary } from './piece';
+import type { StoredLog } from './stored-log';
+import { chunkNumber, tallyEntry, type DogTally, type ChunkSummary } from './chunk';
 import type { LoggedEntry } from './snapshot';
-import { visit } from './visit';
+import { scanEntries } from './scan-entries';
 
 export interface EntryRange {
   /** Included. */
@@ -27,13 +27,13 @@ export interface EntryCounts {
 }
 
 /** Few enough that reading them never holds up a frame for long. */
-const PIECES_PER_READ = 8;
+const CHUNKS_PER_READ = 8;
 
 function filtersFor(
-  contents: Contents,
+  storedLog: StoredLog,
   { from = -Infinity, to = Infinity, dogId, types = ENTRY_TYPES }: EntryQuery,
-): { dogIds: string[]; mayMatch: (summary: PieceSummary) => boolean; matches: (entry: LoggedEntry) => boolean } {
-  const dogIds = [...contents.liveDogIds()].filter((id) => !dogId || id === dogId);
+): { dogIds: string[]; mayMatch: (summary: ChunkSummary) => boolean; matches: (entry: LoggedEntry) => boolean } {
+  const dogIds = [...storedLog.liveDogIds()].filter((id) => !dogId || id === dogId);
   return {
     dogIds,
     mayMatch: ({ oldest, newest, dogs }) =>
@@ -49,8 +49,8 @@ function filtersFor(
   };
 }
 
-export async function readEntries(contents: Contents, query: EntryQuery): Promise<LoggedEntry[]> {
-  const { mayMatch, matches } = filtersFor(contents, query);
+export async function readEntries(storedLog: StoredLog, query: EntryQuery): Promise<LoggedEntry[]> {
+  const { mayMatch, matches } = filtersFor(storedLog, query);
   const { limit = Infinity } = query;
   const found: LoggedEntry[] = [];
   let sortedCount = 0;
@@ -59,38 +59,38 @@ export async function readEntries(contents: Contents, query: EntryQuery): Promis
     if (found.length > sortedCount) sortedCount = found.sort(newestFirst).length;
     return found[limit - 1]?.occurredAt ?? Infinity;
   };
-  await visit(
-    contents.archive,
-    contents.outbox.entries(),
+  await scanEntries(
+    storedLog.synced,
+    storedLog.outbox.entries(),
     (summary) => summary.newest >= cutoff() && mayMatch(summary),
     (entry) => matches(entry) && found.push(entry),
-    query.limit === undefined ? PIECES_PER_READ : 1,
+    query.limit === undefined ? CHUNKS_PER_READ : 1,
   );
   return found.sort(newestFirst).slice(0, limit);
 }
 
-export async function countEntries(contents: Contents, range: EntryRange): Promise<EntryCounts> {
-  const { dogIds, mayMatch, matches } = filtersFor(contents, range);
+export async function countEntries(storedLog: StoredLog, range: EntryRange): Promise<EntryCounts> {
+  const { dogIds, mayMatch, matches } = filtersFor(storedLog, range);
   const { from = -Infinity, to = Infinity } = range;
-  const unsent = [...contents.outbox.entries().values()];
-  const edited = new Set(unsent.flatMap(({ serial }) => (serial === null ? [] : [pieceNumber(serial)])));
-  // An entry without a serial is in a piece too, if the app died while saving its acknowledgement.
-  const mayHoldUnsent = ({ piece, oldest, newest }: PieceSummary): boolean =>
-    edited.has(piece) ||
+  const unsent = [...storedLog.outbox.entries().values()];
+  const edited = new Set(unsent.flatMap(({ serial }) => (serial === null ? [] : [chunkNumber(serial)])));
+  // An entry without a serial is in a chunk too, if the app died while saving its acknowledgement.
+  const mayHoldUnsent = ({ piece: chunk, oldest, newest }: ChunkSummary): boolean =>
+    edited.has(chunk) ||
     unsent.some(({ serial, occurredAt }) => serial === null && occurredAt >= oldest && occurredAt <= newest);
   const counted: Record<string, DogTally> = {};
   const tallies = [counted];
-  const needsReading = (summary: PieceSummary): boolean => {
+  const needsReading = (summary: ChunkSummary): boolean => {
     if (summary.oldest < from || summary.newest >= to || mayHoldUnsent(summary)) return mayMatch(summary);
     tallies.push(summary.dogs);
     return false;
   };
-  await visit(
-    contents.archive,
-    contents.outbox.entries(),
+  await scanEntries(
+    storedLog.synced,
+    storedLog.outbox.entries(),
     needsReading,
     (entry) => matches(entry) && tallyEntry(counted, entry),
-    PIECES_PER_READ,
+    CHUNKS_PER_READ,
   );
 
   const counts: EntryCounts = { entries: 0, accidents: {} };
@@ -101,16 +101,16 @@ export async function countEntries(contents: Contents, range: EntryRange): Promi
   return counts;
 }
 
-/** Finds deleted entries too. `notBefore` keeps the search for an id that may not exist out of old pieces. */
+/** Finds deleted entries too. `notBefore` keeps the search for an id that may not exist out of old chunks. */
 export async function findEntry(
-  contents: Contents,
+  storedLog: StoredLog,
   id: string,
   notBefore = -Infinity,
 ): Promise<LoggedEntry | undefined> {
   let found: LoggedEntry | undefined;
-  await visit(
-    contents.archive,
-    contents.outbox.entries(),
+  await scanEntries(
+    storedLog.synced,
+    storedLog.outbox.entries(),
     (summary) => !found && summary.newest >= notBefore,
     (entry) => entry.id === id && (found = entry),
   );

@@ -3,10 +3,10 @@ import { latestOf } from '@potty/core/dog-state';
 import { FEED_LENGTH } from '@potty/core/limits';
 import { newestFirst } from '@potty/core/order';
 import { ENTRY_TYPES, type EntryType } from '@potty/core/records';
-import type { Contents } from './contents';
-import type { PieceSummary } from './piece';
+import type { StoredLog } from './stored-log';
+import type { ChunkSummary } from './chunk';
 import type { LoggedEntry, LogSnapshot } from './snapshot';
-import { visit } from './visit';
+import { scanEntries } from './scan-entries';
 
 interface DogRecent {
   state: Partial<Record<EntryType, LoggedEntry>>;
@@ -24,7 +24,7 @@ class Recent {
     this.dogs = new Map(dogIds.map((id) => [id, { state: {}, feed: [] }]));
   }
 
-  readonly couldChange = ({ newest, dogs: tallies }: PieceSummary): boolean => {
+  readonly couldChange = ({ newest, dogs: tallies }: ChunkSummary): boolean => {
     for (const [id, { state, feed }] of this.dogs) {
       const counts = tallies[id]?.types;
       if (!counts) continue;
@@ -46,27 +46,27 @@ class Recent {
   };
 }
 
-/** By the archive's list of summaries, which is a new one after any change to it. */
-const knownLeaders = new WeakMap<readonly PieceSummary[], { dogIds: string; leaders: LoggedEntry[] }>();
+/** By the synced entries' list of summaries, which is a new one after any change to it. */
+const knownLeaders = new WeakMap<readonly ChunkSummary[], { dogIds: string; leaders: LoggedEntry[] }>();
 
 /** The few synced entries that would be recent if nothing were unsent. Kept, so that a tap searches no history. */
-async function syncedLeaders({ archive }: Contents, dogIds: readonly string[]): Promise<LoggedEntry[]> {
-  const known = knownLeaders.get(archive.newestFirst());
+async function syncedLeaders({ synced }: StoredLog, dogIds: readonly string[]): Promise<LoggedEntry[]> {
+  const known = knownLeaders.get(synced.newestFirst());
   if (known?.dogIds === dogIds.join()) return known.leaders;
   const { dogs, couldChange, add } = new Recent(dogIds);
-  await visit(archive, new Map(), couldChange, add);
+  await scanEntries(synced, new Map(), couldChange, add);
   const leaders = [...new Set([...dogs.values()].flatMap(({ state, feed }) => [...feed, ...Object.values(state)]))];
-  knownLeaders.set(archive.newestFirst(), { dogIds: dogIds.join(), leaders });
+  knownLeaders.set(synced.newestFirst(), { dogIds: dogIds.join(), leaders });
   return leaders;
 }
 
-export async function readRecent(contents: Contents): Promise<Pick<LogSnapshot, 'states' | 'recent'>> {
-  const dogIds = [...contents.liveDogIds()];
-  const unsent = contents.outbox.entries();
-  const leaders = await syncedLeaders(contents, dogIds);
+export async function readRecent(storedLog: StoredLog): Promise<Pick<LogSnapshot, 'states' | 'recent'>> {
+  const dogIds = [...storedLog.liveDogIds()];
+  const unsent = storedLog.outbox.entries();
+  const leaders = await syncedLeaders(storedLog, dogIds);
   const { dogs, couldChange, add } = new Recent(dogIds);
   // A leader that was edited or deleted may have to give way to any older entry.
-  if (leaders.some(({ id }) => unsent.has(id))) await visit(contents.archive, unsent, couldChange, add);
+  if (leaders.some(({ id }) => unsent.has(id))) await scanEntries(storedLog.synced, unsent, couldChange, add);
   else [...unsent.values(), ...leaders].forEach(add);
   return {
     states: Object.fromEntries([...dogs].map(([id, { state }]) => [id, state])),

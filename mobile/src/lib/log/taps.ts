@@ -12,7 +12,7 @@ import {
   type TapAction,
 } from '@potty/core/taps';
 import { DAY } from '@potty/core/time';
-import type { Contents } from './contents';
+import type { StoredLog } from './stored-log';
 import { deleteEntries, householdOf, liveDog, spotNamed } from './edits';
 import type { Log } from './log';
 import { findEntry } from './reads';
@@ -60,11 +60,11 @@ export class Taps {
     if (Math.abs(now - (this.lastTapAt.get(button) ?? -Infinity)) <= SLIP_WINDOW) return null;
     this.lastTapAt.set(button, now);
     try {
-      return await this.log.change(async (contents) => {
+      return await this.log.change(async (storedLog) => {
         // Read here, not above: before the log has been opened, the clock's correction is unknown.
         const at = this.log.now();
-        if (request.onceId && (await findEntry(contents, request.onceId, at - ONCE_WINDOW))) return null;
-        return this.write(contents, request, at);
+        if (request.onceId && (await findEntry(storedLog, request.onceId, at - ONCE_WINDOW))) return null;
+        return this.write(storedLog, request, at);
       });
     } catch (error) {
       this.lastTapAt.delete(button);
@@ -73,32 +73,32 @@ export class Taps {
   }
 
   undo(receipt: TapReceipt): Promise<void> {
-    return this.log.change((contents) => this.takeBack(contents, receipt));
+    return this.log.change((storedLog) => this.takeBack(storedLog, receipt));
   }
 
   /** Takes the whole tap back and makes it again at another time or for other dogs, in one write. */
   replay(receipt: TapReceipt, changes: Partial<Pick<TapRequest, 'at' | 'dogIds'>>): Promise<TapReceipt> {
     const { action, at, dogIds, spotName } = receipt;
-    return this.log.change(async (contents) => {
-      await this.takeBack(contents, receipt);
-      return this.write(contents, { action, at, dogIds, spotName, ...changes }, this.log.now());
+    return this.log.change(async (storedLog) => {
+      await this.takeBack(storedLog, receipt);
+      return this.write(storedLog, { action, at, dogIds, spotName, ...changes }, this.log.now());
     });
   }
 
-  private takeBack(contents: Contents, { entries }: TapReceipt): Promise<void> {
+  private takeBack(storedLog: StoredLog, { entries }: TapReceipt): Promise<void> {
     const ids = entries.map((entry) => entry.id);
-    return deleteEntries(contents, ids, this.log.now());
+    return deleteEntries(storedLog, ids, this.log.now());
   }
 
-  private async write(contents: Contents, request: TapRequest, now: number): Promise<TapReceipt> {
+  private async write(storedLog: StoredLog, request: TapRequest, now: number): Promise<TapReceipt> {
     const { action, at = now, spotName, skipOthers } = request;
     if (at > now) throw new Error(FUTURE_TIME_MESSAGE);
     if (isAccident(action) && spotName === undefined) throw new Error('Choose where the accident happened.');
-    const { memberId } = householdOf(contents);
-    const { states } = await readRecent(contents);
-    const offered = request.dogIds.map((id) => ({ id: liveDog(contents, id).id, state: states[id] ?? {} }));
+    const { memberId } = householdOf(storedLog);
+    const { states } = await readRecent(storedLog);
+    const offered = request.dogIds.map((id) => ({ id: liveDog(storedLog, id).id, state: states[id] ?? {} }));
     const dogs = skipOthers ? dogsForTap(action, offered) : offered;
-    const spot = spotName === undefined ? undefined : spotNamed(contents, spotName, this.newId, now);
+    const spot = spotName === undefined ? undefined : spotNamed(storedLog, spotName, this.newId, now);
     const tap: Tap = { action, at, spotId: spot?.id };
 
     const planned = dogs.flatMap((dog) => planTap(tap, dog, now));
@@ -108,7 +108,7 @@ export class Taps {
     }));
     for (const { implied, ...entry } of entries) {
       const record = { ...entry, loggedBy: memberId, updatedAt: now, deleted: false, serial: null };
-      contents.outbox.add({ kind: 'entry', record });
+      storedLog.outbox.add({ kind: 'entry', record });
     }
     return {
       ...tap,

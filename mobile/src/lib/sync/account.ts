@@ -3,7 +3,7 @@ import type { MembershipReply } from '@potty/core/api';
 import type { ApiClient } from '../api/api-client';
 import { ApiError, UnreachableError } from '../api/errors';
 import type { Identity } from '../identity/identity';
-import { replaceById } from '../log/contents';
+import { replaceById } from '../log/stored-log';
 import { householdOf } from '../log/edits';
 import type { Clock, Log } from '../log/log';
 import type { Membership } from '../log/snapshot';
@@ -59,15 +59,15 @@ export class Account {
 
   async rename(displayName: string): Promise<void> {
     const member = await (await this.api()).renameMember(this.membership().memberId, displayName);
-    await this.parts.log.transact((contents) =>
-      updateHousehold(contents, { members: replaceById(householdOf(contents).members, [member]) }),
+    await this.parts.log.transact((storedLog) =>
+      updateHousehold(storedLog, { members: replaceById(householdOf(storedLog).members, [member]) }),
     );
   }
 
   async regenerateCode(): Promise<void> {
     const { code } = await (await this.api()).regenerateCode(this.membership().family.id);
-    await this.parts.log.transact((contents) =>
-      updateHousehold(contents, { family: { ...householdOf(contents).family, code } }),
+    await this.parts.log.transact((storedLog) =>
+      updateHousehold(storedLog, { family: { ...householdOf(storedLog).family, code } }),
     );
   }
 
@@ -112,11 +112,11 @@ export class Account {
     const sentAt = clock.now();
     const { family, member, serverId, epoch, serverTime } = await this.withToken(call);
     const receivedAt = clock.now();
-    await log.transact(async (contents) => {
-      const previous = contents.household;
+    await log.transact(async (storedLog) => {
+      const previous = storedLog.household;
       if (previous?.memberId === member.id) return;
-      await prepareToPutBack(contents);
-      contents.household = {
+      await prepareToPutBack(storedLog);
+      storedLog.household = {
         serverId,
         epoch,
         family,
@@ -127,7 +127,7 @@ export class Account {
         hasSynced: previous?.hasSynced ?? false,
         clockOffset: previous?.clockOffset ?? 0,
       };
-      await learnServerClock(contents, { sentAt, receivedAt, serverTime });
+      await learnServerClock(storedLog, { sentAt, receivedAt, serverTime });
     });
     sync.report('online');
     // The first page is enough for Home. The rest of a long history, or a retry, follows in the background.
@@ -144,7 +144,7 @@ export class Account {
     const { log, identity, newId } = this.parts;
     if (!(await identity.read())) {
       // No epoch knows the new token, so a 401 for it asks for the code and cannot erase a log that is here.
-      await log.transact((contents) => void (contents.household && updateHousehold(contents, { epoch: '' })));
+      await log.transact((storedLog) => void (storedLog.household && updateHousehold(storedLog, { epoch: '' })));
       // Stored before it is used, so that a lost reply cannot strand a membership.
       await identity.write(newId());
     }

@@ -5,9 +5,9 @@
 import { MAX_CLOCK_LEAD } from '@potty/core/limits';
 import { SECOND } from '@potty/core/time';
 import type { Change } from '../log/change';
-import type { Contents } from '../log/contents';
+import type { StoredLog } from '../log/stored-log';
 import { householdOf } from '../log/edits';
-import { pieceNumber } from '../log/piece';
+import { chunkNumber } from '../log/chunk';
 
 /** Edits of a version at the very limit step past it, a millisecond each. */
 const ROOM_FOR_EDITS = SECOND;
@@ -16,28 +16,28 @@ export function isSafeToSend({ record }: Change, lastServerTime: number): boolea
   return record.updatedAt <= lastServerTime + MAX_CLOCK_LEAD + ROOM_FOR_EDITS;
 }
 
-async function syncedVersion(contents: Contents, change: Change): Promise<{ updatedAt: number } | undefined> {
+async function syncedVersion(storedLog: StoredLog, change: Change): Promise<{ updatedAt: number } | undefined> {
   const { id } = change.record;
   if (change.kind !== 'entry') {
-    const { dogs, spots } = householdOf(contents);
+    const { dogs, spots } = householdOf(storedLog);
     return [...dogs, ...spots].find((record) => record.id === id);
   }
   const { serial } = change.record;
-  return serial === null ? undefined : (await contents.archive.load([pieceNumber(serial)]))[0]?.get(id);
+  return serial === null ? undefined : (await storedLog.synced.load([chunkNumber(serial)]))[0]?.get(id);
 }
 
 /** The new stamp still beats the server's version, and every version that this phone may have sent. */
-export async function restampFutureChanges(contents: Contents, serverTime: number): Promise<void> {
+export async function restampFutureChanges(storedLog: StoredLog, serverTime: number): Promise<void> {
   const isSafe = (change: Change): boolean => isSafeToSend(change, serverTime);
-  for (const winner of contents.outbox.latest().filter((change) => !isSafe(change))) {
+  for (const winner of storedLog.outbox.latest().filter((change) => !isSafe(change))) {
     const { id } = winner.record;
-    const maybeSent = contents.outbox.versions(id).filter(isSafe);
-    const beaten = [await syncedVersion(contents, winner), ...maybeSent.map(({ record }) => record)];
+    const maybeSent = storedLog.outbox.versions(id).filter(isSafe);
+    const beaten = [await syncedVersion(storedLog, winner), ...maybeSent.map(({ record }) => record)];
     let updatedAt = Math.max(serverTime, ...beaten.map((record) => (record?.updatedAt ?? 0) + 1));
     // Older versions are stamped too, in order. Dropped, they could go before the one that replaces them is stored.
-    contents.outbox.rewrite(id, (change) =>
+    storedLog.outbox.rewrite(id, (change) =>
       isSafe(change) ? change : ({ ...change, record: { ...change.record, updatedAt: updatedAt++ } } as Change),
     );
-    contents.entriesChanged = true;
+    storedLog.entriesChanged = true;
   }
 }

@@ -3,7 +3,7 @@ import type { EntryReply, SyncReply } from '@potty/core/api';
 import { compareDogVersions, compareSpotVersions } from '@potty/core/conflict';
 import type { Dog, Member, Spot } from '@potty/core/records';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { replaceById, type Contents, type Household } from '../log/contents';
+import { replaceById, type StoredLog, type Household } from '../log/stored-log';
 import { householdOf } from '../log/edits';
 import { selectedDogId } from '../log/snapshot';
 
@@ -13,9 +13,9 @@ export interface ServerRecords {
   entries?: readonly EntryReply[];
 }
 
-export function updateHousehold(contents: Contents, changes: Partial<Household>): void {
-  const household = householdOf(contents);
-  contents.household = replaceEqualDeep(household, { ...household, ...changes });
+export function updateHousehold(storedLog: StoredLog, changes: Partial<Household>): void {
+  const household = householdOf(storedLog);
+  storedLog.household = replaceEqualDeep(household, { ...household, ...changes });
 }
 
 function mergeVersions<Item extends { id: string }>(
@@ -31,22 +31,22 @@ function mergeVersions<Item extends { id: string }>(
 }
 
 export async function mergeRecords(
-  contents: Contents,
+  storedLog: StoredLog,
   { dogs = [], spots = [], entries = [] }: ServerRecords,
 ): Promise<void> {
-  const { archive, outbox } = contents;
-  const before = householdOf(contents);
+  const { synced, outbox } = storedLog;
+  const before = householdOf(storedLog);
   const unsentBefore = outbox.entries();
-  updateHousehold(contents, {
+  updateHousehold(storedLog, {
     dogs: mergeVersions(before.dogs, dogs, compareDogVersions),
     spots: mergeVersions(before.spots, spots, compareSpotVersions),
   });
-  const entriesSaved = await archive.save(entries);
+  const entriesSaved = await synced.save(entries);
 
   for (const record of spots) outbox.settle({ kind: 'spot', record });
   for (const record of dogs) {
     outbox.settle({ kind: 'dog', record });
-    if (record.deletedAt !== null) await archive.removeDog(record.id);
+    if (record.deletedAt !== null) await synced.removeDog(record.id);
   }
   for (const record of entries) {
     outbox.settle({ kind: 'entry', record });
@@ -57,24 +57,24 @@ export async function mergeRecords(
         : change,
     );
   }
-  if (entriesSaved || dogs.length > 0 || outbox.entries() !== unsentBefore) contents.entriesChanged = true;
+  if (entriesSaved || dogs.length > 0 || outbox.entries() !== unsentBefore) storedLog.entriesChanged = true;
 }
 
 /** Makes the dog that Home shows the chosen one, so that a dog arriving later cannot take its place. */
-function pinShownDog(contents: Contents): void {
-  const { preferences } = contents;
-  const selected = selectedDogId({ dogs: contents.liveDogs(), preferences });
-  if (selected && selected !== preferences.selected) contents.preferences = { ...preferences, selected };
+function pinShownDog(storedLog: StoredLog): void {
+  const { preferences } = storedLog;
+  const selected = selectedDogId({ dogs: storedLog.liveDogs(), preferences });
+  if (selected && selected !== preferences.selected) storedLog.preferences = { ...preferences, selected };
 }
 
-export async function mergePage(contents: Contents, page: SyncReply): Promise<void> {
-  pinShownDog(contents);
-  const { members } = householdOf(contents);
+export async function mergePage(storedLog: StoredLog, page: SyncReply): Promise<void> {
+  pinShownDog(storedLog);
+  const { members } = householdOf(storedLog);
   // A first page lists every member, so anyone else was lost with a backup. Their entries still need the name.
-  const known = contents.cursor === null ? members.map((member): Member => ({ ...member, removed: true })) : members;
-  updateHousehold(contents, { family: page.family, members: replaceById(known, page.members), hasSynced: true });
-  // Set before merging: finding a damaged piece on the way must be able to clear it.
-  contents.cursor = page.cursor;
-  await mergeRecords(contents, page);
-  pinShownDog(contents);
+  const known = storedLog.cursor === null ? members.map((member): Member => ({ ...member, removed: true })) : members;
+  updateHousehold(storedLog, { family: page.family, members: replaceById(known, page.members), hasSynced: true });
+  // Set before merging: finding a damaged chunk on the way must be able to clear it.
+  storedLog.cursor = page.cursor;
+  await mergeRecords(storedLog, page);
+  pinShownDog(storedLog);
 }

@@ -2,7 +2,7 @@ import type { Family } from '@potty/core/records';
 import type { ApiClient } from '../api/api-client';
 import { ApiError } from '../api/errors';
 import { compareVersions, type Change } from '../log/change';
-import type { Contents, Household } from '../log/contents';
+import type { StoredLog, Household } from '../log/stored-log';
 import type { Clock, Log } from '../log/log';
 import { isSafeToSend, restampFutureChanges } from './future-stamps';
 import { mergePage, mergeRecords, updateHousehold } from './merge';
@@ -48,8 +48,8 @@ export class SyncRun {
   }
 
   private dueChanges(): Promise<Change[]> {
-    return this.apply((contents) =>
-      waitingChanges(contents)
+    return this.apply((storedLog) =>
+      waitingChanges(storedLog)
         .filter((change) => isSafeToSend(change, this.lastHeard.serverTime))
         .filter(
           // Entries are put back only once the server has listed those that it still has.
@@ -69,9 +69,9 @@ export class SyncRun {
           change.kind === 'dog'
             ? { dogs: [await this.api.saveDog(familyId, change.record)] }
             : { spots: [await this.api.saveSpot(familyId, change.record)] };
-        await this.apply(async (contents) => {
-          contents.outbox.settle(change);
-          await mergeRecords(contents, saved);
+        await this.apply(async (storedLog) => {
+          storedLog.outbox.settle(change);
+          await mergeRecords(storedLog, saved);
         });
       });
     }
@@ -80,33 +80,35 @@ export class SyncRun {
   }
 
   private async uploadBatch(changes: readonly EntryChange[]): Promise<void> {
-    const { sent, uploads } = await this.apply((contents) => fillBatch(changes, contents.household ?? this.household));
+    const { sent, uploads } = await this.apply((storedLog) =>
+      fillBatch(changes, storedLog.household ?? this.household),
+    );
     await this.unlessRefused(sent, () =>
       this.exchange(
         () => this.api.saveEntries(uploads),
-        async (contents, { results }) => {
+        async (storedLog, { results }) => {
           sent.forEach((change, position) => {
             const result = results[position];
-            if (result && result.status !== 'refused') contents.outbox.settle(change);
-            else this.refuse(contents, change, result?.error?.message ?? 'The server did not answer for this entry');
+            if (result && result.status !== 'refused') storedLog.outbox.settle(change);
+            else this.refuse(storedLog, change, result?.error?.message ?? 'The server did not answer for this entry');
           });
-          await mergeRecords(contents, { entries: results.flatMap((result) => result.entry ?? []) });
-          contents.entriesChanged = true;
+          await mergeRecords(storedLog, { entries: results.flatMap((result) => result.entry ?? []) });
+          storedLog.entriesChanged = true;
         },
       ),
     );
   }
 
   private async fetchPage(): Promise<void> {
-    const since = await this.apply((contents) => contents.cursor);
+    const since = await this.apply((storedLog) => storedLog.cursor);
     await this.exchange(
       () => this.api.changesSince(since),
-      async (contents, page) => {
+      async (storedLog, page) => {
         // Another tab got further meanwhile, or damage was found: ask again from where the log now stands.
         this.caughtUp = false;
-        if (contents.cursor !== since) return;
-        await mergePage(contents, page);
-        this.caughtUp = !page.hasMore && contents.cursor !== null;
+        if (storedLog.cursor !== since) return;
+        await mergePage(storedLog, page);
+        this.caughtUp = !page.hasMore && storedLog.cursor !== null;
         const total = this.fetched + page.total;
         this.fetched = Math.min(total, this.fetched + page.entries.length);
         this.onProgress(page.hasMore ? { done: this.fetched, total } : null);
@@ -117,7 +119,7 @@ export class SyncRun {
   /** Makes a call, and merges its reply only if it came from the database that this log mirrors. */
   private async exchange<
     Reply extends { serverId: string; epoch: string; serverTime: number; memberId?: string; family?: Family },
-  >(call: () => Promise<Reply>, merge: (contents: Contents, reply: Reply) => Promise<void>): Promise<void> {
+  >(call: () => Promise<Reply>, merge: (storedLog: StoredLog, reply: Reply) => Promise<void>): Promise<void> {
     const sentAt = this.clock.now();
     const reply = await call();
     const sample = { sentAt, receivedAt: this.clock.now(), serverTime: reply.serverTime };
@@ -125,16 +127,16 @@ export class SyncRun {
     // The member is another when the phone joined again and never saw the reply.
     const { epoch, memberId = this.household.memberId, family = this.household.family } = reply;
     if (epoch !== this.household.epoch || memberId !== this.household.memberId) {
-      await this.apply(async (contents) => {
-        await prepareToPutBack(contents);
-        updateHousehold(contents, { epoch, memberId, family });
+      await this.apply(async (storedLog) => {
+        await prepareToPutBack(storedLog);
+        updateHousehold(storedLog, { epoch, memberId, family });
       });
       throw new RunOvertakenError();
     }
-    await this.apply(async (contents) => {
-      await merge(contents, reply);
-      await learnServerClock(contents, sample);
-      await restampFutureChanges(contents, reply.serverTime);
+    await this.apply(async (storedLog) => {
+      await merge(storedLog, reply);
+      await learnServerClock(storedLog, sample);
+      await restampFutureChanges(storedLog, reply.serverTime);
     });
     this.lastHeard.serverTime = reply.serverTime;
   }
@@ -144,23 +146,23 @@ export class SyncRun {
       await send();
     } catch (error) {
       if (!(error instanceof ApiError && error.isRefusal)) throw error;
-      await this.apply((contents) => changes.forEach((change) => this.refuse(contents, change, error.message)));
+      await this.apply((storedLog) => changes.forEach((change) => this.refuse(storedLog, change, error.message)));
     }
   }
 
-  private refuse(contents: Contents, sent: Change, reason: string): void {
+  private refuse(storedLog: StoredLog, sent: Change, reason: string): void {
     this.refusedIds.add(sent.record.id);
-    contents.entriesChanged = true;
-    contents.outbox.rewrite(sent.record.id, (change) =>
+    storedLog.entriesChanged = true;
+    storedLog.outbox.rewrite(sent.record.id, (change) =>
       compareVersions(change, sent) === 0 ? { ...change, refusals: [...(change.refusals ?? []), reason] } : change,
     );
   }
 
-  private apply<Result>(work: (contents: Contents) => Result | Promise<Result>): Promise<Result> {
-    return this.log.transact((contents) => {
-      const { memberId, epoch } = contents.household ?? {};
+  private apply<Result>(work: (storedLog: StoredLog) => Result | Promise<Result>): Promise<Result> {
+    return this.log.transact((storedLog) => {
+      const { memberId, epoch } = storedLog.household ?? {};
       if (memberId !== this.household.memberId || epoch !== this.household.epoch) throw new RunOvertakenError();
-      return work(contents);
+      return work(storedLog);
     });
   }
 }

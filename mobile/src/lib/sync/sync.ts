@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/api-client';
 import { ApiError } from '../api/errors';
-import type { Household } from '../log/contents';
+import type { Household } from '../log/stored-log';
 import type { Clock, Log } from '../log/log';
 import { SaveError } from '../storage/storage';
 import { OtherServerError, RunOvertakenError, SyncRun, type Progress } from './sync-run';
@@ -56,7 +56,7 @@ export class Sync {
   }
 
   private async runOnce(): Promise<void> {
-    const household = await this.log.inspect((contents) => contents.household);
+    const household = await this.log.inspect((storedLog) => storedLog.household);
     if (!household) return;
     try {
       const api = await this.openApi();

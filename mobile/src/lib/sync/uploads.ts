@@ -2,7 +2,7 @@
 import type { EntryUpload } from '@potty/core/api';
 import { MAX_BATCH_ENTRIES, MAX_BODY_BYTES } from '@potty/core/limits';
 import { failureOf, type Change, type UnsentEntry } from '../log/change';
-import type { Contents, Household } from '../log/contents';
+import type { StoredLog, Household } from '../log/stored-log';
 
 /** Upper bounds: the bytes of an entry without its texts, and of one UTF-16 unit in JSON. */
 const ENTRY_BYTES = 500;
@@ -10,8 +10,8 @@ const BYTES_PER_UNIT = 3;
 
 export type EntryChange = Change & { kind: 'entry' };
 
-export function waitingChanges(contents: Contents): Change[] {
-  return contents.outbox.latest().filter((change) => failureOf(change) === null);
+export function waitingChanges(storedLog: StoredLog): Change[] {
+  return storedLog.outbox.latest().filter((change) => failureOf(change) === null);
 }
 
 function toUpload({ serial, loggedBy, ...entry }: UnsentEntry, { memberId, members }: Household): EntryUpload {

@@ -41,7 +41,7 @@ function PackRow({ id, name, color, status }: HomeDog): ReactNode {
 }
 
 /** The All dogs hero: who needs to go out first. */
-export function PackHero({ dogs }: { dogs: readonly HomeDog[] }): ReactNode {
+export function AllDogsHero({ dogs }: { dogs: readonly HomeDog[] }): ReactNode {
   const listed = [...dogs].sort((a, b) => mostUrgentFirst(a.status, b.status)).slice(0, LISTED);
   const more = dogs.length - listed.length;
   return (

@@ -1,21 +1,21 @@
-/** A piece holds the synced entries of one run of serial numbers. An edit never moves an entry to another piece. */
+/** A chunk holds the synced entries of one run of serial numbers. An edit never moves an entry to another chunk. */
 import { ENTRY_TYPES, OUTCOMES, type EntryType, type Outcome } from '@potty/core/records';
 import type { LoggedEntry } from './snapshot';
 import { parseStored } from './stored-value';
 
-/** Full of the longest notes, a piece still fits Android's 2 MB for one value. */
-const PIECE_SIZE = 256;
+/** Full of the longest notes, a chunk still fits Android's 2 MB for one value. */
+const CHUNK_SIZE = 256;
 
-export type Piece = Map<string, LoggedEntry>;
+export type Chunk = Map<string, LoggedEntry>;
 
-/** A dog's live entries in a piece: how many of each of `ENTRY_TYPES`, and how many accidents at each spot. */
+/** A dog's live entries in a chunk: how many of each of `ENTRY_TYPES`, and how many accidents at each spot. */
 export interface DogTally {
   types: number[];
   spots: Record<string, number>;
 }
 
-/** Enough about a piece to skip it, or to count it, without reading it. */
-export interface PieceSummary {
+/** Enough about a chunk to skip it, or to count it, without reading it. */
+export interface ChunkSummary {
   piece: number;
   oldest: number;
   newest: number;
@@ -36,12 +36,12 @@ type Row = [
   deleted: 0 | 1,
 ];
 
-export function pieceNumber(serial: number): number {
-  return Math.floor(serial / PIECE_SIZE);
+export function chunkNumber(serial: number): number {
+  return Math.floor(serial / CHUNK_SIZE);
 }
 
-export function encodePiece(piece: Piece): string {
-  const rows = [...piece.values()].map(
+export function encodeChunk(chunk: Chunk): string {
+  const rows = [...chunk.values()].map(
     ({ id, serial, dogId, type, outcome, spotId, note, occurredAt, loggedBy, updatedAt, deleted }): Row => {
       return [id, serial, dogId, type, outcome, spotId, note, occurredAt, loggedBy, updatedAt, deleted ? 1 : 0];
     },
@@ -53,12 +53,12 @@ function isRow(row: Row): boolean {
   return row.length === 11 && ENTRY_TYPES.includes(row[3]) && OUTCOMES.includes(row[4]) && Number.isFinite(row[7]);
 }
 
-export function decodePiece(text: string): Piece | undefined {
+export function decodeChunk(text: string): Chunk | undefined {
   const rows = parseStored<Row[]>(text, (parsed) => parsed.every(isRow));
   if (!rows) return undefined;
-  const piece: Piece = new Map();
+  const chunk: Chunk = new Map();
   for (const [id, serial, dogId, type, outcome, spotId, note, occurredAt, loggedBy, updatedAt, deleted] of rows) {
-    piece.set(id, {
+    chunk.set(id, {
       id,
       serial,
       dogId,
@@ -74,7 +74,7 @@ export function decodePiece(text: string): Piece | undefined {
       syncError: null,
     });
   }
-  return piece;
+  return chunk;
 }
 
 export function tallyEntry(dogs: Record<string, DogTally>, entry: LoggedEntry): void {
@@ -84,14 +84,14 @@ export function tallyEntry(dogs: Record<string, DogTally>, entry: LoggedEntry): 
   if (entry.spotId) spots[entry.spotId] = (spots[entry.spotId] ?? 0) + 1;
 }
 
-export function summarize(number: number, piece: Piece): PieceSummary {
-  const summary: PieceSummary = {
+export function summarize(number: number, chunk: Chunk): ChunkSummary {
+  const summary: ChunkSummary = {
     piece: number,
     oldest: Number.MAX_SAFE_INTEGER,
     newest: Number.MIN_SAFE_INTEGER,
     dogs: {},
   };
-  for (const entry of piece.values()) {
+  for (const entry of chunk.values()) {
     summary.oldest = Math.min(summary.oldest, entry.occurredAt);
     summary.newest = Math.max(summary.newest, entry.occurredAt);
     if (!entry.deleted) tallyEntry(summary.dogs, entry);

@@ -2,7 +2,7 @@ import { compareText } from '@potty/core/order';
 import type { Dog, Member, Spot } from '@potty/core/records';
 import type { Identity } from '../identity/identity';
 import { SaveError, StaleStorageError, type Storage, type StorageWrite } from '../storage/storage';
-import { Archive, INDEX_KEY } from './archive';
+import { SyncedEntries, INDEX_KEY } from './synced-entries';
 import { Outbox, OUTBOX_KEY } from './outbox';
 import { NO_PREFERENCES, type LogSnapshot, type Membership, type Preferences } from './snapshot';
 import { numbersUnder, parseStored } from './stored-value';
@@ -19,7 +19,7 @@ export interface Household extends Membership {
 }
 
 /** The stored log, read into memory. Changes stay in memory until `save`. */
-export class Contents {
+export class StoredLog {
   household: Household | null = null;
   /** The `since` of the next sync. */
   cursor: number | null = null;
@@ -28,26 +28,26 @@ export class Contents {
   /** Set by whoever changes what a read of entries would return. */
   entriesChanged = true;
   readonly outbox = new Outbox();
-  readonly archive: Archive;
-  private readonly stored = new Map<string, unknown>();
+  readonly synced: SyncedEntries;
+  private readonly written = new Map<string, unknown>();
   private readonly repairs: StorageWrite[] = [];
 
   private constructor(private readonly storage: Storage) {
-    this.archive = new Archive(storage, (cause) => {
+    this.synced = new SyncedEntries(storage, (cause) => {
       // The cursor goes first, or an interruption could leave the gap without the sync that fills it.
       this.repairs.push(['cursor', null]);
-      this.stored.set('cursor', (this.cursor = null));
+      this.written.set('cursor', (this.cursor = null));
       if (cause === 'damage') this.report('recoverable');
     });
   }
 
-  static async open(storage: Storage, identity: Identity): Promise<Contents> {
+  static async open(storage: Storage, identity: Identity): Promise<StoredLog> {
     const keys = await storage.open();
     if (keys.includes('erasing')) {
       await identity.forget();
       const others = keys.filter((key) => key !== 'erasing');
       await storage.write([...others, 'erasing'].map((key) => [key, null]));
-      return Contents.open(storage, identity);
+      return StoredLog.open(storage, identity);
     }
     const indexKeys = keys.filter((key) => key.startsWith(INDEX_KEY));
     const outboxNumbers = numbersUnder(OUTBOX_KEY, keys);
@@ -58,27 +58,27 @@ export class Contents {
     if (Number(texts.get('format')) > FORMAT_VERSION) {
       throw new Error('This log was saved by a newer version of the app. Update the app to open it.');
     }
-    const contents = new Contents(storage);
+    const storedLog = new StoredLog(storage);
     const value = <Value>(key: string, hasShape: (parsed: Value) => unknown): Value | null =>
-      contents.parse(key, texts.get(key), hasShape);
+      storedLog.parse(key, texts.get(key), hasShape);
     value('format', Number.isInteger);
-    contents.household = value<Household>('household', ({ family, memberId, members, dogs, spots }) =>
+    storedLog.household = value<Household>('household', ({ family, memberId, members, dogs, spots }) =>
       [{ id: memberId }, family, ...members, ...dogs, ...spots].every((record) => record.id),
     );
-    contents.cursor = value<number>('cursor', Number.isFinite);
-    contents.preferences =
+    storedLog.cursor = value<number>('cursor', Number.isFinite);
+    storedLog.preferences =
       value<Preferences>('preferences', (all) => all.reminders && all.snoozes && all.dismissed) ?? NO_PREFERENCES;
     for (const number of outboxNumbers) {
       const text = texts.get(OUTBOX_KEY + number) ?? '[]';
-      if (contents.outbox.open(number, text)) continue;
-      contents.repairs.push([`damaged/${number}`, text], [OUTBOX_KEY + number, null]);
-      contents.report('unsent');
+      if (storedLog.outbox.open(number, text)) continue;
+      storedLog.repairs.push([`damaged/${number}`, text], [OUTBOX_KEY + number, null]);
+      storedLog.report('unsent');
     }
-    await contents.archive.open(
+    await storedLog.synced.open(
       keys,
       indexKeys.map((key) => texts.get(key) ?? '[]'),
     );
-    return contents;
+    return storedLog;
   }
 
   /** Every dog, deleted ones too, with this phone's unsent changes applied. */
@@ -113,7 +113,7 @@ export class Contents {
       ...this.repairs.splice(0),
       ...this.ifChanged('format', this.household && FORMAT_VERSION),
       ...this.ifChanged('household', this.household),
-      ...this.archive.takeWrites(),
+      ...this.synced.takeWrites(),
       ...this.ifChanged('cursor', this.cursor),
       ...this.ifChanged('preferences', this.preferences === NO_PREFERENCES ? null : this.preferences),
       ...this.outbox.takeWrites(),
@@ -126,8 +126,8 @@ export class Contents {
   }
 
   private ifChanged(key: string, value: unknown): StorageWrite[] {
-    if (this.stored.get(key) === value) return [];
-    this.stored.set(key, value);
+    if (this.written.get(key) === value) return [];
+    this.written.set(key, value);
     return [[key, value === null ? null : JSON.stringify(value)]];
   }
 
@@ -138,7 +138,7 @@ export class Contents {
   ): Value | null {
     const value = typeof text === 'string' ? parseStored(text, hasShape) : null;
     if (value === undefined) this.report('recoverable');
-    this.stored.set(key, value);
+    this.written.set(key, value);
     return value ?? null;
   }
 
