@@ -11,6 +11,7 @@ export const TYPE_LABELS: Record<EntryType, string> = {
   crate_out: 'Crate out',
   walk: 'Walk',
   wake: 'Wake-up',
+  no_luck: 'No luck',
 };
 
 /** "Pee outside", "Poop accident" or "Meal". */

@@ -1,4 +1,4 @@
-import type { Dog, Member, Spot } from './records';
+import { NOT_SURE_WHO, type Dog, type Member, type Spot } from './records';
 
 /** The names to show for the ids in an entry. */
 export interface Names {
@@ -18,6 +18,7 @@ export function namesOf(family: { dogs: readonly Dog[]; spots: readonly Spot[]; 
       return [id, place === 1 ? name : `${name} (${place})`];
     }),
   );
+  dogs.set(NOT_SURE_WHO, 'Not sure who');
   const spots = new Map(family.spots.map((spot) => [spot.id, spot.name]));
   const members = new Map(family.members.map((member) => [member.id, member.displayName]));
   return {

@@ -8,6 +8,7 @@ const RANK_AT_ONE_INSTANT: Record<EntryType, number> = {
   meal: 2,
   water: 2,
   walk: 2,
+  no_luck: 2,
   pee: 3,
   poop: 4,
   nap_start: 5,

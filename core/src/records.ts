@@ -11,6 +11,7 @@ export const ENTRY_TYPES = [
   'crate_out',
   'walk',
   'wake',
+  'no_luck',
 ] as const;
 export type EntryType = (typeof ENTRY_TYPES)[number];
 
@@ -34,6 +35,19 @@ export interface Member {
   removed: boolean;
 }
 
+/** The reminder settings that a member saved on a dog for the whole family. Times of day are `HH:MM`. */
+export interface Routine {
+  hourlyMinutes: number;
+  mealMinutes: number;
+  retryMinutes: number;
+  nightOn: boolean;
+  nightStart: string;
+  nightEnd: string;
+  pauseNap: boolean;
+  pauseCrate: boolean;
+  mealFirst: boolean;
+}
+
 export interface Dog {
   id: string;
   familyId: string;
@@ -42,6 +56,9 @@ export interface Dog {
   birthDate: string | null;
   /** `#RRGGBB` */
   color: string;
+  houseTrained?: boolean;
+  archived?: boolean;
+  routine?: Routine | null;
   createdAt: number;
   updatedAt: number;
   deletedAt: number | null;
@@ -56,6 +73,9 @@ export interface Spot {
   deletedAt: number | null;
 }
 
+/** The `dogId` of an accident that nobody saw made. No dog has it. */
+export const NOT_SURE_WHO = '00000000-0000-0000-0000-000000000000';
+
 /** What happened, to which dog and when: the part of an entry that a member can change. */
 export interface EntryFacts {
   dogId: string;
@@ -69,6 +89,10 @@ export interface EntryFacts {
 export interface Entry extends EntryFacts {
   id: string;
   loggedBy: string;
+  /** Shared by the entries that one tap wrote. */
+  tapId?: string | null;
+  /** Set when `loggedBy` brought it in from a file, which may name an author. */
+  imported?: { author: string | null } | null;
   updatedAt: number;
   deleted: boolean;
 }

@@ -18,6 +18,7 @@ const BUTTON_RULES = {
   both_outside: { writes: ['pee', 'poop'], outcome: 'outside', alsoEnds: ['nap', 'crate'] },
   pee_accident: { writes: ['pee'], outcome: 'accident' },
   poop_accident: { writes: ['poop'], outcome: 'accident' },
+  no_luck: { writes: ['no_luck'], alsoEnds: ['nap', 'crate'] },
   meal: { writes: ['meal'] },
   water: { writes: ['water'] },
   walk: { writes: ['walk'], alsoEnds: ['nap', 'crate'] },

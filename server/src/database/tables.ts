@@ -44,7 +44,7 @@ export interface MemberRow extends Omit<Member, 'removed'>, Stamped {
 export interface DogRow extends Dog, Stamped {}
 export interface SpotRow extends Spot, Stamped {}
 
-export interface EntryRow extends Omit<Entry, 'deleted'>, Stamped {
+export interface EntryRow extends Omit<Entry, 'deleted' | 'tapId' | 'imported'>, Stamped {
   deleted: Flag;
   serial: number;
   /** Whether it ever belonged to another dog, under which a phone may still hold it. */

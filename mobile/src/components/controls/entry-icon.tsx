@@ -2,6 +2,7 @@ import type { EntryType, Outcome } from '@potty/core/records';
 import Bone from 'lucide-react-native/icons/bone';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Droplet from 'lucide-react-native/icons/droplet';
+import DropletOff from 'lucide-react-native/icons/droplet-off';
 import Fence from 'lucide-react-native/icons/fence';
 import Footprints from 'lucide-react-native/icons/footprints';
 import GlassWater from 'lucide-react-native/icons/glass-water';
@@ -39,6 +40,7 @@ const ENTRY_ICONS: Record<EntryType, Icon> = {
   crate_in: Fence,
   crate_out: DoorOpen,
   wake: Sunrise,
+  no_luck: DropletOff,
 };
 
 const OUTCOME_INKS: Record<Outcome, ColorName> = { outside: 'good', accident: 'attention', none: 'quiet' };

@@ -43,8 +43,10 @@ export interface LogSnapshot {
   hasSynced: boolean;
   /** In order of joining, with former members: their entries keep their name. */
   members: Member[];
-  /** The live dogs, oldest record first. */
+  /** The dogs on Home, oldest record first. */
   dogs: Dog[];
+  /** Off Home and without reminders, but their entries can still be read. */
+  archivedDogs: Dog[];
   /** With deleted ones and twins; `distinctSpots` gives those to choose from. */
   spots: Spot[];
   /** By dog id, for every live dog. */
@@ -70,6 +72,7 @@ export const UNREAD_SNAPSHOT: LogSnapshot = {
   hasSynced: false,
   members: [],
   dogs: [],
+  archivedDogs: [],
   spots: [],
   states: {},
   recent: [],
