@@ -10,7 +10,7 @@ import { uses12HourClock } from '@/lib/clock-style';
 import { space } from '@/theme';
 import { DogLine } from './dog-line';
 import { HeroFrame, useHeroSize } from './hero-frame';
-import { selectDog } from './home-actions';
+import { selectDogs } from './home-actions';
 import type { HomeDog } from './use-home-dogs';
 
 const LISTED = 2;
@@ -22,7 +22,7 @@ function PackRow({ id, name, color, status }: HomeDog): ReactNode {
   const due = cramped ? short : headline;
   const next = status.plan ? `Next ${formatClock(status.plan.fireAt, hour12)}` : short;
   return (
-    <Tappable testID="pack-row" onPress={() => selectDog(id)} style={styles.row}>
+    <Tappable testID="pack-row" onPress={() => selectDogs([id])} style={styles.row}>
       <Avatar name={name} color={color} />
       <View style={styles.words}>
         <DogLine

@@ -10,9 +10,9 @@ import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
 import { uses12HourClock } from '@/lib/clock-style';
 import { useLog } from '@/lib/hooks/use-log';
-import { ALL_DOGS, selectedDogId } from '@/lib/log/snapshot';
+import { useShownDogIds } from '@/lib/hooks/use-shown-dog-ids';
 import { radius, space, themedStyles } from '@/theme';
-import { selectDog } from './home-actions';
+import { selectDogs } from './home-actions';
 import { showSheet } from './home-state';
 import { useHomeDogs } from './use-home-dogs';
 
@@ -32,7 +32,7 @@ const Choice = memo(function Choice({ id, name, selected, color, state, due, onP
     <QuickTappable
       role="radio"
       aria-checked={selected}
-      onPress={() => selectDog(id)}
+      onPress={() => selectDogs(id.split(','))}
       onLayout={(event) => onPlaced(id, event.nativeEvent.layout)}
       style={[styles.choice, !color && styles.wordsOnly, selected && styles.selected]}
     >
@@ -57,7 +57,13 @@ const MoreButton = memo(function MoreButton({ list }: { list: boolean }): ReactN
   return list ? (
     <IconButton icon={ChevronDown} label="List of dogs" onPress={() => showSheet({ kind: 'dogs' })} style={more} />
   ) : (
-    <IconButton icon={Plus} label="Add dog" color="accent" onPress={() => router.push('/dogs/new')} style={more} />
+    <IconButton
+      icon={Plus}
+      label="Add dog"
+      color="accent"
+      onPress={() => router.push('/dogs/new?from=home')}
+      style={more}
+    />
   );
 });
 
@@ -66,7 +72,8 @@ function Choices({ selected, onPlaced }: { selected: string } & Pick<ChoiceProps
   const styles = useStyles();
   const dogs = useHomeDogs();
   const hour12 = uses12HourClock();
-  const all = <Choice id={ALL_DOGS} name="All dogs" selected={selected === ALL_DOGS} onPlaced={onPlaced} />;
+  const everyId = dogs.map(({ id }) => id).join();
+  const all = <Choice id={everyId} name="All dogs" selected={selected === everyId} onPlaced={onPlaced} />;
   return (
     <View role="radiogroup" aria-label="Dog" style={styles.choices}>
       {dogs.length > 2 && all}
@@ -87,7 +94,7 @@ function Choices({ selected, onPlaced }: { selected: string } & Pick<ChoiceProps
 
 export function DogSwitcher(): ReactNode {
   const styles = useStyles();
-  const selected = useLog(selectedDogId) ?? ALL_DOGS;
+  const selected = useShownDogIds().join();
   const hasSeveral = useLog(({ dogs }) => dogs.length > 1);
   const scroller = useRef<ScrollView>(null);
   const view = useRef({ selected, x: 0, width: 0, places: new Map<string, LayoutRectangle>() }).current;

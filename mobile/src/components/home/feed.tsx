@@ -1,6 +1,6 @@
 import { entryLabel } from '@potty/core/labels';
 import { FEED_LENGTH } from '@potty/core/limits';
-import type { EntryType, Outcome } from '@potty/core/records';
+import { NOT_SURE_WHO, type EntryType, type Outcome } from '@potty/core/records';
 import { formatClock, HOUR } from '@potty/core/time';
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
@@ -14,7 +14,8 @@ import { uses12HourClock } from '@/lib/clock-style';
 import { useLog } from '@/lib/hooks/use-log';
 import { useNames } from '@/lib/hooks/use-names';
 import { useMinute } from '@/lib/hooks/use-now';
-import { ALL_DOGS, selectedDogId, type SyncState } from '@/lib/log/snapshot';
+import { useShownDogIds } from '@/lib/hooks/use-shown-dog-ids';
+import type { SyncState } from '@/lib/log/snapshot';
 import { space } from '@/theme';
 
 /** At 3 a.m., last evening needs no date. */
@@ -60,14 +61,15 @@ const FeedRow = memo(function FeedRow(row: FeedRowProps): ReactNode {
 });
 
 export function Feed(): ReactNode {
-  const selected = useLog(selectedDogId);
+  const shown = useShownDogIds();
   const recent = useLog((snapshot) => snapshot.recent);
   const names = useNames();
   const datedBefore = useMinute() - UNDATED_FOR;
   const hour12 = uses12HourClock();
   const timeWidth = (hour12 ? 58 : 42) * Math.min(useWindowDimensions().fontScale, 1.4);
-  const all = selected === ALL_DOGS;
-  const entries = recent.filter((entry) => all || entry.dogId === selected).slice(0, FEED_LENGTH);
+  const several = shown.length > 1;
+  const listed = several ? [...shown, NOT_SURE_WHO] : shown;
+  const entries = recent.filter(({ dogId }) => listed.includes(dogId)).slice(0, FEED_LENGTH);
 
   return (
     <RowGroup testID="feed">
@@ -82,7 +84,7 @@ export function Feed(): ReactNode {
           {...{ id, type, outcome, timeWidth, syncState }}
           time={formatClock(occurredAt, hour12)}
           day={occurredAt < datedBefore ? dayjs(occurredAt).format('D MMM') : null}
-          title={[all && names.dog(dogId), entryLabel({ type, outcome }), spotId && names.spot(spotId)]
+          title={[several && names.dog(dogId), entryLabel({ type, outcome }), spotId && names.spot(spotId)]
             .filter(Boolean)
             .join(' · ')}
           author={names.member(loggedBy)}

@@ -1,6 +1,6 @@
 import { isAccident, type TapAction } from '@potty/core/taps';
 import { haptics } from '@/lib/haptics';
-import { ALL_DOGS, selectedDogId, type LogSnapshot } from '@/lib/log/snapshot';
+import { showDogs, shownDogIds } from '@/lib/log/shown-dogs';
 import type { TapReceipt, TapRequest } from '@/lib/log/taps';
 import { phone } from '@/lib/this-phone';
 import { showSheet, showToast, type Draft } from './home-state';
@@ -15,12 +15,6 @@ function reportSaved(receipt: TapReceipt | null): void {
   if (!receipt) return;
   haptics.saved();
   showToast({ kind: 'saved', receipt });
-}
-
-/** The dogs that a tap is offered to: the chosen one, or all of them. */
-export function shownDogIds(snapshot: LogSnapshot): string[] {
-  const selected = selectedDogId(snapshot);
-  return snapshot.dogs.map((dog) => dog.id).filter((id) => selected === ALL_DOGS || id === selected);
 }
 
 function draftOf(action: TapAction): Draft {
@@ -51,7 +45,7 @@ export function correct(receipt: TapReceipt, changes: Partial<Pick<TapRequest, '
   phone.taps.replay(receipt, changes).then(reportSaved, reportFailure);
 }
 
-export function selectDog(selected: string): void {
+export function selectDogs(dogIds: readonly string[]): void {
   haptics.selected();
-  phone.log.updatePreferences(() => ({ selected })).catch(reportFailure);
+  showDogs(phone.log, dogIds).catch(reportFailure);
 }

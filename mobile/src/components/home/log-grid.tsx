@@ -7,8 +7,9 @@ import { EntryIcon } from '@/components/controls/entry-icon';
 import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
 import { useLog } from '@/lib/hooks/use-log';
+import { shownDogIds } from '@/lib/log/shown-dogs';
 import { radius, space, themedStyles } from '@/theme';
-import { hold, press, shownDogIds } from './home-actions';
+import { hold, press } from './home-actions';
 
 const LOOKS = {
   outside: { icon: 'accentOnMain', iconSize: 26, ink: 'onMain', variant: 'smallStrong' },

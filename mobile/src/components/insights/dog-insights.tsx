@@ -12,6 +12,7 @@ import { useLog } from '@/lib/hooks/use-log';
 import { useLogQuery } from '@/lib/hooks/use-log-query';
 import { useNames } from '@/lib/hooks/use-names';
 import { useMinute } from '@/lib/hooks/use-now';
+import { useShownDogIds } from '@/lib/hooks/use-shown-dog-ids';
 import { settingsOf } from '@/lib/reminders/preferences';
 import { space } from '@/theme';
 import { EstimateCard } from './estimate-card';
@@ -23,7 +24,7 @@ const PERIODS = [7, 30].map((value) => ({ value, label: `${value} days` }));
 export function DogInsights(): ReactNode {
   const [chosenId, setDogId] = useDogFilter();
   const preferences = useLog((snapshot) => snapshot.preferences);
-  const homeId = useLog(({ dogs }) => (dogs.find(({ id }) => id === preferences.selected) ?? dogs[0])?.id);
+  const [homeId] = useShownDogIds();
   const dogId = chosenId ?? homeId;
   const [dayCount, setDayCount] = useState(7);
   const names = useNames();

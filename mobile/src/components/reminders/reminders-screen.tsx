@@ -13,7 +13,7 @@ import { Text } from '@/components/controls/text';
 import { DogChoice } from '@/components/dogs/dog-choice';
 import { useLog } from '@/lib/hooks/use-log';
 import { useNames } from '@/lib/hooks/use-names';
-import { selectedDogId } from '@/lib/log/snapshot';
+import { useShownDogIds } from '@/lib/hooks/use-shown-dog-ids';
 import { useDogStatuses } from '@/lib/reminders/use-dog-statuses';
 import { space, themedStyles } from '@/theme';
 import { BasicSettings } from './basic-settings';
@@ -70,7 +70,7 @@ function DogReminders({ dog, dogs, status, onChoose }: DogRemindersProps): React
 export function RemindersScreen(): ReactNode {
   const [chosenId, setChosenId] = useState(useLocalSearchParams<{ dog?: string }>().dog);
   const dogs = useLog((snapshot) => snapshot.dogs);
-  const onHomeId = useLog(selectedDogId);
+  const [onHomeId] = useShownDogIds();
   const statuses = useDogStatuses();
   const dog = dogs.find(({ id }) => id === chosenId) ?? dogs.find(({ id }) => id === onHomeId) ?? dogs[0];
   const status = dog && statuses[dog.id];

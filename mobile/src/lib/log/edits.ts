@@ -78,15 +78,20 @@ export class Edits {
     return this.log.change((storedLog) => deleteEntries(storedLog, [id], this.log.now()));
   }
 
-  /** Adds the dog and shows it on Home. */
-  addDog(details: DogDetails): Promise<Dog> {
+  /** The new dog gets the reminder settings of `litterMate`: this phone's, and the family's routine. */
+  addDog(details: DogDetails, litterMate?: Dog): Promise<Dog> {
     return this.log.change((storedLog) => {
       const now = this.log.now();
       const createdAt = Math.max(now, ...storedLog.dogs().map((dog) => dog.createdAt + 1));
       const familyId = householdOf(storedLog).family.id;
-      const record = { ...details, id: this.newId(), familyId, createdAt, updatedAt: now, deletedAt: null };
+      const record: Dog = { ...details, id: this.newId(), familyId, createdAt, updatedAt: now, deletedAt: null };
+      if (litterMate?.routine) record.routine = litterMate.routine;
+      const { preferences } = storedLog;
+      const settings = litterMate && preferences.reminders[litterMate.id];
+      if (settings) {
+        storedLog.preferences = { ...preferences, reminders: { ...preferences.reminders, [record.id]: settings } };
+      }
       storedLog.outbox.add({ kind: 'dog', record });
-      storedLog.preferences = { ...storedLog.preferences, selected: record.id };
       return record;
     });
   }

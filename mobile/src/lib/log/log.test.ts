@@ -44,8 +44,9 @@ describe('a full store', () => {
 
   test.each(['preferences', 'outbox/'])('that refuses only %s adds no dog', async (refused) => {
     const { sam } = await startFamily();
+    await sam.log.updatePreferences(() => ({ reminders: { [sam.dogId('Biscuit')]: { hourlyMinutes: 90 } } }));
     fillStorage(sam, (key) => key.startsWith(refused));
-    await expect(sam.edits.addDog({ ...DOG, name: 'Max' })).rejects.toThrow(SaveError);
+    await expect(sam.edits.addDog({ ...DOG, name: 'Max' }, sam.state.dogs[0])).rejects.toThrow(SaveError);
     await sam.restart();
     expect(sam.state.dogs).toMatchObject([{ name: 'Biscuit' }]);
   });

@@ -2,8 +2,6 @@ import type { DogState } from '@potty/core/dog-state';
 import type { Dog, Entry, Family, Member, Spot } from '@potty/core/records';
 import type { ReminderSettings, Snooze } from '@potty/core/reminder-settings';
 
-export const ALL_DOGS = 'all';
-
 export type SyncState = 'pending' | 'synced' | 'failed';
 
 export interface LoggedEntry extends Entry {
@@ -23,8 +21,9 @@ export interface Membership {
 
 /** This phone's own choices. They are never uploaded. */
 export interface Preferences {
-  /** A dog's id or `ALL_DOGS`. Read it through `selectedDogId`, which allows for deleted dogs. */
-  selected: string | null;
+  /** The dogs that Home shows, and the group that the member last ticked. `shown-dogs.ts` reads and writes both. */
+  selected: string | string[] | null;
+  ticked?: string[];
   /** By dog id; a missing value has its default. */
   reminders: Record<string, Partial<ReminderSettings>>;
   snoozes: Record<string, Snooze>;
@@ -83,12 +82,3 @@ export const UNREAD_SNAPSHOT: LogSnapshot = {
   clockOffset: 0,
   damage: 'none',
 };
-
-/** The dog that Home shows, `ALL_DOGS`, or null when the family has no dog. */
-export function selectedDogId({
-  dogs,
-  preferences: { selected },
-}: Pick<LogSnapshot, 'dogs' | 'preferences'>): string | null {
-  const stillThere = selected === ALL_DOGS ? dogs.length > 1 : dogs.some((dog) => dog.id === selected);
-  return stillThere ? selected : (dogs[0]?.id ?? null);
-}

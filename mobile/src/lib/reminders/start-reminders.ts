@@ -2,6 +2,7 @@ import { MINUTE } from '@potty/core/time';
 import { router } from 'expo-router';
 import { AppState, Platform } from 'react-native';
 import { subscribeToPremium } from '../billing/premium';
+import { showDogs } from '../log/shown-dogs';
 import { phone } from '../this-phone';
 import { registerBackgroundTasks } from './background-tasks';
 import { messageOf } from './reconciler';
@@ -13,7 +14,7 @@ let isStarted = false;
 async function openHomeOn(dogId: string): Promise<void> {
   await phone.log.open();
   if (!phone.log.store.getState().states[dogId]) return;
-  await phone.log.updatePreferences(() => ({ selected: dogId }));
+  await showDogs(phone.log, [dogId]);
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/');
 }

@@ -5,7 +5,7 @@ import type { Dog, Member, Spot } from '@potty/core/records';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { replaceById, type StoredLog, type Household } from '../log/stored-log';
 import { householdOf } from '../log/edits';
-import { selectedDogId } from '../log/snapshot';
+import { shownDogIds } from '../log/shown-dogs';
 
 export interface ServerRecords {
   dogs?: readonly Dog[];
@@ -63,8 +63,8 @@ export async function mergeRecords(
 /** Makes the dog that Home shows the chosen one, so that a dog arriving later cannot take its place. */
 function pinShownDog(storedLog: StoredLog): void {
   const { preferences } = storedLog;
-  const selected = selectedDogId({ dogs: storedLog.liveDogs(), preferences });
-  if (selected && selected !== preferences.selected) storedLog.preferences = { ...preferences, selected };
+  const [selected, another] = shownDogIds({ dogs: storedLog.liveDogs().filter((dog) => !dog.archived), preferences });
+  if (selected && !another && selected !== preferences.selected) storedLog.preferences = { ...preferences, selected };
 }
 
 export async function mergePage(storedLog: StoredLog, page: SyncReply): Promise<void> {

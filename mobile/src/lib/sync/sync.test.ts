@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { expectInStep } from '../../../test/agreement';
 import { DOG, syncAll } from '../../../test/test-phones';
 import { holdReply, startFamily, typesOn } from '../../../test/test-world';
-import { ALL_DOGS, selectedDogId } from '../log/snapshot';
+import { showDogs, shownDogIds } from '../log/shown-dogs';
 
 const syncStates = async (phone) => (await phone.log.read()).map(({ syncState }) => syncState).reverse();
 
@@ -154,12 +154,12 @@ test('a sync changes the dog on Home only by deleting it', async () => {
   const older = await sam.edits.addDog({ ...DOG, name: 'Older' });
   world.advance(5);
   const [gone, shown] = [await lee.edits.addDog(DOG), await lee.edits.addDog({ ...DOG, name: 'Max' })];
-  await lee.log.updatePreferences(() => ({ selected: ALL_DOGS }));
+  await showDogs(lee.log, [gone.id, shown.id]);
   await lee.edits.deleteDog(gone.id);
-  expect(selectedDogId(lee.state)).toBe(shown.id);
+  expect(shownDogIds(lee.state)).toEqual([shown.id]);
   await syncAll(phones);
-  expect([selectedDogId(sam.state), selectedDogId(lee.state)]).toEqual([older.id, shown.id]);
+  expect([shownDogIds(sam.state), shownDogIds(lee.state)]).toEqual([[older.id], [shown.id]]);
   await sam.edits.deleteDog(shown.id);
   await syncAll(phones);
-  expect(selectedDogId(lee.state)).toBe(older.id);
+  expect(shownDogIds(lee.state)).toEqual([older.id]);
 });

@@ -9,29 +9,29 @@ import { RowGroup } from '@/components/controls/card';
 import { ListRow } from '@/components/controls/list-row';
 import { Sheet } from '@/components/controls/sheet';
 import { uses12HourClock } from '@/lib/clock-style';
-import { useLog } from '@/lib/hooks/use-log';
-import { ALL_DOGS, selectedDogId } from '@/lib/log/snapshot';
+import { useShownDogIds } from '@/lib/hooks/use-shown-dog-ids';
 import { size, useColors } from '@/theme';
-import { selectDog } from '../home-actions';
+import { selectDogs } from '../home-actions';
 import { showSheet } from '../home-state';
 import { useHomeDogs } from '../use-home-dogs';
 
 export function DogListSheet(): ReactNode {
   const dogs = useHomeDogs();
-  const selected = useLog(selectedDogId);
+  const selected = useShownDogIds().join();
   const { accent } = useColors();
   const wantsNewDog = useRef(false);
   const onClosed = (): void => {
     showSheet(null);
-    if (wantsNewDog.current) router.push('/dogs/new');
+    if (wantsNewDog.current) router.push('/dogs/new?from=home');
   };
   return (
     <Sheet title="Your dogs" onClosed={onClosed}>
       {(close) => {
-        const choice = (id: string): { trailing: ReactNode; onPress: () => void } => ({
-          trailing: id === selected ? <Check role="img" aria-label="Chosen" size={size.icon} color={accent} /> : null,
+        const choice = (ids: string[]): { trailing: ReactNode; onPress: () => void } => ({
+          trailing:
+            ids.join() === selected ? <Check role="img" aria-label="Chosen" size={size.icon} color={accent} /> : null,
           onPress() {
-            selectDog(id);
+            selectDogs(ids);
             close();
           },
         });
@@ -41,12 +41,12 @@ export function DogListSheet(): ReactNode {
         };
         return (
           <RowGroup>
-            <ListRow title="All dogs" icon={Dog} {...choice(ALL_DOGS)} />
+            <ListRow title="All dogs" icon={Dog} {...choice(dogs.map(({ id }) => id))} />
             {dogs.map(({ id, name, color, status }) => {
               const { short, lastPotty } = dogStatusText(status, uses12HourClock());
               const leading = <Avatar name={name} color={color} />;
               return (
-                <ListRow key={id} title={name} detail={`${short} · ${lastPotty}`} leading={leading} {...choice(id)} />
+                <ListRow key={id} title={name} detail={`${short} · ${lastPotty}`} leading={leading} {...choice([id])} />
               );
             })}
             <ListRow title="Add dog" icon={Plus} onPress={addDog} />
