@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import type * as z from 'zod';
 import { birthDateField, codeField, colorField, countCharacters, displayNameField, noteField } from './fields';
 
@@ -40,9 +40,22 @@ describe('notes', () => {
     expect(problem(noteField, '🐶'.repeat(201))).toBe('A note can have at most 200 characters');
   });
 
-  it('keep at most 30 accents on a letter', () => {
-    expect(noteField.parse('x' + '\u0301\u0323'.repeat(100_000))).toHaveLength(31);
+  it('keep 30 accents on a letter, and are refused with more, however the pile is split', () => {
+    const pile = '\u0323'.repeat(30);
+    expect(noteField.parse(`x${pile}`)).toBe(`x${pile}`);
+    for (const more of ['\u0301', '\u200b\u0301']) {
+      expect(problem(noteField, `x${pile}${more}`)).toBe('A letter can have at most 30 accents');
+    }
   });
+});
+
+it.each([displayNameField, noteField])('refuses an overlong text before it works on it', (field) => {
+  const costly = [vi.spyOn(String.prototype, 'normalize'), vi.spyOn(String.prototype, 'replace')];
+  const message = problem(field, 'x' + '\u0301\u0323'.repeat(50_000));
+  const workedOn = costly.flatMap((spy) => spy.mock.contexts.map((text) => String(text).length));
+  vi.restoreAllMocks();
+  expect(message).toMatch(/can have at most \d+ characters/);
+  expect(workedOn.filter((length) => length > 1000)).toEqual([]);
 });
 
 it('stores the same text when the server cleans what the form already cleaned', () => {

@@ -1,7 +1,7 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import fastifyWebsocket from '@fastify/websocket';
-import { MAX_BODY_BYTES } from '@potty/core/limits';
+import { MAX_SMALL_BODY_BYTES } from '@potty/core/limits';
 import { DAY, MINUTE, SECOND } from '@potty/core/time';
 import Fastify, { LogController, type FastifyInstance, type FastifyRequest, type FastifyServerOptions } from 'fastify';
 import type { Context } from './context';
@@ -76,7 +76,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     // A request's address can hold a token.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: options.trustedProxies ?? false,
-    bodyLimit: MAX_BODY_BYTES,
+    bodyLimit: MAX_SMALL_BODY_BYTES,
     connectionTimeout: MINUTE,
     requestTimeout: 2 * MINUTE,
     frameworkErrors: onError,

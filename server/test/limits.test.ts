@@ -92,7 +92,7 @@ onBothDatabases((newStorage) => {
     });
     expect(await sam.call('POST', '/entries/batch', padded(MAX_BODY_BYTES + 1))).toMatchObject({
       status: 413,
-      body: { code: 'too_large', message: 'A body can be at most 1 MB' },
+      body: { code: 'too_large', message: 'The body of this call can be at most 1 MB' },
     });
     expect((await sam.sync()).total).toBe(0);
     await sam.ok('POST', '/entries/batch', padded(MAX_BODY_BYTES));

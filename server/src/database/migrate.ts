@@ -3,9 +3,14 @@ import { Migrator, type Migration } from 'kysely';
 import type { Database } from './database';
 import * as firstSchema from './migrations/0001-first-schema';
 import * as eraseInSteps from './migrations/0002-erase-in-steps';
+import * as recoveryAndTickets from './migrations/0005-recovery-and-tickets';
 
 /** Applied in the order of their names. A released migration never changes: add the next number. */
-const MIGRATIONS: Record<string, Migration> = { '0001-first-schema': firstSchema, '0002-erase-in-steps': eraseInSteps };
+const MIGRATIONS: Record<string, Migration> = {
+  '0001-first-schema': firstSchema,
+  '0002-erase-in-steps': eraseInSteps,
+  '0005-recovery-and-tickets': recoveryAndTickets,
+};
 
 /** Brings the schema up to date and names a new database. Closes the database if that fails. */
 export async function migrate(database: Database): Promise<Database> {

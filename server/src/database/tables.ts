@@ -20,6 +20,8 @@ export interface ServerRow {
   restoredAt: number | null;
   /** Where the data lived when the epoch was chosen. Finding it anywhere else means that it was restored. */
   placement: string;
+  /** When an upgraded server began to note `lastHeardAt`. */
+  listeningSince: number | null;
 }
 
 export interface FamilyRow extends Family {
@@ -39,6 +41,10 @@ export interface MemberRow extends Omit<Member, 'removed'>, Stamped {
   joinedWithCode: string | null;
   /** The stamp of the join, which orders members even when the clock does not. */
   seniority: number;
+  /** The hash of the secret in the member's recovery link, while they have one. */
+  recoveryHash?: string | null;
+  /** Changes without a stamp, so sync does not carry it. */
+  lastHeardAt?: number | null;
 }
 
 export interface DogRow extends Dog, Stamped {}
@@ -70,6 +76,11 @@ export interface Tables {
   entries: EntryRow;
   droppedEntries: DroppedEntryRow;
   attempts: AttemptsRow;
+  /** Tokens that no member holds any more. Their phones are told that they are out. */
+  retiredTokens: { hash: string };
+  hubTickets: { hash: string; tokenHash: string; expiresAt: number };
+  /** Empty outside the transaction of a health check. */
+  writeProbes: { filler: string };
 }
 
 export type Queries = Kysely<Tables>;

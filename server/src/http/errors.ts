@@ -1,5 +1,5 @@
 import type { ErrorReply } from '@potty/core/api';
-import { MAX_BODY_BYTES } from '@potty/core/limits';
+import { formatDuration, MINUTE, SECOND } from '@potty/core/time';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import type { Context } from '../context';
@@ -19,6 +19,17 @@ export const invalid = (message: string): ApiError => new ApiError(400, 'invalid
 export const forbidden = (message: string): ApiError => new ApiError(403, 'forbidden', message);
 export const notFound = (message: string): ApiError => new ApiError(404, 'not_found', message);
 
+export function rateLimited(cause: string, milliseconds: number): ApiError {
+  const seconds = Math.ceil(milliseconds / SECOND);
+  const wait = milliseconds <= MINUTE ? `${seconds} s` : formatDuration(Math.ceil(milliseconds / MINUTE) * MINUTE);
+  return new ApiError(429, 'rate_limited', `${cause}. Try again in ${wait}`, seconds);
+}
+
+function tooLarge(limit: number): ApiError {
+  const size = limit < 2 ** 20 ? `${limit / 2 ** 10} KB` : `${limit / 2 ** 20} MB`;
+  return new ApiError(413, 'too_large', `The body of this call can be at most ${size}`);
+}
+
 /** The first problem, with the field it is in. */
 export function describeProblem({ issues: [issue] }: z.ZodError): string {
   return issue!.path.length > 0 ? `${issue!.message} (${issue!.path.join('.')})` : issue!.message;
@@ -33,15 +44,16 @@ export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown):
   );
 }
 
-/** Network failures, PostgreSQL refusing a connection, out of resources or stopping, and SQLite's busy or full disk. */
-const OUTAGE_CODE = /^(E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_)|08|28|3D|53|57|SQLITE_(BUSY|FULL|IOERR))/;
+/** Network failures; PostgreSQL refusing, read-only, out of resources or stopping; SQLite's disk busy or unwritable. */
+const OUTAGE_CODE =
+  /^(E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_)|08|25006|28|3D|53|57|58|SQLITE_(BUSY|FULL|IOERR|READONLY))/;
 /** `pg` gives these failures no telling code. */
 const OUTAGE_MESSAGE = /^connect E|Connection terminated|not queryable|timeout exceeded when trying to connect/;
 
-function toApiError(error: FastifyError | ApiError): ApiError {
+function toApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   const { statusCode = 500, code = '', message } = error;
-  if (statusCode === 413) return new ApiError(413, 'too_large', `A body can be at most ${MAX_BODY_BYTES / 2 ** 20} MB`);
+  if (statusCode === 413) return tooLarge(request.routeOptions.bodyLimit);
   // Fastify's own message would repeat the address, which can hold a token.
   if (code === 'FST_ERR_BAD_URL' || code === 'FST_ERR_MAX_PARAM_LENGTH') return invalid('The address is not valid');
   if (statusCode < 500) return invalid(message);
@@ -53,7 +65,7 @@ function toApiError(error: FastifyError | ApiError): ApiError {
 
 export function errorHandler(context: Context) {
   return (error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply): void => {
-    const { status, code, message, retryAfterSeconds } = toApiError(error);
+    const { status, code, message, retryAfterSeconds } = toApiError(error, request);
     if (status >= 500) {
       // Only the route and the stack: the address can hold a token, and a database error the values of a row.
       request.log.error({ route: `${request.method} ${request.routeOptions.url}`, stack: error.stack }, message);

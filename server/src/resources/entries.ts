@@ -1,4 +1,5 @@
 import { batchBody, entryUpload, type batchReply } from '@potty/core/api';
+import { MAX_BODY_BYTES } from '@potty/core/limits';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context';
@@ -11,20 +12,25 @@ import { changeFamily } from './family-change';
 const named = z.object({ id: z.string().max(100) });
 
 export function entryRoutes(app: FastifyInstance, context: Context): void {
-  app.post('/entries/batch', async ({ body, caller }): Promise<z.input<typeof batchReply>> => {
-    const { entries } = parse(batchBody, body);
-    const checked = entries.map((entry) => entryUpload.safeParse(entry));
+  app.post(
+    '/entries/batch',
+    { bodyLimit: MAX_BODY_BYTES },
+    async ({ body, caller }): Promise<z.input<typeof batchReply>> => {
+      const { entries } = parse(batchBody, body);
+      const checked = entries.map((entry) => entryUpload.safeParse(entry));
 
-    return changeFamily(context, caller, async (change) => {
-      const batch = new EntryBatch(change, caller.memberId, context.identity.restoredAt);
-      await batch.load(checked.flatMap(({ data }) => data ?? []));
-      const results: EntryResult[] = [];
-      for (const [index, { data, error }] of checked.entries()) {
-        if (data) results.push(await batch.apply(data));
-        else results.push(refused(named.safeParse(entries[index]).data?.id ?? null, 'invalid', describeProblem(error)));
-      }
-      await batch.save();
-      return { results, ...serverStamp(context) };
-    });
-  });
+      return changeFamily(context, caller, async (change) => {
+        const batch = new EntryBatch(change, caller.memberId, context.identity.restoredAt);
+        await batch.load(checked.flatMap(({ data }) => data ?? []));
+        const results: EntryResult[] = [];
+        for (const [index, { data, error }] of checked.entries()) {
+          if (data) results.push(await batch.apply(data));
+          else
+            results.push(refused(named.safeParse(entries[index]).data?.id ?? null, 'invalid', describeProblem(error)));
+        }
+        await batch.save();
+        return { results, ...serverStamp(context) };
+      });
+    },
+  );
 }
