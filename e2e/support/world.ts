@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
+import { givePatientFinger } from './patient-finger';
 import { TestServer } from './test-server';
 
 /** Longer than the app waits for a paint. */
@@ -35,6 +36,7 @@ class World {
     if (this.timeIsSet) await context.clock.install({ time: this.server.now() });
     await prepare?.(context);
     const page = await context.newPage();
+    await givePatientFinger(page);
     await page.goto(path);
     return page;
   }

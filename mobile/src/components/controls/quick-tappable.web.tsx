@@ -1,5 +1,6 @@
 import { useRef, type ReactNode } from 'react';
-import { Tappable, type TappableProps } from './tappable';
+import { Pressable } from 'react-native';
+import { useTappable, type TappableProps } from './tappable';
 
 /**
  * Acts as the finger lifts, rather than after the mouse events and click that a browser then makes up. The focus
@@ -7,9 +8,10 @@ import { Tappable, type TappableProps } from './tappable';
  */
 export function QuickTappable({ onLongPress, ...props }: TappableProps): ReactNode {
   const touch = useRef<'tap' | 'held' | 'moved'>('moved');
+  const { pressable, admits } = useTappable(props);
   return (
-    <Tappable
-      {...props}
+    <Pressable
+      {...pressable}
       onLongPress={
         onLongPress &&
         ((event) => {
@@ -22,6 +24,7 @@ export function QuickTappable({ onLongPress, ...props }: TappableProps): ReactNo
       onTouchEnd={(event) => {
         // A finger that moved is left to the browser, which knows a scroll from a tap.
         if (touch.current === 'moved' || !event.cancelable) return;
+        if (props.disabled || (touch.current === 'tap' && !admits(event))) return;
         // After a hold too: the click would land on whatever has opened under the finger.
         event.preventDefault();
         if (touch.current === 'tap') props.onPress?.();

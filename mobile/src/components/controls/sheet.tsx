@@ -10,6 +10,7 @@ import { IconButton } from './icon-button';
 import { SheetInput } from './sheet-input';
 import { Text } from './text';
 import { TextInputContext } from './text-field';
+import { noteUncovered, useTouchGuard } from './touch-guard';
 
 interface SheetProps {
   title: string;
@@ -34,7 +35,11 @@ export function Sheet({ title, subtitle, onClosed, children }: SheetProps): Reac
   const [phase, setPhase] = useState<'open' | 'closing' | 'closed'>('open');
   const close = (): void => setPhase((current) => (current === 'open' ? 'closing' : current));
   const reportClosed = useEffectEvent(onClosed);
+  const leaving = phase !== 'open';
 
+  useEffect(() => {
+    if (leaving) noteUncovered();
+  }, [leaving]);
   useEffect(() => {
     if (phase === 'closed') reportClosed();
     if (phase !== 'closing') return;
@@ -46,9 +51,9 @@ export function Sheet({ title, subtitle, onClosed, children }: SheetProps): Reac
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={close}>
-      <GestureHandlerRootView style={[styles.fill, phase !== 'open' && styles.inert]}>
+      <GestureHandlerRootView style={[styles.fill, leaving && styles.inert]}>
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, fade]}>
-          <View style={styles.fill} onStartShouldSetResponder={() => true} onResponderRelease={close} />
+          <Backdrop onPress={close} />
         </Animated.View>
         <BottomSheet
           ref={sheet}
@@ -92,6 +97,18 @@ export function Sheet({ title, subtitle, onClosed, children }: SheetProps): Reac
         </BottomSheet>
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+function Backdrop({ onPress }: { onPress: () => void }): ReactNode {
+  const { watch, admits } = useTouchGuard();
+  return (
+    <View
+      {...watch}
+      style={useStyles().fill}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={(event) => admits(event) && onPress()}
+    />
   );
 }
 

@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/controls/card';
 import { EntryIcon } from '@/components/controls/entry-icon';
 import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
+import { TouchZone } from '@/components/controls/touch-guard';
 import { uses12HourClock } from '@/lib/clock-style';
 import { useLog } from '@/lib/hooks/use-log';
 import { useNames } from '@/lib/hooks/use-names';
@@ -72,25 +73,27 @@ export function Feed(): ReactNode {
   const entries = recent.filter(({ dogId }) => listed.includes(dogId)).slice(0, FEED_LENGTH);
 
   return (
-    <RowGroup testID="feed">
-      {entries.length === 0 && (
-        <Text variant="small" color="quiet" centered style={styles.empty}>
-          Nothing logged yet. Tap a button when it happens, or hold one to log it earlier.
-        </Text>
-      )}
-      {entries.map(({ id, type, outcome, occurredAt, dogId, spotId, loggedBy, syncState }) => (
-        <FeedRow
-          key={id}
-          {...{ id, type, outcome, timeWidth, syncState }}
-          time={formatClock(occurredAt, hour12)}
-          day={occurredAt < datedBefore ? dayjs(occurredAt).format('D MMM') : null}
-          title={[several && names.dog(dogId), entryLabel({ type, outcome }), spotId && names.spot(spotId)]
-            .filter(Boolean)
-            .join(' · ')}
-          author={names.member(loggedBy)}
-        />
-      ))}
-    </RowGroup>
+    <TouchZone meaning={entries.map(({ id }) => id).join()}>
+      <RowGroup testID="feed">
+        {entries.length === 0 && (
+          <Text variant="small" color="quiet" centered style={styles.empty}>
+            Nothing logged yet. Tap a button when it happens, or hold one to log it earlier.
+          </Text>
+        )}
+        {entries.map(({ id, type, outcome, occurredAt, dogId, spotId, loggedBy, syncState }) => (
+          <FeedRow
+            key={id}
+            {...{ id, type, outcome, timeWidth, syncState }}
+            time={formatClock(occurredAt, hour12)}
+            day={occurredAt < datedBefore ? dayjs(occurredAt).format('D MMM') : null}
+            title={[several && names.dog(dogId), entryLabel({ type, outcome }), spotId && names.spot(spotId)]
+              .filter(Boolean)
+              .join(' · ')}
+            author={names.member(loggedBy)}
+          />
+        ))}
+      </RowGroup>
+    </TouchZone>
   );
 }
 

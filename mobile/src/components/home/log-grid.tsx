@@ -6,6 +6,7 @@ import { PixelRatio, View } from 'react-native';
 import { EntryIcon } from '@/components/controls/entry-icon';
 import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
+import { TouchZone } from '@/components/controls/touch-guard';
 import { useLog } from '@/lib/hooks/use-log';
 import { shownDogIds } from '@/lib/log/shown-dogs';
 import { radius, space, themedStyles } from '@/theme';
@@ -63,7 +64,11 @@ function SessionButton({ kind }: { kind: SessionKind }): ReactNode {
     ),
   );
   const start = kind === 'nap' ? 'nap_start' : 'crate_in';
-  return <LogButton action={action} look={action === start ? 'routine' : 'running'} icon={start} />;
+  return (
+    <TouchZone meaning={action}>
+      <LogButton action={action} look={action === start ? 'routine' : 'running'} icon={start} />
+    </TouchZone>
+  );
 }
 
 export const LogGrid = memo(function LogGrid(): ReactNode {

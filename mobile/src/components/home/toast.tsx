@@ -3,6 +3,7 @@ import { memo, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
+import { TouchZone } from '@/components/controls/touch-guard';
 import { Dock, FloatingBar, Ground } from '@/components/navigation/dock';
 import { useTabBarClearance } from '@/components/controls/tab-bar-metrics';
 import { uses12HourClock } from '@/lib/clock-style';
@@ -96,8 +97,10 @@ export function Toast(): ReactNode {
             </Text>
           ) : null}
         </View>
-        {toast?.kind === 'error' && <ToastButton label="OK" color="accent" onPress={() => showToast(null)} />}
-        {(!toast || toast.kind === 'saved') && <SavedButtons />}
+        <TouchZone meaning={toast}>
+          {toast?.kind === 'error' && <ToastButton label="OK" color="accent" onPress={() => showToast(null)} />}
+          {(!toast || toast.kind === 'saved') && <SavedButtons />}
+        </TouchZone>
       </FloatingBar>
     </Dock>
   );
