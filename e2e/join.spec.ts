@@ -27,6 +27,17 @@ test('a wrong code says so, and the right one can be pasted over it in any form'
   await expectHome(page);
 });
 
+test('typing after "Code not found" starts a new code, and a doubtful message is asked about', async ({ world }) => {
+  const { code } = await world.seedFamily();
+  const page = await openJoin(world);
+  await page.keyboard.insertText('yxezsy, thanks');
+  await expect(page.getByRole('alert')).toHaveText('Which word is the code?');
+  await button(page, 'YXEZSY').click();
+  await expect(page.getByRole('alert')).toHaveText('Code not found');
+  await codeField(page).pressSequentially(code);
+  await expectHome(page);
+});
+
 test('offline, Join says to connect and keeps the code', async ({ world }) => {
   const { code } = await world.seedFamily();
   const page = await openJoin(world);

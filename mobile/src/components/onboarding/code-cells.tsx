@@ -1,28 +1,42 @@
 import { CODE_LENGTH } from '@potty/core/code';
 import { type ReactNode, useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { Chip } from '@/components/controls/chip';
+import { ChipRow } from '@/components/controls/choice-chips';
 import { Field, useInputStyles } from '@/components/controls/field';
 import { Text } from '@/components/controls/text';
 import { space, textStyles } from '@/theme';
-import { typedCode } from './typed-code';
+import { type TypedCode, typedCode } from './typed-code';
 
 const LABEL = 'Family code';
+const MOST_CANDIDATES = 6;
 
 interface CodeCellsProps {
   value: string;
   onChange: (code: string) => void;
   onSubmit: () => void;
   error?: string;
+  /** The server does not know this code. */
+  refused: boolean;
   autoFocus: boolean;
 }
 
 /** One real input lies unseen over the six cells, so that typing, pasting and screen readers work as in any field. */
-export function CodeCells({ value, onChange, onSubmit, error, autoFocus }: CodeCellsProps): ReactNode {
+export function CodeCells({ value, onChange, onSubmit, error, refused, autoFocus }: CodeCellsProps): ReactNode {
   const input = useInputStyles();
   const [focused, setFocused] = useState(false);
+  const [candidates, setCandidates] = useState<string[]>();
+  const doubt =
+    candidates && (candidates.length > 0 ? 'Which word is the code?' : 'That text has no family code in it');
   const cursor = focused ? Math.min(value.length, CODE_LENGTH - 1) : -1;
+
+  function take(typed: TypedCode): void {
+    setCandidates(typeof typed === 'string' ? undefined : typed.candidates.slice(0, MOST_CANDIDATES));
+    if (typeof typed === 'string' && typed !== value) onChange(typed);
+  }
+
   return (
-    <Field label={LABEL} error={error}>
+    <Field label={LABEL} error={doubt ?? error}>
       <View>
         <View aria-hidden style={styles.cells}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
@@ -40,10 +54,7 @@ export function CodeCells({ value, onChange, onSubmit, error, autoFocus }: CodeC
           aria-label={LABEL}
           aria-invalid={Boolean(error)}
           value={value}
-          onChangeText={(text) => {
-            const code = typedCode(value, text);
-            if (code !== value) onChange(code);
-          }}
+          onChangeText={(text) => take(typedCode(value, text, refused))}
           onSubmitEditing={onSubmit}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
@@ -57,6 +68,13 @@ export function CodeCells({ value, onChange, onSubmit, error, autoFocus }: CodeC
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
+      {candidates && candidates.length > 0 && (
+        <ChipRow label="Possible codes">
+          {candidates.map((code) => (
+            <Chip key={code} role="button" label={code} onPress={() => take(code)} />
+          ))}
+        </ChipRow>
+      )}
     </Field>
   );
 }

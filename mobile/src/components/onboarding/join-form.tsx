@@ -10,7 +10,7 @@ import type * as z from 'zod';
 import { Button } from '@/components/controls/button';
 import { FormTextField } from '@/components/controls/form-text-field';
 import { Notice } from '@/components/controls/notice';
-import { UnreachableError } from '@/lib/api/errors';
+import { ApiError, UnreachableError } from '@/lib/api/errors';
 import { CodeCells } from './code-cells';
 import { NAME_FIELD, nameSchema } from './name-field';
 
@@ -78,6 +78,7 @@ export function JoinForm({ knownName, invitedCode, join }: JoinFormProps): React
         onChange={enter}
         onSubmit={submit}
         error={fieldState.error?.message ?? failure}
+        refused={join.error instanceof ApiError && join.error.status === 404}
         autoFocus={Boolean(knownName)}
       />
       {cameraProblem && <Notice tone="attention">{cameraProblem}</Notice>}

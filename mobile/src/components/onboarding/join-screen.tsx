@@ -15,7 +15,7 @@ import { haptics } from '@/lib/haptics';
 import { useSyncStatus } from '@/lib/hooks/use-log';
 import { phone } from '@/lib/this-phone';
 import { JoinForm, type JoinValues } from './join-form';
-import { typedCode } from './typed-code';
+import { scannedCode } from './typed-code';
 
 const goHome = (): void => router.dismissTo('/');
 
@@ -63,7 +63,7 @@ export function JoinScreen(): ReactNode {
       </Text>
       <JoinForm
         knownName={displayNameField.safeParse(params.name).data ?? me?.displayName}
-        invitedCode={typedCode('', String(params.code ?? ''))}
+        invitedCode={scannedCode(String(params.code ?? '')) ?? ''}
         join={join}
       />
       {me && forgotten && (
