@@ -53,7 +53,7 @@ const CHOICES: Case[] = [
   ['the morning reminder follows an overnight break', { log: 'pee 21:45', settings: { overnightMinutes: 180 }, now: '00:45+1' }, '06:30+1'],
   ['the last overnight break rings after the night while the crate is shut', { log: 'pee 03:13, crate_in 03:16', settings: { overnightMinutes: 240 }, now: '03:16' }, '07:13'],
   ['but not through a nap that began by day', { log: 'pee 06:20, nap_start 07:00', settings: { overnightMinutes: 180 }, now: '07:00' }, null],
-  ['nor after a morning potty in the crate', { log: 'crate_in 03:16, pee 06:45', settings: { overnightMinutes: 180 }, now: '07:00' }, null],
+  ['a morning potty outside shows that the crate time is over', { log: 'crate_in 03:16, pee 06:45', settings: { overnightMinutes: 180 }, now: '07:00' }, '07:45'],
   ['a snooze', { log: 'pee 10:00', snoozedAt: '11:02', now: '11:02' }, '11:17'],
   ['a snooze replaces an earlier reminder', { log: 'pee 10:00', snoozedAt: '10:50', now: '10:50' }, '11:05'],
   ['a snooze rings at night', { log: 'pee 21:45', snoozedAt: '02:00+1', now: '02:00+1' }, '02:15+1'],
