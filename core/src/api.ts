@@ -1,24 +1,13 @@
 /** The bodies and replies of the HTTP API. Parsing turns ISO times into milliseconds; encoding turns them back. */
 import * as z from 'zod';
-import {
-  birthDateField,
-  codeField,
-  colorField,
-  displayNameField,
-  dogNameField,
-  noteField,
-  spotNameField,
-} from './fields';
+import { findEntryProblem } from './entry-rules';
+import { codeField, displayNameField } from './fields';
+import type { Records } from './kinds';
 import { MAX_BATCH_ENTRIES } from './limits';
-import { ENTRY_TYPES, isPotty, OUTCOMES } from './records';
+import { id, instant, replySchema, uploadSchema } from './record-schemas';
+import type { Dog, Entry, Spot } from './records';
 
-export const id = z.guid({ error: 'An id must be a uuid' }).toLowerCase();
-
-export const instant = z.codec(
-  z.iso.datetime({ offset: true, error: 'A time must be ISO 8601, like 2026-06-10T14:00:00.000Z' }),
-  z.number().min(0, 'A time cannot be before 1970'),
-  { decode: (text) => Date.parse(text), encode: (milliseconds) => new Date(milliseconds).toISOString() },
-);
+export { id, instant };
 
 /** A later time has no four-digit year in UTC, so no phone could parse the sync that brought it. */
 const LAST_INSTANT = Date.parse('9999-12-31T23:59:59.999Z');
@@ -27,39 +16,29 @@ export const createFamilyBody = z.object({ displayName: displayNameField });
 export const joinFamilyBody = z.object({ code: codeField, displayName: displayNameField });
 export const renameMemberBody = createFamilyBody;
 
-export const dogBody = z.object({
-  name: dogNameField,
-  birthDate: birthDateField.nullable().default(null),
-  color: colorField,
-  updatedAt: instant,
-  /** Keeps a dog added offline in its place in the switcher. The server's time when left out. */
+/** What a `PUT` says of a record. Its address has the ids. */
+export type Body<Item> = Omit<Item, 'id' | 'familyId' | 'createdAt' | 'deletedAt'>;
+
+/** `createdAt` keeps a dog added offline in its place in the switcher. It is the server's time when left out. */
+export const dogBody = uploadSchema<Body<Dog> & { createdAt?: number }>('dog', {
+  id: null,
   createdAt: instant.optional(),
 });
 
-export const spotBody = z.object({ name: spotNameField, sortOrder: z.int32(), updatedAt: instant });
+export const spotBody = uploadSchema<Body<Spot>>('spot', { id: null });
 
-export const entryUpload = z
-  .object({
-    id,
-    dogId: id,
-    type: z.enum(ENTRY_TYPES),
-    outcome: z.enum(OUTCOMES),
-    spotId: id.nullable().default(null),
-    note: noteField.nullable().default(null),
-    occurredAt: instant.refine((time) => time <= LAST_INSTANT, 'A time cannot be after the year 9999'),
-    updatedAt: instant,
-    deleted: z.boolean().default(false),
-    /** Who first logged an entry that a phone puts back after a backup was restored. */
-    firstLoggedBy: z.object({ id, displayName: displayNameField }).optional(),
-  })
-  .refine((entry) => isPotty(entry) === (entry.outcome !== 'none'), {
-    path: ['outcome'],
-    error: 'Pee and poop are outside or an accident; other entries have the outcome "none"',
-  })
-  .refine((entry) => (entry.outcome === 'accident') === (entry.spotId !== null), {
-    path: ['spotId'],
-    error: 'An accident needs a spot, and no other entry has one',
-  });
+/** Who first logged an entry that a phone puts back after a backup was restored. */
+const firstLoggedBy = z.object({ id, displayName: displayNameField }).optional();
+
+export type EntryUpload = Omit<Entry, 'loggedBy'> & { firstLoggedBy?: z.output<typeof firstLoggedBy> };
+
+export const entryUpload = uploadSchema<EntryUpload>('entry', {
+  occurredAt: instant.refine((time) => time <= LAST_INSTANT, 'A time cannot be after the year 9999'),
+  firstLoggedBy,
+}).superRefine((entry, context) => {
+  const problem = findEntryProblem(entry);
+  if (problem) context.addIssue({ code: 'custom', path: [problem.field], message: problem.message });
+});
 
 /** The entries are checked one by one with `entryUpload`, so that a bad one is refused alone. */
 export const batchBody = z.object({
@@ -78,41 +57,9 @@ export const memberReply = z.object({
   removed: z.boolean(),
 });
 
-export const dogReply = z.object({
-  id: z.string(),
-  familyId: z.string(),
-  name: z.string(),
-  birthDate: z.string().nullable(),
-  color: z.string(),
-  createdAt: instant,
-  updatedAt: instant,
-  deletedAt: instant.nullable(),
-});
-
-export const spotReply = z.object({
-  id: z.string(),
-  familyId: z.string(),
-  name: z.string(),
-  sortOrder: z.number(),
-  updatedAt: instant,
-  deletedAt: instant.nullable(),
-});
-
-export const entryReply = z.object({
-  id: z.string(),
-  familyId: z.string(),
-  dogId: z.string(),
-  type: z.enum(ENTRY_TYPES),
-  outcome: z.enum(OUTCOMES),
-  spotId: z.string().nullable(),
-  note: z.string().nullable(),
-  occurredAt: instant,
-  loggedBy: z.string(),
-  updatedAt: instant,
-  deleted: z.boolean(),
-  /** Counts a family's entries from 0 in the order first saved. It never changes, so phones file entries by it. */
-  serial: z.number(),
-});
+export const dogReply = replySchema<Dog>('dog');
+export const spotReply = replySchema<Spot>('spot');
+export const entryReply = replySchema<Records['entry']>('entry');
 
 /** `serverId` names a database for life. `epoch` changes each time that database is restored from a backup. */
 const serverStamp = { serverId: z.string(), epoch: z.string(), serverTime: instant };
@@ -156,7 +103,6 @@ export const syncReply = z.object({
   ...serverStamp,
 });
 
-export type EntryUpload = z.output<typeof entryUpload>;
 export type EntryReply = z.output<typeof entryReply>;
 export type MembershipReply = z.output<typeof membershipReply>;
 export type ErrorReply = z.output<typeof errorReply>;

@@ -40,7 +40,4 @@ export function compareSpotVersions(a: SpotVersion, b: SpotVersion): number {
   );
 }
 
-/** An edit must beat the version it edits, even when that came from a faster clock. */
-export function nextUpdatedAt(edited: { updatedAt: number }, now: number): number {
-  return Math.max(now, edited.updatedAt + 1);
-}
+export { nextUpdatedAt } from './merge';

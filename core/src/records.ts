@@ -20,6 +20,20 @@ export type Outcome = (typeof OUTCOMES)[number];
 
 export const SEEDED_SPOT_NAMES = ['Living room', 'Bedroom', 'Entryway', 'Kitchen'] as const;
 
+/** When each field of a record was last edited. `others` stands for every field that is not named. */
+export interface FieldTimes {
+  others: number;
+  [field: string]: number;
+}
+
+/** A record that members edit. `kinds.ts` describes its fields. */
+export interface Versioned {
+  /** The latest edit of any field. */
+  updatedAt: number;
+  /** Left out while all fields date from `updatedAt`. */
+  fieldTimes?: FieldTimes;
+}
+
 export interface Family {
   id: string;
   code: string;
@@ -48,7 +62,7 @@ export interface Routine {
   mealFirst: boolean;
 }
 
-export interface Dog {
+export interface Dog extends Versioned {
   id: string;
   familyId: string;
   name: string;
@@ -60,16 +74,14 @@ export interface Dog {
   archived?: boolean;
   routine?: Routine | null;
   createdAt: number;
-  updatedAt: number;
   deletedAt: number | null;
 }
 
-export interface Spot {
+export interface Spot extends Versioned {
   id: string;
   familyId: string;
   name: string;
   sortOrder: number;
-  updatedAt: number;
   deletedAt: number | null;
 }
 
@@ -86,14 +98,13 @@ export interface EntryFacts {
   occurredAt: number;
 }
 
-export interface Entry extends EntryFacts {
+export interface Entry extends EntryFacts, Versioned {
   id: string;
   loggedBy: string;
   /** Shared by the entries that one tap wrote. */
   tapId?: string | null;
   /** Set when `loggedBy` brought it in from a file, which may name an author. */
   imported?: { author: string | null } | null;
-  updatedAt: number;
   deleted: boolean;
 }
 

@@ -3,12 +3,14 @@ import { Migrator, type Migration } from 'kysely';
 import type { Database } from './database';
 import * as firstSchema from './migrations/0001-first-schema';
 import * as eraseInSteps from './migrations/0002-erase-in-steps';
+import * as mergeByField from './migrations/0003-merge-by-field';
 import * as recoveryAndTickets from './migrations/0005-recovery-and-tickets';
 
 /** Applied in the order of their names. A released migration never changes: add the next number. */
 const MIGRATIONS: Record<string, Migration> = {
   '0001-first-schema': firstSchema,
   '0002-erase-in-steps': eraseInSteps,
+  '0003-merge-by-field': mergeByField,
   '0005-recovery-and-tickets': recoveryAndTickets,
 };
 

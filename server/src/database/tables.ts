@@ -1,5 +1,6 @@
-import type { Dog, Entry, Family, Member, Spot } from '@potty/core/records';
+import type { Family, Member } from '@potty/core/records';
 import type { Kysely } from 'kysely';
+import type { RowOf } from './record-rows';
 
 /** SQLite has no booleans, so both databases store 0 or 1. */
 export type Flag = 0 | 1;
@@ -47,12 +48,10 @@ export interface MemberRow extends Omit<Member, 'removed'>, Stamped {
   lastHeardAt?: number | null;
 }
 
-export interface DogRow extends Dog, Stamped {}
-export interface SpotRow extends Spot, Stamped {}
+export interface DogRow extends RowOf<'dog'>, Stamped {}
+export interface SpotRow extends RowOf<'spot'>, Stamped {}
 
-export interface EntryRow extends Omit<Entry, 'deleted' | 'tapId' | 'imported'>, Stamped {
-  deleted: Flag;
-  serial: number;
+export interface EntryRow extends RowOf<'entry'>, Stamped {
   /** Whether it ever belonged to another dog, under which a phone may still hold it. */
   moved: Flag;
 }

@@ -1,30 +1,30 @@
 import type { batchReply, EntryUpload } from '@potty/core/api';
-import { compareEntryVersions } from '@potty/core/conflict';
+import type { Records } from '@potty/core/kinds';
 import { MAX_CLOCK_LEAD } from '@potty/core/limits';
-import type { EntryFacts } from '@potty/core/records';
+import { isBehind, merge, timeOf, withoutErased, withTimes } from '@potty/core/merge';
+import { NOT_SURE_WHO } from '@potty/core/records';
 import type * as z from 'zod';
+import { fromRow, toRow, type RowOf } from '../database/record-rows';
 import { flag, type DroppedEntryRow, type EntryRow } from '../database/tables';
-import { showEntry } from '../http/replies';
+import { showRecord } from '../http/replies';
 import { storeEntries } from './entry-rows';
 import { dropLeftovers } from './erasing';
 import type { FamilyChange } from './family-change';
 import { addMember } from './members';
 import { findRow, findRows } from './rows';
-import { withBelievableTime } from './versions';
+import { withBelievableTimes } from './versions';
 
 export type EntryResult = z.input<typeof batchReply>['results'][number];
-type Version = EntryFacts & { updatedAt: number; deleted: boolean };
 
 export function refused(id: string | null, code: string, message: string): EntryResult {
   return { id, status: 'refused', error: { code, message } };
 }
 
-function versionOf(entry: EntryUpload | EntryRow, deleted = Boolean(entry.deleted)): Version {
-  const { dogId, type, outcome, spotId, occurredAt, updatedAt } = entry;
-  return { dogId, type, outcome, spotId, occurredAt, updatedAt, deleted, note: deleted ? null : entry.note };
+function asMarker<Version extends EntryUpload>(entry: Version): Version {
+  return withoutErased('entry', { ...entry, deleted: true });
 }
 
-/** Judges a batch's entries in order against what is stored, then writes the winners together. */
+/** Merges a batch's entries in order into what is stored, then writes the changed ones together. */
 export class EntryBatch {
   private dogs = new Map<string, { deletedAt: number | null }>();
   private spots = new Map<string, unknown>();
@@ -41,56 +41,34 @@ export class EntryBatch {
 
   async load(uploads: EntryUpload[]): Promise<void> {
     const ids = uploads.map((upload) => upload.id);
-    const dogIds = uploads.map((upload) => upload.dogId);
     const spotIds = uploads.flatMap((upload) => upload.spotId ?? []);
     if (this.change.family.erasing && ids.length > 0) await dropLeftovers(this.change, ids);
-    this.dogs = await findRows(this.change, 'dogs', dogIds);
     this.spots = await findRows(this.change, 'spots', spotIds);
     this.stored = await findRows(this.change, 'entries', ids);
     this.dropped = await findRows(this.change, 'droppedEntries', ids);
+    const dogIds = [...uploads, ...this.stored.values()].map((entry) => entry.dogId);
+    this.dogs = await findRows(this.change, 'dogs', dogIds);
+    this.dogs.set(NOT_SURE_WHO, { deletedAt: null });
   }
 
   async apply(upload: EntryUpload): Promise<EntryResult> {
     const { id } = upload;
-    const { now, family } = this.change;
-    const stored = this.stored.get(id);
-    const dog = this.dogs.get(upload.dogId);
-    if (!dog) return refused(id, 'unknown_dog', "The entry's dog is not in this family");
-    const dogIsDeleted = dog.deletedAt !== null;
-    if (dogIsDeleted && !stored) return { id, status: 'superseded' };
+    const { now } = this.change;
+    const row = this.stored.get(id);
+    if (!this.dogs.has(upload.dogId)) return refused(id, 'unknown_dog', "The entry's dog is not in this family");
+    if (this.hasLostItsDog(upload) && !row) return { id, status: 'superseded' };
     if (upload.spotId && !this.spots.has(upload.spotId)) {
       return refused(id, 'unknown_spot', "The entry's spot is not in this family");
     }
-
-    // Moving an entry to a deleted dog deletes it, and the marker tells the phones that hold it.
-    const sent = versionOf(upload, upload.deleted || dogIsDeleted);
-    if (!sent.deleted && sent.occurredAt > now + MAX_CLOCK_LEAD) {
+    const isNewTime = !upload.deleted && !this.hasLostItsDog(upload) && upload.occurredAt !== row?.occurredAt;
+    const isRevival = !upload.deleted && row?.deleted === 1;
+    if ((isNewTime || isRevival) && upload.occurredAt > now + MAX_CLOCK_LEAD) {
       return refused(id, 'future_time', "The entry's time is in the future. Check this device's clock");
     }
-
-    const dropped = stored ? undefined : this.dropped.get(id);
-    const rival = stored ? versionOf(stored) : dropped && { ...versionOf(upload, true), updatedAt: dropped.updatedAt };
-    const version = withBelievableTime(sent, rival, now, compareEntryVersions);
-    const order = rival ? compareEntryVersions(version, rival) : 1;
-    const status = order < 0 || dogIsDeleted ? 'superseded' : 'saved';
-    const earlier = stored ?? dropped;
-    if (earlier && rival && order <= 0) {
-      return { id, status, entry: showEntry({ ...earlier, ...rival, deleted: flag(rival.deleted) }) };
-    }
-
-    const row: EntryRow = {
-      ...version,
-      familyId: family.id,
-      id,
-      deleted: flag(version.deleted),
-      loggedBy: earlier?.loggedBy ?? (await this.authorOf(upload)),
-      serial: earlier?.serial ?? this.change.takeSerial(),
-      moved: flag(stored ? stored.moved === 1 || stored.dogId !== version.dogId : dropped !== undefined),
-      changedAt: this.change.stamp(),
-    };
-    this.stored.set(id, row);
-    this.changed.set(id, row);
-    return { id, status, entry: showEntry(row) };
+    const stored = row && fromRow('entry', row);
+    const { firstLoggedBy, ...version } = withoutErased('entry', upload);
+    const sent = withBelievableTimes('entry', version, stored, now);
+    return stored ? this.mergeInto(stored, sent) : this.add({ ...sent, firstLoggedBy });
   }
 
   async save(): Promise<void> {
@@ -99,6 +77,46 @@ export class EntryBatch {
     const revived = [...this.dropped.keys()].filter((id) => this.changed.has(id));
     if (revived.length === 0) return;
     await trx.deleteFrom('droppedEntries').where('familyId', '=', family.id).where('id', 'in', revived).execute();
+  }
+
+  private mergeInto(stored: Records['entry'], sent: EntryUpload): EntryResult {
+    const merged = merge('entry', stored, sent);
+    const status = this.hasLostItsDog(merged) || isBehind('entry', sent, stored) ? 'superseded' : 'saved';
+    if (merged === stored) return this.result(status, toRow('entry', stored));
+    const moved = this.stored.get(stored.id)?.moved === 1 || stored.dogId !== merged.dogId;
+    // Moving an entry to a deleted dog deletes it, and the marker tells the phones that hold it.
+    return this.result(status, this.keep(this.hasLostItsDog(merged) ? asMarker(merged) : merged, moved));
+  }
+
+  /** An entry that went with its dog comes back only if it was moved to another after its last edit. */
+  private async add(sent: EntryUpload): Promise<EntryResult> {
+    const dropped = this.dropped.get(sent.id);
+    if (dropped && timeOf(sent, 'dogId') <= dropped.updatedAt) {
+      const marker = withTimes(asMarker({ ...sent, ...dropped }), { others: dropped.updatedAt });
+      return this.result('superseded', toRow('entry', marker));
+    }
+    const entry = {
+      ...sent,
+      familyId: this.change.family.id,
+      loggedBy: dropped?.loggedBy ?? (await this.authorOf(sent)),
+      serial: dropped?.serial ?? this.change.takeSerial(),
+    };
+    return this.result('saved', this.keep(entry, dropped !== undefined));
+  }
+
+  private keep(entry: Records['entry'], moved: boolean): EntryRow {
+    const row = { ...toRow('entry', entry), moved: flag(moved), changedAt: this.change.stamp() };
+    this.stored.set(row.id, row);
+    this.changed.set(row.id, row);
+    return row;
+  }
+
+  private result(status: EntryResult['status'], row: RowOf<'entry'>): EntryResult {
+    return { id: row.id, status, entry: showRecord('entry', row) };
+  }
+
+  private hasLostItsDog({ dogId }: { dogId: string }): boolean {
+    return this.dogs.get(dogId)?.deletedAt !== null;
   }
 
   /** The caller, unless the entry is someone else's that a restore lost and the caller's phone is putting back. */

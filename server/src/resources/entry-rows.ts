@@ -1,20 +1,13 @@
+import { KINDS } from '@potty/core/kinds';
 import type { EntryRow, Queries } from '../database/tables';
 
 /** Keeps a statement's parameters within what both databases take. */
 const ROWS_PER_STATEMENT = 500;
 
-const CHANGEABLE = [
-  'dogId',
-  'type',
-  'outcome',
-  'spotId',
-  'note',
-  'occurredAt',
-  'updatedAt',
-  'deleted',
-  'moved',
-  'changedAt',
-] as const satisfies (keyof EntryRow)[];
+const KEY = ['familyId', 'id'] as const;
+const CHANGEABLE = [...Object.keys(KINDS.entry.fields), 'moved', 'changedAt'].filter(
+  (name) => !KEY.some((part) => part === name),
+) as (keyof EntryRow)[];
 
 /** Adds or replaces entries. Each id may appear once. */
 export async function storeEntries(trx: Queries, rows: EntryRow[]): Promise<void> {
@@ -24,7 +17,7 @@ export async function storeEntries(trx: Queries, rows: EntryRow[]): Promise<void
       .values(rows.slice(start, start + ROWS_PER_STATEMENT))
       .onConflict((conflict) =>
         conflict
-          .columns(['familyId', 'id'])
+          .columns(KEY)
           .doUpdateSet(({ ref }) => Object.fromEntries(CHANGEABLE.map((name) => [name, ref(`excluded.${name}`)]))),
       )
       .execute();

@@ -1,14 +1,14 @@
 import { syncQuery, type syncReply } from '@potty/core/api';
 import { FEED_LENGTH } from '@potty/core/limits';
 import { newestFirst } from '@potty/core/order';
-import { ENTRY_TYPES, type Dog } from '@potty/core/records';
+import { ENTRY_TYPES, NOT_SURE_WHO } from '@potty/core/records';
 import type { FastifyInstance } from 'fastify';
 import type * as z from 'zod';
 import type { Context } from '../context';
 import type { EntryRow, Queries } from '../database/tables';
 import { familyOf, type Caller } from '../http/auth';
 import { parse } from '../http/errors';
-import { iso, serverStamp, showDog, showEntry, showFamily, showMember, showSpot } from '../http/replies';
+import { iso, serverStamp, showFamily, showMember, showRecord } from '../http/replies';
 import { isLeftover } from './erasing';
 import { BEFORE_EVERYTHING, rosterRows } from './rows';
 
@@ -17,14 +17,14 @@ const PAGE_SIZE = 1000;
 type Page = Omit<z.input<typeof syncReply>, keyof ReturnType<typeof serverStamp>>;
 
 /** What Home needs of a dog: its latest entry of each type, and its latest few of all. */
-async function latestEntriesOf(trx: Queries, dog: Dog): Promise<EntryRow[]> {
+async function latestEntriesOf(trx: Queries, familyId: string, dogId: string): Promise<EntryRow[]> {
   const latestByType: EntryRow[][] = [];
   for (const type of ENTRY_TYPES) {
     const latest = await trx
       .selectFrom('entries')
       .selectAll()
-      .where('familyId', '=', dog.familyId)
-      .where('dogId', '=', dog.id)
+      .where('familyId', '=', familyId)
+      .where('dogId', '=', dogId)
       .where('deleted', '=', 0)
       .where('type', '=', type)
       .orderBy('occurredAt', 'desc')
@@ -63,8 +63,9 @@ async function readPage(trx: Queries, caller: Caller, since: number): Promise<Pa
   const spots = rosterChanged ? await rosterRows(trx, 'spots', family.id, since) : [];
 
   if (hasMore && since === BEFORE_EVERYTHING) {
-    for (const dog of dogs.filter(({ deletedAt }) => deletedAt === null)) {
-      entries.push(...(await latestEntriesOf(trx, dog)).filter((entry) => entry.changedAt > cursor));
+    const liveDogIds = dogs.filter(({ deletedAt }) => deletedAt === null).map(({ id }) => id);
+    for (const dogId of [...liveDogIds, NOT_SURE_WHO]) {
+      entries.push(...(await latestEntriesOf(trx, family.id, dogId)).filter((entry) => entry.changedAt > cursor));
     }
   }
 
@@ -75,9 +76,9 @@ async function readPage(trx: Queries, caller: Caller, since: number): Promise<Pa
     memberId: caller.memberId,
     family: showFamily(family),
     members: members.map(showMember),
-    dogs: dogs.map(showDog),
-    spots: spots.map(showSpot),
-    entries: entries.map(showEntry),
+    dogs: dogs.map((row) => showRecord('dog', row)),
+    spots: spots.map((row) => showRecord('spot', row)),
+    entries: entries.map((row) => showRecord('entry', row)),
   };
 }
 

@@ -1,51 +1,58 @@
-import { nextUpdatedAt } from '@potty/core/conflict';
-import type { Dog, Spot } from '@potty/core/records';
+import { KINDS, type Kind, type Records } from '@potty/core/kinds';
+import { merge, nextUpdatedAt, withTimes } from '@potty/core/merge';
+import type { OnWire } from '@potty/core/wire';
+import { fromRow, toRow, type RowOf } from '../database/record-rows';
 import { notFound } from '../http/errors';
+import { showRecord } from '../http/replies';
 import type { FamilyChange } from './family-change';
 import { findRow } from './rows';
-import { withBelievableTime } from './versions';
+import { withBelievableTimes } from './versions';
 
-interface Kinds {
-  dog: Dog;
-  spot: Spot;
-}
+type RosterKind = Exclude<Kind, 'entry'>;
 
-/** Dogs or spots: a save competes with the stored version, and a delete is final. */
-export class VersionedRecords<Kind extends keyof Kinds> {
-  private readonly table: `${keyof Kinds}s`;
+/** Dogs or spots: a save is merged into the stored version, and a delete is final. */
+export class VersionedRecords<K extends RosterKind> {
+  private readonly table: (typeof KINDS)[RosterKind]['plural'];
 
-  constructor(
-    private readonly kind: Kind,
-    private readonly compare: (a: Kinds[Kind], b: Kinds[Kind]) => number,
-  ) {
-    this.table = `${kind}s`;
+  constructor(private readonly kind: K) {
+    this.table = KINDS[kind].plural;
   }
 
-  /** Resolves to the version that won. `build` makes the sent one, given what is stored. */
-  async save(change: FamilyChange, id: string, build: (stored?: Kinds[Kind]) => Kinds[Kind]): Promise<Kinds[Kind]> {
+  readonly show = (row: RowOf<K>): OnWire<Records[K]> => showRecord(this.kind, row);
+
+  async save(
+    change: FamilyChange,
+    id: string,
+    body: Omit<Records[K], 'id' | 'familyId' | 'deletedAt'>,
+  ): Promise<RowOf<K>> {
     const stored = await this.find(change, id);
-    const version = withBelievableTime(build(stored), stored, change.now, this.compare);
-    return stored && this.compare(version, stored) <= 0 ? stored : this.store(change, version);
+    const record = { ...body, id, familyId: change.family.id, deletedAt: null } as Records[K];
+    const sent = withBelievableTimes(this.kind, record, stored, change.now);
+    const merged = stored ? merge(this.kind, stored, sent) : sent;
+    return merged === stored ? toRow(this.kind, stored) : this.store(change, merged);
   }
 
-  async delete(change: FamilyChange, id: string): Promise<Kinds[Kind]> {
+  async delete(change: FamilyChange, id: string): Promise<RowOf<K>> {
     const stored = await this.find(change, id);
     if (!stored) throw notFound(`Your family has no such ${this.kind}`);
-    if (stored.deletedAt !== null) return stored;
-    return this.store(change, { ...stored, deletedAt: change.now, updatedAt: nextUpdatedAt(stored, change.now) });
+    if (stored.deletedAt !== null) return toRow(this.kind, stored);
+    const deleted = { ...stored, deletedAt: change.now };
+    return this.store(change, withTimes(deleted, { others: nextUpdatedAt(stored, change.now) }));
   }
 
-  private find(change: FamilyChange, id: string): Promise<Kinds[Kind] | undefined> {
-    return findRow(change, this.table, id) as Promise<Kinds[Kind] | undefined>;
+  private async find(change: FamilyChange, id: string): Promise<Records[K] | undefined> {
+    const row = await findRow(change, this.table, id);
+    return row && fromRow(this.kind, row as unknown as RowOf<K>);
   }
 
-  private async store(change: FamilyChange, record: Kinds[Kind]): Promise<Kinds[Kind]> {
-    const row = { ...(record as Dog | Spot), changedAt: change.stampRoster() };
+  private async store(change: FamilyChange, record: Records[K]): Promise<RowOf<K>> {
+    const row = toRow(this.kind, record);
+    const stamped = { ...(row as unknown as RowOf<RosterKind>), changedAt: change.stampRoster() };
     await change.trx
       .insertInto(this.table)
-      .values(row)
-      .onConflict((conflict) => conflict.columns(['familyId', 'id']).doUpdateSet(row))
+      .values(stamped)
+      .onConflict((conflict) => conflict.columns(['familyId', 'id']).doUpdateSet(stamped))
       .execute();
-    return record;
+    return row;
   }
 }

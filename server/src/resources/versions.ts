@@ -1,20 +1,19 @@
-import { nextUpdatedAt } from '@potty/core/conflict';
-import { MAX_CLOCK_LEAD } from '@potty/core/limits';
+import { latestBelievable, mapTimes, nextUpdatedAt, revise } from '@potty/core/merge';
+import type { Versioned } from '@potty/core/records';
 
 /**
- * The sent version as it competes with the stored one. A far-future `updatedAt` would beat every honest edit until
- * that time, so such a version counts as an edit made just now instead.
+ * The sent version as it competes with the stored one. A far-future time would beat every honest edit until then, so
+ * it counts as an edit made just now instead.
  */
-export function withBelievableTime<Version extends { updatedAt: number }>(
+export function withBelievableTimes<Version extends Versioned>(
+  kind: string,
   sent: Version,
   stored: Version | undefined,
   now: number,
-  compare: (a: Version, b: Version) => number,
 ): Version {
-  if (sent.updatedAt <= now + MAX_CLOCK_LEAD) return sent;
-  if (!stored) return { ...sent, updatedAt: now };
-  // Edits of a version at the very limit step past it, and must keep their order.
-  if (sent.updatedAt <= stored.updatedAt + 1) return sent;
-  const repeated = { ...sent, updatedAt: stored.updatedAt };
-  return compare(repeated, stored) === 0 ? repeated : { ...sent, updatedAt: nextUpdatedAt(stored, now) };
+  const limit = latestBelievable(now, stored);
+  if (sent.updatedAt <= limit) return sent;
+  const isRepeat = stored && revise(kind, stored, sent, now).updatedAt === stored.updatedAt;
+  if (isRepeat) return stored;
+  return mapTimes(sent, (time) => (time <= limit ? time : stored ? nextUpdatedAt(stored, now) : now));
 }

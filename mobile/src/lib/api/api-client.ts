@@ -1,6 +1,7 @@
 /** The server's calls, typed and checked by the schemas in core. */
 import * as schemas from '@potty/core/api';
 import type { Dog, Member, Spot } from '@potty/core/records';
+import { toWire } from '@potty/core/wire';
 import * as z from 'zod';
 import { ApiError, NoAddressError, UnreachableError } from './errors';
 import type { ApiRequest, Transport } from './transport';
@@ -33,22 +34,18 @@ export class ApiClient {
     await this.call(z.literal(''), 'DELETE', `/members/${id}`);
   }
 
-  saveDog(familyId: string, { id, name, birthDate, color, createdAt, updatedAt, deletedAt }: Dog): Promise<Dog> {
-    const body = { name, birthDate, color, createdAt: toText(createdAt), updatedAt: toText(updatedAt) };
-    return this.putThenDelete(schemas.dogReply, `/families/${familyId}/dogs/${id}`, body, deletedAt !== null);
+  saveDog(familyId: string, dog: Dog): Promise<Dog> {
+    const path = `/families/${familyId}/dogs/${dog.id}`;
+    return this.putThenDelete(schemas.dogReply, path, toWire('dog', dog), dog.deletedAt !== null);
   }
 
-  saveSpot(familyId: string, { id, name, sortOrder, updatedAt, deletedAt }: Spot): Promise<Spot> {
-    const body = { name, sortOrder, updatedAt: toText(updatedAt) };
-    return this.putThenDelete(schemas.spotReply, `/families/${familyId}/spots/${id}`, body, deletedAt !== null);
+  saveSpot(familyId: string, spot: Spot): Promise<Spot> {
+    const path = `/families/${familyId}/spots/${spot.id}`;
+    return this.putThenDelete(schemas.spotReply, path, toWire('spot', spot), spot.deletedAt !== null);
   }
 
   saveEntries(uploads: readonly schemas.EntryUpload[]): Promise<schemas.BatchReply> {
-    const entries = uploads.map((entry) => ({
-      ...entry,
-      occurredAt: toText(entry.occurredAt),
-      updatedAt: toText(entry.updatedAt),
-    }));
+    const entries = uploads.map((entry) => toWire('entry', entry));
     return this.call(schemas.batchReply, 'POST', '/entries/batch', { entries });
   }
 

@@ -1,5 +1,6 @@
 /** A chunk holds the synced entries of one run of serial numbers. An edit never moves an entry to another chunk. */
-import { ENTRY_TYPES, OUTCOMES, type EntryType, type Outcome } from '@potty/core/records';
+import { ENTRY_TYPES } from '@potty/core/records';
+import { chunkOfFormat1 } from './format-1';
 import type { LoggedEntry } from './snapshot';
 import { parseStored } from './stored-value';
 
@@ -22,59 +23,41 @@ export interface ChunkSummary {
   dogs: Record<string, DogTally>;
 }
 
-type Row = [
-  id: string,
-  serial: number | null,
-  dogId: string,
-  type: EntryType,
-  outcome: Outcome,
-  spotId: string | null,
-  note: string | null,
-  occurredAt: number,
-  loggedBy: string,
-  updatedAt: number,
-  deleted: 0 | 1,
-];
+/** Each row begins with the position of its list of field names, so that no name is repeated and none need be known. */
+export interface StoredChunk {
+  shapes: string[][];
+  rows: [shape: number, ...values: unknown[]][];
+}
 
 export function chunkNumber(serial: number): number {
   return Math.floor(serial / CHUNK_SIZE);
 }
 
 export function encodeChunk(chunk: Chunk): string {
-  const rows = [...chunk.values()].map(
-    ({ id, serial, dogId, type, outcome, spotId, note, occurredAt, loggedBy, updatedAt, deleted }): Row => {
-      return [id, serial, dogId, type, outcome, spotId, note, occurredAt, loggedBy, updatedAt, deleted ? 1 : 0];
-    },
-  );
-  return JSON.stringify(rows);
-}
-
-function isRow(row: Row): boolean {
-  return row.length === 11 && ENTRY_TYPES.includes(row[3]) && OUTCOMES.includes(row[4]) && Number.isFinite(row[7]);
+  const shapes: string[][] = [];
+  const positions = new Map<string, number>();
+  const rows = [...chunk.values()].map(({ syncState, syncError, ...entry }) => {
+    const names = Object.keys(entry);
+    const shape = names.join();
+    if (!positions.has(shape)) positions.set(shape, shapes.push(names) - 1);
+    return [positions.get(shape), ...Object.values(entry)];
+  });
+  return JSON.stringify({ shapes, rows });
 }
 
 export function decodeChunk(text: string): Chunk | undefined {
-  const rows = parseStored<Row[]>(text, (parsed) => parsed.every(isRow));
-  if (!rows) return undefined;
   const chunk: Chunk = new Map();
-  for (const [id, serial, dogId, type, outcome, spotId, note, occurredAt, loggedBy, updatedAt, deleted] of rows) {
-    chunk.set(id, {
-      id,
-      serial,
-      dogId,
-      type,
-      outcome,
-      spotId,
-      note,
-      occurredAt,
-      loggedBy,
-      updatedAt,
-      deleted: deleted === 1,
-      syncState: 'synced',
-      syncError: null,
+  const isWhole = parseStored<StoredChunk | unknown[][]>(text, (parsed) => {
+    const { shapes, rows } = Array.isArray(parsed) ? chunkOfFormat1(parsed) : parsed;
+    return rows.every((row) => {
+      const values: Record<string, unknown> = { syncState: 'synced', syncError: null };
+      shapes[row[0]]?.forEach((name, position) => (values[name] = row[position + 1]));
+      const entry = values as unknown as LoggedEntry;
+      chunk.set(entry.id, entry);
+      return row.length - 1 === shapes[row[0]]?.length && entry.type && Number.isFinite(entry.occurredAt);
     });
-  }
-  return chunk;
+  });
+  return isWhole && chunk;
 }
 
 export function tallyEntry(dogs: Record<string, DogTally>, entry: LoggedEntry): void {

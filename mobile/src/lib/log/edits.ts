@@ -1,14 +1,15 @@
 /** Changes to entries, dogs and spots. All work offline. Text arrives already checked by `@potty/core/fields`. */
 import { nextUpdatedAt } from '@potty/core/conflict';
 import { FUTURE_TIME_MESSAGE } from '@potty/core/entry-time';
-import { isPotty, type Dog, type EntryFacts, type Spot } from '@potty/core/records';
+import { findEntryProblem, fitToType, needsSpot } from '@potty/core/entry-rules';
+import type { Dog, EntryFacts, Spot } from '@potty/core/records';
 import { distinctSpots, spotKey } from '@potty/core/spots';
 import type { StoredLog, Household } from './stored-log';
 import type { Log } from './log';
 import { findEntry } from './reads';
 import type { LoggedEntry } from './snapshot';
 
-export type DogDetails = Pick<Dog, 'name' | 'birthDate' | 'color'>;
+export type DogDetails = Pick<Dog, 'name' | 'birthDate' | 'color' | 'houseTrained' | 'archived' | 'routine'>;
 
 export function householdOf(storedLog: StoredLog): Household {
   if (!storedLog.household) throw new Error('This phone is no longer in a family.');
@@ -23,10 +24,10 @@ export function reviseEntry(
 ): void {
   const record = { ...entry, ...changes, updatedAt: nextUpdatedAt(entry, now) };
   // Another member may have changed the fields that these changes leave alone.
-  if (!isPotty(record)) record.outcome = 'none';
-  else if (record.outcome === 'none') record.outcome = 'outside';
-  if (record.outcome !== 'accident') record.spotId = null;
-  else if (!record.spotId) throw new Error('Choose where the accident happened.');
+  Object.assign(record, fitToType(record));
+  if (needsSpot(record) && !record.spotId) throw new Error('Choose where the accident happened.');
+  const problem = findEntryProblem(record);
+  if (problem) throw new Error(`${problem.message}.`);
   if (record.deleted) record.note = null;
   storedLog.outbox.add({ kind: 'entry', record });
 }

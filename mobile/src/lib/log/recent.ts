@@ -2,7 +2,7 @@
 import { latestOf } from '@potty/core/dog-state';
 import { FEED_LENGTH } from '@potty/core/limits';
 import { newestFirst } from '@potty/core/order';
-import { ENTRY_TYPES, type EntryType } from '@potty/core/records';
+import { ENTRY_TYPES, NOT_SURE_WHO, type EntryType } from '@potty/core/records';
 import type { StoredLog } from './stored-log';
 import type { ChunkSummary } from './chunk';
 import type { LoggedEntry, LogSnapshot } from './snapshot';
@@ -61,7 +61,8 @@ async function syncedLeaders({ synced }: StoredLog, dogIds: readonly string[]): 
 }
 
 export async function readRecent(storedLog: StoredLog): Promise<Pick<LogSnapshot, 'states' | 'recent'>> {
-  const dogIds = [...storedLog.liveDogIds()];
+  const onHome = storedLog.liveDogs().flatMap((dog) => (dog.archived ? [] : [dog.id]));
+  const dogIds = [...onHome, NOT_SURE_WHO];
   const unsent = storedLog.outbox.entries();
   const leaders = await syncedLeaders(storedLog, dogIds);
   const { dogs, couldChange, add } = new Recent(dogIds);
@@ -69,7 +70,7 @@ export async function readRecent(storedLog: StoredLog): Promise<Pick<LogSnapshot
   if (leaders.some(({ id }) => unsent.has(id))) await scanEntries(storedLog.synced, unsent, couldChange, add);
   else [...unsent.values(), ...leaders].forEach(add);
   return {
-    states: Object.fromEntries([...dogs].map(([id, { state }]) => [id, state])),
+    states: Object.fromEntries(onHome.map((id) => [id, dogs.get(id)?.state ?? {}])),
     recent: [...dogs.values()].flatMap(({ feed }) => feed).sort(newestFirst),
   };
 }

@@ -1,5 +1,5 @@
 import { compareText } from '@potty/core/order';
-import type { Dog, Member, Spot } from '@potty/core/records';
+import { NOT_SURE_WHO, type Dog, type Member, type Spot } from '@potty/core/records';
 import type { Identity } from '../identity/identity';
 import { SaveError, StaleStorageError, type Storage, type StorageWrite } from '../storage/storage';
 import { SyncedEntries, INDEX_KEY } from './synced-entries';
@@ -94,8 +94,9 @@ export class StoredLog {
       .sort((a, b) => a.createdAt - b.createdAt || compareText(a.id, b.id));
   }
 
+  /** Whose entries can be read. */
   liveDogIds(): Set<string> {
-    return new Set(this.liveDogs().map((dog) => dog.id));
+    return new Set([...this.liveDogs().map((dog) => dog.id), NOT_SURE_WHO]);
   }
 
   spots(): Spot[] {

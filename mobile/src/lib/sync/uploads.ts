@@ -5,7 +5,7 @@ import { failureOf, type Change, type UnsentEntry } from '../log/change';
 import type { StoredLog, Household } from '../log/stored-log';
 
 /** Upper bounds: the bytes of an entry without its texts, and of one UTF-16 unit in JSON. */
-const ENTRY_BYTES = 500;
+const ENTRY_BYTES = 2000;
 const BYTES_PER_UNIT = 3;
 
 export type EntryChange = Change & { kind: 'entry' };
