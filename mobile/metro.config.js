@@ -1,5 +1,6 @@
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
+const { withLateSharedScript } = require('./plugins/late-shared-script');
 
 const config = getDefaultConfig(__dirname);
 
@@ -21,5 +22,7 @@ config.resolver.resolveRequest = (context, name, platform) =>
 
 // The browser's QR decoder ships with the web app.
 config.resolver.assetExts.push('wasm');
+
+config.serializer.customSerializer = withLateSharedScript(config.serializer.customSerializer);
 
 module.exports = config;

@@ -38,16 +38,8 @@ async function buildServer() {
 function fillInServiceWorker(id) {
   const worker = join(web, 'service-worker.js');
   const paths = filesIn(web).map((name) => `/${name.replaceAll(sep, '/')}`);
-  const files = ['/', ...paths.filter((path) => /^\/(_expo|assets)\/.*(?<!\.wasm)$/.test(path))];
+  const files = ['/', ...paths.filter((path) => /^\/(_expo|assets|icons)\/.*(?<!\.wasm)$/.test(path))];
   writeFileSync(worker, readFileSync(worker, 'utf8').replace('= BUILD', `= ${JSON.stringify({ id, files })}`));
-}
-
-/** `shared-script.web.ts` loads it when it is first needed. */
-function deferSharedScript() {
-  const page = join(web, 'index.html');
-  const html = readFileSync(page, 'utf8');
-  const [tag, path] = /<script src="([^"]*__common[^"]*)" defer><\/script>/.exec(html);
-  writeFileSync(page, html.replace(tag, '').replace('</head>', `<meta name="shared-script" content="${path}"></head>`));
 }
 
 /** The server sends these as they are, rather than compressing megabytes for each visitor. */
@@ -60,7 +52,6 @@ function compressFiles() {
 function buildWeb(id) {
   rmSync(web, { recursive: true, force: true });
   run('npx expo export --platform web --output-dir ../dist/web', { cwd: join(root, 'mobile'), env: EXPO_ENV });
-  deferSharedScript();
   fillInServiceWorker(id);
   compressFiles();
 }
