@@ -13,9 +13,10 @@ it.each([
   'k7m-2qx',
   'K7M–2QX',
   'Ｋ７Ｍ２ＱＸ',
-  inviteLink('K7M2QX'),
+  inviteLink('https://puppys.example', 'K7M2QX'),
+  'puppypottylog://join?code=K7M2QX',
   'https://potty.example/join?from=qr&code=k7m-2qx#top',
-  `Join our log: ${inviteLink('K7M2QX')}. See you there`,
+  `Join our log: ${inviteLink('https://puppys.example', 'K7M2QX')}. See you there`,
 ])('finds the code in %j', (input) => {
   expect(normalizeCode(input)).toBe('K7M2QX');
 });

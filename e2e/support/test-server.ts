@@ -10,6 +10,7 @@ export class TestServer {
   /** Requests wait for this. */
   gate = Promise.resolve();
   port = 0;
+  webRoot = `${root}dist/web`;
 
   get url() {
     return `http://127.0.0.1:${this.port}`;
@@ -20,7 +21,7 @@ export class TestServer {
   /** After `stop`, it comes back on the same port. Pass a database to swap it. */
   async start(database = this.database) {
     this.database = database ?? (await openDatabase({ memory: true }));
-    this.app = await buildServer({ database: this.database, now: this.now, webRoot: `${root}dist/web` });
+    this.app = await buildServer({ database: this.database, now: this.now, webRoot: this.webRoot });
     const [handle] = this.app.server.listeners('request');
     this.app.server.removeAllListeners('request').on('request', async (request, response) => {
       await this.gate;

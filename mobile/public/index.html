@@ -9,6 +9,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#F5F8F9" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0D1417" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

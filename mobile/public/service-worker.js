@@ -1,24 +1,44 @@
-// Keeps one build of the web app, so that it opens at once and with the server down. The build fills in BUILD.
+// Keeps the web app, so that it opens at once and with the server down. The build fills in BUILD.
 /* global self, caches, BUILD */
 const { id, files } = BUILD;
+const RELOAD_WAIT_MS = 3000;
 
 self.addEventListener('install', (event) => {
-  event.waitUntil(caches.open(id).then((cache) => cache.addAll(files)));
+  const store = async () => {
+    await (await caches.open(id)).addAll(files);
+    await self.skipWaiting();
+  };
+  event.waitUntil(store());
 });
 
-// A new build takes over only when the last tab has closed, so no open page loses the files that it loads later.
-self.addEventListener('activate', (event) => {
-  const dropOlderBuilds = async () => {
-    for (const name of await caches.keys()) if (name !== id) await caches.delete(name);
-    await self.clients.claim();
-  };
-  event.waitUntil(dropOlderBuilds());
-});
+self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
+
+/** A tab loads some of its scripts late, so older builds stay until a page opens with no other tab beside it. */
+async function dropOlderBuilds(openingTabId) {
+  const tabs = await self.clients.matchAll({ includeUncontrolled: true });
+  if (tabs.some((tab) => tab.id !== openingTabId)) return;
+  // Oldest first. What comes after this build is a newer one on its way in.
+  const builds = await caches.keys();
+  for (const older of builds.slice(0, Math.max(builds.indexOf(id), 0))) await caches.delete(older);
+}
+
+/** A reload asks the server first, which is how a browser moves to a new build. */
+async function openPage(request) {
+  if (request.cache === 'no-cache') {
+    const newest = await fetch('/', { signal: AbortSignal.timeout(RELOAD_WAIT_MS) }).catch(() => null);
+    if (newest?.ok && !newest.redirected) return newest;
+  }
+  return (await caches.match('/', { cacheName: id, ignoreVary: true })) ?? fetch(request);
+}
 
 self.addEventListener('fetch', (event) => {
-  const { origin, pathname } = new URL(event.request.url);
-  const isPage = event.request.mode === 'navigate' && pathname !== '/health';
-  const file = isPage ? '/' : pathname;
-  if (origin !== self.location.origin || !files.includes(file)) return;
-  event.respondWith(caches.match(file, { cacheName: id, ignoreVary: true }).then((hit) => hit ?? fetch(event.request)));
+  const { request } = event;
+  const { origin, pathname } = new URL(request.url);
+  if (origin !== self.location.origin) return;
+  if (/^\/(_expo|assets|icons)\//.test(pathname)) {
+    event.respondWith(caches.match(pathname, { ignoreVary: true }).then((kept) => kept ?? fetch(request)));
+  } else if (request.mode === 'navigate' && pathname !== '/health') {
+    event.respondWith(openPage(request));
+    event.waitUntil(dropOlderBuilds(event.resultingClientId));
+  }
 });

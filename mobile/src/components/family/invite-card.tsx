@@ -4,6 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -12,6 +13,8 @@ import { Card } from '@/components/controls/card';
 import { confirm } from '@/components/controls/confirm';
 import { ErrorNotice } from '@/components/controls/error-notice';
 import { Text } from '@/components/controls/text';
+import { serverUrl } from '@/lib/api/server-url';
+import { shareText } from '@/lib/sharing/share-text';
 import { phone } from '@/lib/this-phone';
 import { BLACK, radius, space, WHITE } from '@/theme';
 
@@ -23,7 +26,10 @@ async function copyCode(code: string): Promise<string> {
 export function InviteCard({ code }: { code: string }): ReactNode {
   const copy = useMutation({ mutationFn: copyCode });
   const regenerate = useMutation({ mutationFn: () => phone.account.regenerateCode() });
+  const share = useMutation({ mutationFn: shareText });
+  const link = inviteLink(serverUrl(), code);
   const copied = copy.data === code;
+  const linkCopied = share.data === 'copied' && share.variables === link;
 
   async function askToRegenerate(): Promise<void> {
     const confirmed = await confirm({
@@ -49,13 +55,19 @@ export function InviteCard({ code }: { code: string }): ReactNode {
       </Text>
       {/* Dark on white in both schemes: not every camera reads an inverted code. */}
       <View accessible role="img" aria-label="QR code to join this family" style={styles.qr}>
-        <QRCode value={inviteLink(code)} size={160} color={BLACK} backgroundColor={WHITE} />
+        <QRCode value={link} size={160} color={BLACK} backgroundColor={WHITE} />
       </View>
       <Text variant="caption" color="quiet" centered>
-        On the other phone, choose Join family, then type or scan this. Anyone with the code can join.
+        In the app, choose Join family, then type or scan this. With no app, any camera opens it in the browser. Anyone
+        with the code can join.
       </Text>
-      <ErrorNotice error={regenerate.error ?? copy.error} />
+      <ErrorNotice error={regenerate.error ?? copy.error ?? share.error} />
       <Button icon={copied ? Check : Copy} label={copied ? 'Copied' : 'Copy code'} onPress={() => copy.mutate(code)} />
+      <Button
+        icon={linkCopied ? Check : Share}
+        label={linkCopied ? 'Link copied' : 'Share invite link'}
+        onPress={() => share.mutate(link)}
+      />
       <Button
         kind="link"
         icon={RefreshCw}

@@ -20,7 +20,7 @@ const see = (data) => act(() => CameraView.mock.lastCall[0].onBarcodeScanned({ d
 
 test('a code that the camera reports again and again is used once', async () => {
   const { onCode } = await open(true);
-  see('puppypottylog://join?code=K7Q2XM');
+  see('https://potty.example/join?code=K7Q2XM');
   see('puppypottylog://join?code=K7Q2XM');
   expect(onCode.mock.calls).toEqual([['K7Q2XM']]);
 });
