@@ -16,7 +16,11 @@ export interface ReminderInput {
 
 export type ReminderReason = 'hourly' | 'estimate' | 'meal' | 'snooze' | 'overnight';
 
+/** `night` is a ring that this member asked to be woken by. A check-in makes no sound. */
+export type RingKind = 'ordinary' | 'night' | 'checkIn';
+
 export interface ReminderPlan {
+  kind: RingKind;
   fireAt: number;
   reason: ReminderReason;
   /** The potty, meal or snooze that it counts from, and for how many minutes. */
@@ -46,7 +50,14 @@ export function startSnooze(state: DogState, now: number): Snooze {
 }
 
 function countFrom(from: number, minutes: number, reason: ReminderReason): ReminderPlan {
-  return { fireAt: from + minutes * MINUTE, reason, from, minutes, movedBy: null };
+  return {
+    kind: reason === 'overnight' ? 'night' : 'ordinary',
+    fireAt: from + minutes * MINUTE,
+    reason,
+    from,
+    minutes,
+    movedBy: null,
+  };
 }
 
 function pastNight(plan: ReminderPlan, settings: ReminderSettings): ReminderPlan {
@@ -104,6 +115,7 @@ export function reminderTimes(input: ReminderInput): ReminderPlan[] {
   const byRules = pauses.length > 0 ? [] : ruleTimes(input).filter(({ fireAt }) => !snooze || fireAt > snooze.fireAt);
   return [snooze, ...byRules, overnightTime(input, pauses)]
     .filter((plan) => plan !== null)
+    .filter(({ fireAt }) => fireAt > (lastPotty(input.state)?.occurredAt ?? 0))
     .map((plan) => pastOffDuty(plan, input.settings))
     .sort((a, b) => a.fireAt - b.fireAt);
 }

@@ -1,11 +1,14 @@
 import { expect, test } from 'vitest';
 import { scene } from '../test/reminder-scene';
 import { planReminder } from './reminder-plan';
-import { reminderText } from './reminder-text';
+import { reminderWords } from './reminder-text';
 
 function textFor(log: string, now: string, { hour12 = false, members = [{ id: 'lee', displayName: 'Lee' }] } = {}) {
   const input = scene({ log, now });
-  return reminderText({ dogName: 'Biscuit', state: input.state, plan: planReminder(input)!, members, hour12 });
+  return reminderWords([{ dogId: 'biscuit', dogName: 'Biscuit', state: input.state, ring: planReminder(input)! }], {
+    members,
+    hour12,
+  }).text;
 }
 
 test.each([

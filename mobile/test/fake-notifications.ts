@@ -67,13 +67,20 @@ fake('NotificationsEmitterModule', {
 });
 fake('BackgroundNotificationTasksModule', { registerTaskAsync: async () => null });
 
-/** Delivers the dog's pending reminder, and returns what the system would report for a press on it. */
+/** The dog's next notification. */
+export function pendingFor(dogId) {
+  return [...system.pending.values()]
+    .filter(({ content }) => JSON.stringify(content).includes(dogId))
+    .sort((a, b) => a.trigger.timestamp - b.trigger.timestamp)[0];
+}
+
+/** Delivers the dog's next reminder, and returns what the system would report for a press on it. */
 export function deliver(dogId, actionIdentifier) {
-  const request = system.pending.get(dogId);
+  const request = pendingFor(dogId);
   const { timestamp } = request.trigger;
   const notification = { request, date: Platform.OS === 'ios' ? timestamp / 1000 + 0.004 : timestamp };
   jest.setSystemTime(timestamp);
-  system.pending.delete(dogId);
-  system.shown.set(dogId, notification);
+  system.pending.delete(request.identifier);
+  system.shown.set(request.identifier, notification);
   return { notification, actionIdentifier };
 }

@@ -20,7 +20,7 @@ test('a whole day and night for two members rings exactly these reminders', asyn
     ['08:00', () => leeRings.set({ offDutyUntil: at('17:00') })],
     ['08:05', () => sam.tap('nap_start')],
     ['10:00', () => sam.tap('pee_outside')], // Ends the nap too.
-    ['11:02', () => press(samRings, 'snooze')],
+    ['11:02', () => press(samRings, 'no_luck')],
     ['11:20', () => press(samRings, 'pee_outside')],
     ['12:10', () => sam.tap('meal')],
     ['12:45', () => sam.tap('poop_accident', { spotName: 'Kitchen' })],

@@ -6,6 +6,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { radius, size, space, useColors } from '@/theme';
 import { Button } from './button';
 import type { Icon } from './icon';
+import { useNoticeTurn, type Urgency } from './notice-slot';
 import { Text } from './text';
 
 const TONES = {
@@ -15,17 +16,28 @@ const TONES = {
   danger: { icon: CircleAlert, ink: 'danger', ground: 'dangerTint' },
 } as const;
 
+interface NoticeAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface NoticeProps {
   children: ReactNode;
   /** `danger` is announced at once, as an alert. */
   tone?: keyof typeof TONES;
   icon?: Icon;
-  action?: { label: string; onPress: () => void };
+  action?: NoticeAction;
+  /** The way to say no, before `action`. */
+  decline?: NoticeAction;
+  /** Its place in a `NoticeSlot`. Unless given, `danger` is a failure and the rest are news. */
+  urgency?: Urgency;
   testID?: string;
 }
 
-export function Notice({ children, tone = 'info', icon, action, testID }: NoticeProps): ReactNode {
+export function Notice({ children, tone = 'info', icon, action, decline, urgency, testID }: NoticeProps): ReactNode {
   const colors = useColors();
+  const isShown = useNoticeTurn(urgency ?? (tone === 'danger' ? 'failure' : 'news'));
+  if (!isShown) return null;
   const { ink, ground } = TONES[tone];
   const Glyph = icon ?? TONES[tone].icon;
   return (
@@ -41,7 +53,10 @@ export function Notice({ children, tone = 'info', icon, action, testID }: Notice
           {children}
         </Text>
       </View>
-      {action && <Button kind="link" {...action} />}
+      <View style={styles.actions}>
+        {decline && <Button kind="link" {...decline} />}
+        {action && <Button kind="link" {...action} />}
+      </View>
     </View>
   );
 }
@@ -66,4 +81,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   words: { flex: 1 },
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.sm },
 });

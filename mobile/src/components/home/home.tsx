@@ -7,16 +7,15 @@ import { EmptyState } from '@/components/controls/empty-state';
 import { Screen } from '@/components/controls/screen';
 import { useTabBarClearance } from '@/components/controls/tab-bar-metrics';
 import { AdSlot } from '@/components/premium/ad-slot';
-import { PermissionNotice } from '@/components/reminders/permission-notice';
 import { useLog } from '@/lib/hooks/use-log';
 import { size, space, themedStyles } from '@/theme';
 import { DogSwitcher } from './dog-switcher';
 import { Feed } from './feed';
 import { Hero } from './hero';
+import { HomeNotices } from './home-notices';
 import { LogGrid } from './log-grid';
 import { SheetHost } from './sheet-host';
-import { SyncNotices } from './sync-notices';
-import { InviteTip, OvernightTip } from './tips';
+import { InviteTip } from './tips';
 import { Toast } from './toast';
 
 export function Home(): ReactNode {
@@ -31,7 +30,7 @@ export function Home(): ReactNode {
     return (
       <Screen tab centered>
         <EmptyState title="Getting your family's log…" />
-        <SyncNotices />
+        <HomeNotices />
       </Screen>
     );
   }
@@ -41,9 +40,7 @@ export function Home(): ReactNode {
         <DogSwitcher />
         <Hero />
         <LogGrid />
-        <SyncNotices />
-        <PermissionNotice />
-        <OvernightTip />
+        <HomeNotices />
         <Feed />
         <AfterPaint>
           <InviteTip />

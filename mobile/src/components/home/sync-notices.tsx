@@ -20,7 +20,7 @@ async function askToStartOver(): Promise<void> {
 function OfflineNotice(): ReactNode {
   const waiting = useLog((snapshot) => snapshot.waiting);
   return (
-    <Notice icon={CloudOff} testID="offline-notice">
+    <Notice urgency="connection" icon={CloudOff} testID="offline-notice">
       {waiting > 0 ? `Offline · ${waiting} waiting to sync` : 'Offline · logging still works'}
     </Notice>
   );
@@ -36,13 +36,21 @@ function ConnectionNotice(): ReactNode {
       return <Notice tone="danger">This phone's storage is full, so it can't take the family's new entries.</Notice>;
     case 'needs-code':
       return (
-        <Notice tone="attention" action={{ label: 'Enter code', onPress: () => router.push('/join') }}>
+        <Notice
+          urgency="failure"
+          tone="attention"
+          action={{ label: 'Enter code', onPress: () => router.push('/join') }}
+        >
           The server no longer knows this phone, probably after a restore. Your log is safe here.
         </Notice>
       );
     case 'other-server':
       return (
-        <Notice tone="attention" action={{ label: 'Start over', onPress: () => askToStartOver().catch(reportFailure) }}>
+        <Notice
+          urgency="failure"
+          tone="attention"
+          action={{ label: 'Start over', onPress: () => askToStartOver().catch(reportFailure) }}
+        >
           The server is not the one this family was created on; it may have started on an empty data folder. Your log is
           safe here, but not shared.
         </Notice>
@@ -50,7 +58,7 @@ function ConnectionNotice(): ReactNode {
     default:
       return (
         progress && (
-          <Notice icon={CloudDownload} testID="sync-progress">
+          <Notice urgency="connection" icon={CloudDownload} testID="sync-progress">
             {`Getting the family's history: ${progress.done.toLocaleString('en-US')} of ${countEntries(progress.total)}`}
           </Notice>
         )
@@ -65,7 +73,6 @@ const DAMAGE = {
     "Part of this phone's storage was damaged, and something that had not synced yet is missing. The rest is safe.",
 };
 
-/** Below the buttons, so that none of these can move them. */
 export function SyncNotices(): ReactNode {
   const failures = useLog((snapshot) => snapshot.failures);
   const damage = useLog((snapshot) => snapshot.damage);

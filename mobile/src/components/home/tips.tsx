@@ -30,7 +30,7 @@ export function OvernightTip(): ReactNode {
   const overnightMinutes = DEFAULT_OVERNIGHT_MINUTES;
   const turnOn = (): void => void changeSettings(phone.log, puppy.id, { overnightMinutes }).catch(reportFailure);
   return (
-    <Notice icon={Moon} action={{ label: 'Wake me', onPress: turnOn }}>
+    <Notice urgency="offer" icon={Moon} action={{ label: 'Wake me', onPress: turnOn }}>
       {`Nothing rings for ${puppy.name} at night. Add a break every ${formatDuration(overnightMinutes * MINUTE)}?`}
     </Notice>
   );

@@ -35,7 +35,7 @@ export function PermissionNotice(): ReactNode {
   if (permission === 'denied') {
     const action = { label: SETTINGS_LABEL, onPress: showNotificationSettings };
     return (
-      <Notice tone="attention" icon={BellOff} action={action} testID="permission-banner">
+      <Notice urgency="permission" tone="attention" icon={BellOff} action={action} testID="permission-banner">
         Notifications are off, so reminders won't ring. Their times still show here.
       </Notice>
     );
@@ -43,14 +43,18 @@ export function PermissionNotice(): ReactNode {
   if (!hasReminders) return null;
   if (permission === 'undetermined') {
     return (
-      <Notice icon={Bell} action={{ label: 'Turn on', onPress: askPermission }}>
+      <Notice urgency="permission" icon={Bell} action={{ label: 'Turn on', onPress: askPermission }}>
         Get a notification when it's time to go out.
       </Notice>
     );
   }
   if (permission === 'unsupported') {
     return unsupportedSeen ? null : (
-      <Notice icon={BellOff} action={{ label: 'OK', onPress: () => finishStep('unsupported-browser') }}>
+      <Notice
+        urgency="permission"
+        icon={BellOff}
+        action={{ label: 'OK', onPress: () => finishStep('unsupported-browser') }}
+      >
         This browser can't show notifications from this address. Reminder times still show here.
       </Notice>
     );
@@ -58,7 +62,7 @@ export function PermissionNotice(): ReactNode {
   if (schedulingError) return <Notice tone="danger">A reminder could not be set. {schedulingError}</Notice>;
   if (permission === 'granted' && needsAlarmPermission() && !alarmsDone) {
     return (
-      <Notice icon={Bell} action={{ label: 'Allow', onPress: showAlarmSettings }}>
+      <Notice urgency="permission" icon={Bell} action={{ label: 'Allow', onPress: showAlarmSettings }}>
         Allow “Alarms & reminders”, or Android may ring up to an hour late.
       </Notice>
     );

@@ -1,29 +1,36 @@
-/** The system's local notifications. A dog's id is its notification's identifier, so a new one replaces the old. */
-import { SNOOZE_MINUTES } from '@potty/core/reminder-settings';
-import { tapLabel } from '@potty/core/taps';
+/** The system's local notifications. */
 import { SECOND } from '@potty/core/time';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import {
+  buttonLabel,
   REMINDER_BUTTONS,
-  REMINDER_TITLE,
   type Reminder,
   type ReminderResponse,
   type ReminderScheduler,
 } from './scheduler';
 
 const CHANNEL = 'reminders';
-const CATEGORY = 'reminder';
 
-/** Reads no `data`, which reaches a background task as unparsed text. */
-export function toResponse({ notification, actionIdentifier }: Notifications.NotificationResponse): ReminderResponse {
-  const action = REMINDER_BUTTONS.find((button) => button === actionIdentifier) ?? 'open';
-  return { dogId: notification.request.identifier, rungAt: notification.date, action };
+type Carried = Pick<Reminder, 'kind' | 'dogIds' | 'fireAt'>;
+
+function categoryOf(isShared: boolean): string {
+  return isShared ? 'sharedReminder' : 'reminder';
 }
 
 /** The time comes from `data` because iOS reports a trigger only as seconds from when it was set. */
 function toReminder({ identifier, content }: Notifications.NotificationRequest): Reminder {
-  return { dogId: identifier, fireAt: Number(content.data?.fireAt), text: content.body ?? '' };
+  // Android's background task gets `data` as unparsed text.
+  const data = (!content.data && 'dataString' in content ? JSON.parse(String(content.dataString)) : content.data) as
+    Partial<Carried> | undefined;
+  // Version 1 named a notification after its dog.
+  const { kind = 'ordinary', dogIds = [identifier], fireAt = NaN } = data ?? {};
+  return { id: identifier, kind, dogIds, fireAt, title: content.title ?? '', text: content.body ?? '' };
+}
+
+export function toResponse({ notification, actionIdentifier }: Notifications.NotificationResponse): ReminderResponse {
+  const action = REMINDER_BUTTONS.find((button) => button === actionIdentifier) ?? 'open';
+  return { reminder: toReminder(notification.request), action };
 }
 
 async function setUp(): Promise<void> {
@@ -34,15 +41,17 @@ async function setUp(): Promise<void> {
       enableVibrate: true,
     });
   }
-  await Notifications.setNotificationCategoryAsync(
-    CATEGORY,
-    REMINDER_BUTTONS.map((identifier) => ({
-      identifier,
-      buttonTitle: identifier === 'snooze' ? `Snooze ${SNOOZE_MINUTES} min` : tapLabel(identifier),
-      // iOS is sure to run JavaScript only if the app opens. Android runs a background task.
-      options: { opensAppToForeground: Platform.OS === 'ios' },
-    })),
-  );
+  for (const isShared of [false, true]) {
+    await Notifications.setNotificationCategoryAsync(
+      categoryOf(isShared),
+      REMINDER_BUTTONS.map((identifier) => ({
+        identifier,
+        buttonTitle: buttonLabel(identifier, isShared),
+        // iOS is sure to run JavaScript only if the app opens. Android runs a background task.
+        options: { opensAppToForeground: Platform.OS === 'ios' },
+      })),
+    );
+  }
 }
 
 /** Android lets people silence the channel while the app's permission stays granted. */
@@ -60,34 +69,34 @@ export function createDeviceScheduler(): ReminderScheduler {
   }
 
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
+    handleNotification: async ({ request }) => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: true,
+      shouldPlaySound: toReminder(request).kind !== 'checkIn',
       shouldSetBadge: false,
     }),
   });
 
   return {
-    async schedule(dogId, fireAt, text) {
+    async schedule({ id, kind, dogIds, fireAt, title, text }) {
       await ready();
       // iOS rounds a date down to the second, which would ring early, and both systems refuse one that has passed.
       const date = Math.ceil(Math.max(fireAt, Date.now() + SECOND) / SECOND) * SECOND;
       await Notifications.scheduleNotificationAsync({
-        identifier: dogId,
+        identifier: id,
         content: {
-          title: REMINDER_TITLE,
+          title,
           body: text,
-          data: { fireAt },
-          sound: true,
-          categoryIdentifier: CATEGORY,
-          interruptionLevel: 'timeSensitive',
+          data: { kind, dogIds, fireAt } satisfies Carried,
+          ...(kind === 'checkIn'
+            ? { sound: false, interruptionLevel: 'passive' }
+            : { sound: true, categoryIdentifier: categoryOf(dogIds.length > 1), interruptionLevel: 'timeSensitive' }),
         },
         trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL },
       });
     },
-    cancel: (dogId) => Notifications.cancelScheduledNotificationAsync(dogId),
-    dismiss: (dogId) => Notifications.dismissNotificationAsync(dogId),
+    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    dismiss: (id) => Notifications.dismissNotificationAsync(id),
     pending: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(toReminder),
     async delivered() {
       const shown = (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => toReminder(request));

@@ -1,6 +1,6 @@
 /** The browser's notifications. A page has only timers, so they ring while it is open. */
 import { MINUTE, SECOND } from '@potty/core/time';
-import { REMINDER_TITLE, type Reminder, type ReminderResponse, type ReminderScheduler } from './scheduler';
+import type { Reminder, ReminderResponse, ReminderScheduler } from './scheduler';
 
 /** Timers stand still while a computer sleeps, so one long timer would ring late by the length of the sleep. */
 const LONGEST_TIMER = 30 * SECOND;
@@ -8,16 +8,12 @@ const LONGEST_TIMER = 30 * SECOND;
 const CLAIM_FOR = 5 * MINUTE;
 
 /** Every open tab plans the same reminder; the first to take its lock rings it. */
-function inOneTab({ dogId, fireAt }: Reminder, ring: () => void): Promise<void> {
-  return navigator.locks.request(
-    `reminder ${dogId} ${Math.round(fireAt / MINUTE)}`,
-    { ifAvailable: true },
-    async (lock) => {
-      if (!lock) return;
-      ring();
-      await new Promise((resolve) => setTimeout(resolve, CLAIM_FOR));
-    },
-  );
+function inOneTab({ id }: Reminder, ring: () => void): Promise<void> {
+  return navigator.locks.request(id, { ifAvailable: true }, async (lock) => {
+    if (!lock) return;
+    ring();
+    await new Promise((resolve) => setTimeout(resolve, CLAIM_FOR));
+  });
 }
 
 export function createDeviceScheduler(): ReminderScheduler {
@@ -27,26 +23,27 @@ export function createDeviceScheduler(): ReminderScheduler {
   let ringListener: (() => void) | undefined;
   let responseListener: ((response: ReminderResponse) => void) | undefined;
 
-  function cancel(dogId: string): void {
-    clearTimeout(waiting.get(dogId)?.timer);
-    waiting.delete(dogId);
+  function cancel(id: string): void {
+    clearTimeout(waiting.get(id)?.timer);
+    waiting.delete(id);
   }
 
-  function dismiss(dogId: string): void {
-    onScreen.get(dogId)?.notification.close();
-    onScreen.delete(dogId);
+  function dismiss(id: string): void {
+    onScreen.get(id)?.notification.close();
+    onScreen.delete(id);
   }
 
   function show(reminder: Reminder): void {
-    const { dogId, fireAt, text } = reminder;
-    dismiss(dogId);
+    const { id, kind, title, text } = reminder;
+    const silent = kind === 'checkIn';
+    dismiss(id);
     try {
-      const notification = new Notification(REMINDER_TITLE, { body: text, requireInteraction: true });
+      const notification = new Notification(title, { body: text, silent, requireInteraction: !silent });
       notification.onclick = () => {
         focus();
-        responseListener?.({ dogId, rungAt: fireAt, action: 'open' });
+        responseListener?.({ reminder, action: 'open' });
       };
-      onScreen.set(dogId, { reminder, notification });
+      onScreen.set(id, { reminder, notification });
     } catch {
       // Chrome on Android grants the permission but lets no page show a notification. Home then says so.
       isSupported = false;
@@ -58,21 +55,21 @@ export function createDeviceScheduler(): ReminderScheduler {
     const timer = setTimeout(
       () => {
         if (Date.now() < reminder.fireAt) return wait(reminder);
-        waiting.delete(reminder.dogId);
+        waiting.delete(reminder.id);
         if (isSupported && Notification.permission === 'granted') void inOneTab(reminder, () => show(reminder));
       },
       Math.min(reminder.fireAt - Date.now(), LONGEST_TIMER),
     );
-    waiting.set(reminder.dogId, { reminder, timer });
+    waiting.set(reminder.id, { reminder, timer });
   }
 
   return {
-    async schedule(dogId, fireAt, text) {
-      cancel(dogId);
-      wait({ dogId, fireAt, text });
+    async schedule(reminder) {
+      cancel(reminder.id);
+      wait(reminder);
     },
-    cancel: async (dogId) => cancel(dogId),
-    dismiss: async (dogId) => dismiss(dogId),
+    cancel: async (id) => cancel(id),
+    dismiss: async (id) => dismiss(id),
     pending: async () => [...waiting.values()].map(({ reminder }) => reminder),
     delivered: async () => [...onScreen.values()].map(({ reminder }) => reminder),
     async permissionStatus() {

@@ -17,16 +17,16 @@ export class LocalScheduler implements ReminderScheduler {
 
   constructor(private readonly clock: MovableClock) {}
 
-  async schedule(dogId: string, fireAt: number, text: string): Promise<void> {
-    this.waiting.set(dogId, { dogId, fireAt, text });
+  async schedule(reminder: Reminder): Promise<void> {
+    this.waiting.set(reminder.id, reminder);
   }
 
-  async cancel(dogId: string): Promise<void> {
-    this.waiting.delete(dogId);
+  async cancel(id: string): Promise<void> {
+    this.waiting.delete(id);
   }
 
-  async dismiss(dogId: string): Promise<void> {
-    this.onScreen.delete(dogId);
+  async dismiss(id: string): Promise<void> {
+    this.onScreen.delete(id);
   }
 
   async pending(): Promise<Reminder[]> {
@@ -58,18 +58,18 @@ export class LocalScheduler implements ReminderScheduler {
     this.clock.set(instant);
     for (const reminder of await this.pending()) {
       if (reminder.fireAt > instant) return;
-      this.waiting.delete(reminder.dogId);
+      this.waiting.delete(reminder.id);
       if (this.permission !== 'granted') continue;
       this.rung.push(reminder);
-      this.onScreen.set(reminder.dogId, reminder);
+      this.onScreen.set(reminder.id, reminder);
       this.ringListener?.();
     }
   }
 
   /** Taps the dog's last reminder, or one of its buttons. */
   respond(dogId: string, action: ReminderResponse['action']): void {
-    const reminder = this.rung.findLast((rung) => rung.dogId === dogId);
+    const reminder = this.rung.findLast((rung) => rung.dogIds.includes(dogId));
     if (!reminder) throw new Error(`No reminder has rung for dog ${dogId}`);
-    this.responseListener?.({ dogId, rungAt: reminder.fireAt, action });
+    this.responseListener?.({ reminder, action });
   }
 }

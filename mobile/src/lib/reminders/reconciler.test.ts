@@ -54,7 +54,7 @@ describe('the reminder follows', () => {
   test('a snooze and its cancelling', async () => {
     await sam.tap('pee_outside');
     await saveSnooze(sam.log, sam.dogId());
-    expect(await samRings.times()).toEqual(['Biscuit 10:15']);
+    expect(await samRings.times()).toEqual(['Biscuit 10:15', 'Biscuit 11:00']);
     await removeSnooze(sam.log, sam.dogId());
     expect(await samRings.times()).toEqual(['Biscuit 11:00']);
   });
@@ -74,7 +74,7 @@ test('each dog on each phone has its own settings and its own single reminder', 
   await sam.taps.tap({ action: 'both_outside', dogIds: [sam.dogId('Biscuit'), sam.dogId('Juno')] });
   await syncAll([sam, lee]);
   expect(await samRings.times()).toEqual(['Biscuit 11:00', 'Juno 12:00']);
-  expect(await leeRings.times()).toEqual(['Biscuit 11:00', 'Juno 11:00']);
+  expect(await leeRings.times()).toEqual(['Biscuit and Juno 11:00']);
   await lee.tap('nap_start');
   await syncAll([sam, lee]);
   expect([await samRings.times(), await leeRings.times()]).toEqual([['Juno 12:00'], ['Juno 11:00']]);
@@ -115,11 +115,11 @@ describe('a delivered reminder', () => {
   });
 
   test('snoozes once from its button', async () => {
-    samRings.scheduler.respond(sam.dogId(), 'snooze');
+    samRings.scheduler.respond(sam.dogId(), 'no_luck');
     expect(await samRings.onScreen()).toEqual([]);
     world.advance(5);
     await samRings.relaunch();
-    samRings.scheduler.respond(sam.dogId(), 'snooze');
+    samRings.scheduler.respond(sam.dogId(), 'no_luck');
     expect(await samRings.times()).toEqual(['Biscuit 11:17']);
   });
 
@@ -163,7 +163,7 @@ describe('a reminder that is due but has not rung yet', () => {
     expect(schedule).not.toHaveBeenCalled();
   });
 
-  test('is not replaced by the one after it, unless the system never delivers it', async () => {
+  test('waits beside the one after it', async () => {
     await samRings.set({ mealFirst: true });
     await sam.tap('pee_outside');
     world.time = at('10:05');
@@ -171,10 +171,7 @@ describe('a reminder that is due but has not rung yet', () => {
     await samRings.settle();
     world.time = at('10:35');
     await samRings.reconciler.run();
-    expect(await samRings.times()).toEqual(['Biscuit 10:35']);
-    world.time = at('10:37');
-    await samRings.reconciler.run();
-    expect(await samRings.times()).toEqual(['Biscuit 11:00']);
+    expect(await samRings.times()).toEqual(['Biscuit 10:35', 'Biscuit 11:00']);
   });
 
   test('still gives way to a nap', async () => {
@@ -240,11 +237,12 @@ test('a log that cannot be read cancels nothing, and the failure is reported unt
 });
 
 test("one dog's refused reminder does not cost the other its own", async () => {
+  await samRings.set({ hourlyMinutes: 90 }, 'Juno');
   vi.spyOn(samRings.scheduler, 'schedule').mockRejectedValueOnce(new Error('Refused'));
   await sam.taps.tap({ action: 'pee_outside', dogIds: [sam.dogId('Biscuit'), sam.dogId('Juno')] });
-  expect(await samRings.times()).toEqual(['Juno 11:00']);
+  expect(await samRings.times()).toEqual(['Juno 11:30']);
   await samRings.reconciler.run();
-  expect(await samRings.times()).toEqual(['Juno 11:00', 'Biscuit 11:00']);
+  expect(await samRings.times()).toEqual(['Biscuit 11:00', 'Juno 11:30']);
 });
 
 test('a phone still in its first sync has the right reminder from the first page', async () => {

@@ -2,8 +2,7 @@
 import { estimatePotty, estimateSince, type Estimate } from '@potty/core/estimate';
 import { namesOf } from '@potty/core/names';
 import { reminderTimes } from '@potty/core/reminder-plan';
-import { reminderText } from '@potty/core/reminder-text';
-import { MINUTE, SECOND } from '@potty/core/time';
+import { SECOND } from '@potty/core/time';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 import { afterPaint } from '../after-paint';
@@ -11,12 +10,11 @@ import type { Log } from '../log/log';
 import { reminderInput, settingsOf } from './preferences';
 import type { ReminderState } from './reminder-store';
 import type { Reminder, ReminderScheduler } from './scheduler';
+import { newestPerDog, shareRings, withinLimit } from './shared-rings';
 import { noticeTimeZone } from './time-zone';
 
 /** Setting a reminder again this close to its time could ring it twice. */
 const ABOUT_TO_RING = 2 * SECOND;
-/** How long the dog's next reminder waits for the system to deliver one that is due. */
-const DELIVERY_GRACE = MINUTE;
 
 interface ReconcilerParts {
   log: Log;
@@ -26,9 +24,9 @@ interface ReconcilerParts {
   uses12HourClock: () => boolean;
 }
 
-/** The text names the last potty, so a reminder stops being the same once a newer one is logged. */
-function isSame(a: Reminder, b: Reminder | undefined): boolean {
-  return a.fireAt === b?.fireAt && a.text === b.text;
+function missingFrom(kept: Reminder[], reminders: Reminder[]): Reminder[] {
+  const ids = new Set(kept.map(({ id }) => id));
+  return reminders.filter(({ id }) => !ids.has(id));
 }
 
 export function messageOf(error: unknown): string {
@@ -89,47 +87,45 @@ export class Reconciler {
     ]);
     this.publish({ permission });
 
-    const wanted = this.wantedByDog();
+    const planned = this.planned();
     const now = log.now() - log.store.getState().clockOffset;
-    const isWanted = (reminder: Reminder): boolean =>
-      wanted.get(reminder.dogId)?.some((other) => isSame(reminder, other)) ?? false;
+    const held = new Map(pending.map((reminder) => [reminder.id, reminder]));
+    // One whose time has come stays for as long as the system has not rung it. Of lost ones, the last is enough.
+    const latest = newestPerDog(planned.filter(({ fireAt }) => fireAt <= now));
+    const wanted = withinLimit(
+      planned.filter((reminder) => {
+        const before = held.get(reminder.id);
+        return reminder.fireAt > now || (before && (!before.lost || latest.includes(reminder)));
+      }),
+    );
 
-    const settle = async (dogId: string): Promise<void> => {
-      const held = pending.find((reminder) => reminder.dogId === dogId);
-      const next = wanted.get(dogId)?.find(({ fireAt }) => fireAt > now);
-      // The plan drops a time the moment it arrives, while the system may not have rung it yet.
-      const isRinging = held && held.fireAt <= now + ABOUT_TO_RING && isWanted(held);
-      if (isRinging && (!next || now - held.fireAt < DELIVERY_GRACE)) return;
-      if (!next) return held && scheduler.cancel(dogId);
-      if (renew || !isSame(next, held)) await scheduler.schedule(dogId, next.fireAt, next.text);
+    const hand = async (reminder: Reminder): Promise<void> => {
+      const before = held.get(reminder.id);
+      if (before && !before.lost && before.fireAt <= now + ABOUT_TO_RING) return;
+      // When the last dog of a minute drops out, the others' time may have passed while they waited for it.
+      const next = before && reminder.fireAt <= now ? { ...reminder, fireAt: before.fireAt } : reminder;
+      if (renew || replaceEqualDeep(before, next) !== before) await scheduler.schedule(next);
     };
-    // What is pending may name dogs that were deleted, or a family that was left, while the app was closed.
-    const dogIds = new Set([...wanted.keys(), ...pending.map(({ dogId }) => dogId)]);
     const results = await Promise.allSettled([
-      ...delivered.filter((reminder) => !isWanted(reminder)).map(({ dogId }) => scheduler.dismiss(dogId)),
-      ...[...dogIds].map(settle),
+      ...missingFrom(planned, delivered).map(({ id }) => scheduler.dismiss(id)),
+      // Cancelling comes first, to make room within the system's limit.
+      ...missingFrom(wanted, pending).map(({ id }) => scheduler.cancel(id)),
+      ...wanted.map(hand),
     ]);
     const failure = results.find((result) => result.status === 'rejected');
     if (failure) throw failure.reason;
   }
 
-  /** Each dog's reminders, past ones included, on the device's clock. */
-  private wantedByDog(): Map<string, Reminder[]> {
+  /** Past ones included. */
+  private planned(): Reminder[] {
     const { log, store, uses12HourClock } = this.parts;
     const snapshot = log.store.getState();
     const names = namesOf(snapshot);
-    return new Map(
-      snapshot.dogs.map(({ id: dogId }) => {
-        const input = reminderInput(snapshot, store.getState().estimates, dogId, log.now());
-        const facts = { dogName: names.dog(dogId), state: input.state, members: snapshot.members };
-        const reminders = reminderTimes(input).map((plan) => ({
-          dogId,
-          fireAt: plan.fireAt - snapshot.clockOffset,
-          text: reminderText({ ...facts, plan, hour12: uses12HourClock() }),
-        }));
-        return [dogId, reminders];
-      }),
-    );
+    const rings = snapshot.dogs.flatMap(({ id: dogId }) => {
+      const input = reminderInput(snapshot, store.getState().estimates, dogId, log.now());
+      return reminderTimes(input).map((ring) => ({ dogId, dogName: names.dog(dogId), state: input.state, ring }));
+    });
+    return shareRings(rings, { members: snapshot.members, hour12: uses12HourClock() }, snapshot.clockOffset);
   }
 
   /** Time alone changes no estimate: one that shrank as old days dropped out could skip a reminder. */

@@ -1,26 +1,43 @@
+import { lastPotty } from '@potty/core/dog-state';
+import type { LogSnapshot } from '../log/snapshot';
 import type { Phone } from '../phone';
 import { saveSnooze } from './preferences';
-import { REMINDER_BUTTONS, type ReminderResponse, type ReminderScheduler } from './scheduler';
+import {
+  REMINDER_BUTTONS,
+  type Reminder,
+  type ReminderButton,
+  type ReminderResponse,
+  type ReminderScheduler,
+} from './scheduler';
 
-/** A uuid that is the same for every report of one press: part of the dog's, part of the member's, then the press. */
-function onceIdOf({ dogId, rungAt, action }: ReminderResponse, memberId: string): string {
-  const press = Math.round(rungAt) * REMINDER_BUTTONS.length + REMINDER_BUTTONS.findIndex((name) => name === action);
-  return dogId.slice(0, 9) + memberId.slice(9, 24) + press.toString(16).padStart(12, '0');
+/** A uuid that is the same for every report of one press: most of the member's, then the ring and its button. */
+function onceIdOf({ fireAt }: Reminder, button: ReminderButton, memberId: string): string {
+  const press = Math.round(fireAt) * REMINDER_BUTTONS.length + REMINDER_BUTTONS.indexOf(button);
+  return memberId.slice(0, 24) + press.toString(16).padStart(12, '0');
+}
+
+/** Its dogs that are still on Home. A shared reminder stays for the others once one has gone, and means only them. */
+export function dogsMeantBy({ dogIds, fireAt }: Reminder, { states, clockOffset }: LogSnapshot): string[] {
+  return dogIds.filter((dogId) => {
+    const state = states[dogId];
+    return state && (dogIds.length === 1 || (lastPotty(state)?.occurredAt ?? 0) < fireAt + clockOffset);
+  });
 }
 
 /** Does what a notification's button says, once however often it is reported, through the same code as Home. */
 export async function applyResponse(
   { log, taps }: Phone,
   scheduler: ReminderScheduler,
-  response: ReminderResponse,
+  { reminder, action }: ReminderResponse,
 ): Promise<void> {
-  const { dogId, action } = response;
   await log.open();
-  const { dogs, membership } = log.store.getState();
-  if (action !== 'open' && membership && dogs.some(({ id }) => id === dogId)) {
-    const onceId = onceIdOf(response, membership.memberId);
-    await (action === 'snooze' ? saveSnooze(log, dogId, onceId) : taps.tap({ action, dogIds: [dogId], onceId }));
+  const snapshot = log.store.getState();
+  const dogIds = dogsMeantBy(reminder, snapshot);
+  if (action !== 'open' && snapshot.membership && dogIds.length > 0) {
+    const onceId = onceIdOf(reminder, action, snapshot.membership.memberId);
+    if (action !== 'no_luck') await taps.tap({ action, dogIds, onceId });
+    else for (const dogId of dogIds) await saveSnooze(log, dogId, onceId);
   }
   // Android leaves it on screen after a button. If saving failed it stays there, to be pressed again.
-  await scheduler.dismiss(dogId);
+  await scheduler.dismiss(reminder.id);
 }

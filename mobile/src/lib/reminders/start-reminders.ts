@@ -7,14 +7,17 @@ import { phone } from '../this-phone';
 import { registerBackgroundTasks } from './background-tasks';
 import { messageOf } from './reconciler';
 import { reminderStore } from './reminder-store';
+import { dogsMeantBy } from './responses';
+import type { Reminder } from './scheduler';
 import { reconciler, respond, scheduler } from './this-phone-reminders';
 
 let isStarted = false;
 
-async function openHomeOn(dogId: string): Promise<void> {
+async function openHomeOn(reminder: Reminder): Promise<void> {
   await phone.log.open();
-  if (!phone.log.store.getState().states[dogId]) return;
-  await showDogs(phone.log, [dogId]);
+  const dogIds = dogsMeantBy(reminder, phone.log.store.getState());
+  if (dogIds.length === 0) return;
+  await showDogs(phone.log, dogIds);
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/');
 }
@@ -37,7 +40,7 @@ export function startReminders(): void {
     void respond(response);
     // Android's buttons work without opening the app, so they leave the chosen dog alone.
     if (response.action !== 'open' && Platform.OS === 'android') return;
-    openHomeOn(response.dogId).catch((error: unknown) => reminderStore.setState({ actionError: messageOf(error) }));
+    openHomeOn(response.reminder).catch((error: unknown) => reminderStore.setState({ actionError: messageOf(error) }));
   });
 
   void reconciler.run({ renew: true });

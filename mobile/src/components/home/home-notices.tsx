@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { NoticeSlot } from '@/components/controls/notice-slot';
+import { PermissionNotice } from '@/components/reminders/permission-notice';
+import { SyncNotices } from './sync-notices';
+import { OvernightTip } from './tips';
+
+/** Everything that Home may have to say. It sits below the buttons, so that nothing here can move them. */
+export function HomeNotices(): ReactNode {
+  return (
+    <NoticeSlot>
+      <SyncNotices />
+      <PermissionNotice />
+      <OvernightTip />
+    </NoticeSlot>
+  );
+}
