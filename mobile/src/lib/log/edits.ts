@@ -2,7 +2,7 @@
 import { nextUpdatedAt } from '@potty/core/conflict';
 import { FUTURE_TIME_MESSAGE } from '@potty/core/entry-time';
 import { findEntryProblem, fitToType, needsSpot } from '@potty/core/entry-rules';
-import type { Dog, EntryFacts, Spot } from '@potty/core/records';
+import { NOT_SURE_WHO, type Dog, type EntryFacts, type Spot } from '@potty/core/records';
 import { distinctSpots, spotKey } from '@potty/core/spots';
 import type { StoredLog, Household } from './stored-log';
 import type { Log } from './log';
@@ -68,7 +68,7 @@ export class Edits {
     return this.log.change(async (storedLog) => {
       const now = this.log.now();
       if ((changes.occurredAt ?? now) > now) throw new Error(FUTURE_TIME_MESSAGE);
-      if (changes.dogId) liveDog(storedLog, changes.dogId);
+      if (changes.dogId && changes.dogId !== NOT_SURE_WHO) liveDog(storedLog, changes.dogId);
       const entry = await findEntry(storedLog, id);
       if (!entry || entry.deleted) throw new Error('This entry has been deleted.');
       reviseEntry(storedLog, entry, changes, now);
