@@ -7,17 +7,20 @@ import { RowGroup } from '@/components/controls/card';
 import { confirm } from '@/components/controls/confirm';
 import { ErrorNotice } from '@/components/controls/error-notice';
 import { ListRow } from '@/components/controls/list-row';
+import { useNames } from '@/lib/hooks/use-names';
 import { phone } from '@/lib/this-phone';
 import { useFamily } from './use-family';
 
 export function MemberList(): ReactNode {
   const { family, members, me } = useFamily();
+  const names = useNames();
   const removal = useMutation({ mutationFn: (id: string) => phone.account.removeMember(id) });
 
-  async function askToRemove({ id, displayName }: Member): Promise<void> {
+  async function askToRemove({ id }: Member): Promise<void> {
+    const name = names.member(id);
     const confirmed = await confirm({
-      title: `Remove ${displayName}?`,
-      message: `${displayName} loses access to the log, and their entries stay. The family code changes too, so the old one stops working.`,
+      title: `Remove ${name}?`,
+      message: `${name} loses access to the log, and their entries stay. The family code changes too, so the old one stops working.`,
       confirmLabel: 'Remove',
       destructive: true,
     });
@@ -32,7 +35,7 @@ export function MemberList(): ReactNode {
             key={member.id}
             testID="member-row"
             leading={<Avatar name={member.displayName} size={40} />}
-            title={member.displayName}
+            title={names.member(member.id)}
             detail={[member === me && 'You', member.id === family?.createdBy && 'Creator'].filter(Boolean).join(' · ')}
             trailing={
               member !== me &&
@@ -40,7 +43,7 @@ export function MemberList(): ReactNode {
                 <Button
                   kind="link"
                   label="Remove"
-                  aria-label={`Remove ${member.displayName}`}
+                  aria-label={`Remove ${names.member(member.id)}`}
                   busy={removal.isPending && removal.variables === member.id}
                   onPress={() => void askToRemove(member)}
                 />

@@ -1,9 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, type TextProps } from '@/components/controls/text';
+import { Text } from '@/components/controls/text';
 import type { ColorName } from '@/theme';
+import { DogName, type NameStyle } from './dog-name';
 
-interface DogLineProps extends Pick<TextProps, 'variant' | 'color' | 'maxFontSizeMultiplier'> {
+interface DogLineProps extends NameStyle {
   dog: string;
   words: string;
   wordsColor?: ColorName;
@@ -13,9 +14,7 @@ interface DogLineProps extends Pick<TextProps, 'variant' | 'color' | 'maxFontSiz
 export const DogLine = memo(function DogLine({ dog, words, wordsColor, ...text }: DogLineProps): ReactNode {
   return (
     <View style={styles.line}>
-      <Text {...text} numberOfLines={1} style={styles.dog}>
-        {dog}
-      </Text>
+      <DogName name={dog} {...text} />
       <Text {...text} color={wordsColor ?? text.color} style={styles.words}>
         {` · ${words}`}
       </Text>
@@ -25,6 +24,5 @@ export const DogLine = memo(function DogLine({ dog, words, wordsColor, ...text }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
-  dog: { flexShrink: 1 },
   words: { flexShrink: 0, maxWidth: '75%' },
 });

@@ -1,4 +1,5 @@
 import { countEntries } from '@potty/core/labels';
+import { namesOf } from '@potty/core/names';
 import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
@@ -11,13 +12,15 @@ import { phone } from '@/lib/this-phone';
 
 /** Read after the upload, which also brings the member list up to date. */
 function consequences(unsent: number): string {
-  const { members, membership } = phone.log.store.getState();
+  const snapshot = phone.log.store.getState();
+  const { members, membership } = snapshot;
   const successor = members.find(({ id, removed }) => !removed && id !== membership?.memberId);
   if (!successor) return "You are the last member, so the family's dogs and entries are deleted for good.";
   return [
     unsent > 0 && `${countEntries(unsent)} could not be uploaded and would be lost.`,
     'The log is erased from this phone, and the family keeps it.',
-    membership?.family.createdBy === membership?.memberId && `${successor.displayName} takes over as creator.`,
+    membership?.family.createdBy === membership?.memberId &&
+      `${namesOf(snapshot).member(successor.id)} takes over as creator.`,
   ]
     .filter(Boolean)
     .join(' ');
