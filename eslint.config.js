@@ -4,6 +4,21 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
+/** Imports go one way: routes, features, controls, lib, core. `above` matches what the layer's `files` may not import. */
+const layer = (files, above, message) => ({
+  files: [files],
+  ignores: ['**/*.test.*'],
+  rules: {
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector: `:matches(ImportDeclaration, ImportExpression, ExportNamedDeclaration, ExportAllDeclaration)[source.value=${String(above).replaceAll('\\/', '\\x2F')}]`,
+        message,
+      },
+    ],
+  },
+});
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'mobile/ios', 'mobile/android', 'test-results']),
   js.configs.recommended,
@@ -45,4 +60,26 @@ export default defineConfig(
       ],
     },
   },
+  layer(
+    'core/src/**',
+    /^(\.\.\/)+(mobile|server)\/|^(@\/|node:|react|expo)/,
+    'The core has no I/O and imports neither side.',
+  ),
+  layer('server/src/**', /\/mobile\//, 'The server shares code with the app through the core.'),
+  layer(
+    'mobile/src/**',
+    /^(\.\.\/){2,}app\/|^(\.\.\/)+server\//,
+    'A feature imports no route, and nothing of the server.',
+  ),
+  layer(
+    'mobile/src/components/navigation/**',
+    /^(@\/components\/|\.\.\/)(?!controls\/)/,
+    'Navigation imports no feature.',
+  ),
+  layer(
+    'mobile/src/components/controls/**',
+    /^(@\/components\/|\.\.\/)(?!controls\/)/,
+    'A control imports no feature.',
+  ),
+  layer('mobile/src/lib/**', /(^@|\.\.)\/(components|app|server)\//, 'lib imports no component.'),
 );

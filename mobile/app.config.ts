@@ -45,6 +45,7 @@ const config: ExpoConfig = {
     favicon: './assets/favicon.png',
     description: 'A potty-training log that the whole family shares.',
   },
+  experiments: { reactCompiler: true },
   plugins: [
     // Plugins change native files from last to first, so this one sees what the others added.
     './plugins/with-native-settings.js',

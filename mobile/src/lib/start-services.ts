@@ -1,4 +1,5 @@
 import { afterPaint } from './after-paint';
+import { keepPremiumCurrent } from './billing/premium';
 import { keepAppOffline } from './offline-app';
 import { queryClient, queryKeys } from './query-client';
 import { startReminders } from './reminders/start-reminders';
@@ -7,6 +8,7 @@ import { phone } from './this-phone';
 
 /** Starts what runs behind the screens, once the first of them has been drawn. Returns the way to stop it. */
 export function startServices(): () => void {
+  const stopPremium = keepPremiumCurrent();
   const started = new Promise<void>(afterPaint).then(async () => {
     keepAppOffline();
     startReminders();
@@ -19,5 +21,8 @@ export function startServices(): () => void {
     });
     return keepInSync(phone, queryClient);
   });
-  return () => void started.then((stop) => stop());
+  return () => {
+    stopPremium();
+    void started.then((stop) => stop());
+  };
 }

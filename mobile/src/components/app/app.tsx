@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { RootScreen, RootStack } from '@/components/navigation/root-stack';
+import { ResumeGate } from '@/components/onboarding/resume-gate';
 import { useLog } from '@/lib/hooks/use-log';
 import { queryClient } from '@/lib/query-client';
 import { startServices } from '@/lib/start-services';
@@ -34,16 +35,18 @@ export function App(): ReactNode {
   return (
     <QueryClientProvider client={queryClient}>
       <StatusBar style="auto" />
-      <RootStack>
-        <Stack.Protected guard={isMember}>
-          {MEMBER_ROUTES.map((name) => (
-            <RootScreen key={name} name={name} />
-          ))}
-        </Stack.Protected>
-        <Stack.Protected guard={!isMember}>
-          <RootScreen name="onboarding" />
-        </Stack.Protected>
-      </RootStack>
+      <ResumeGate>
+        <RootStack>
+          <Stack.Protected guard={isMember}>
+            {MEMBER_ROUTES.map((name) => (
+              <RootScreen key={name} name={name} />
+            ))}
+          </Stack.Protected>
+          <Stack.Protected guard={!isMember}>
+            <RootScreen name="onboarding" />
+          </Stack.Protected>
+        </RootStack>
+      </ResumeGate>
     </QueryClientProvider>
   );
 }

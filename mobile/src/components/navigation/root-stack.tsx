@@ -1,6 +1,5 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ResumeGate } from '@/components/onboarding/resume-gate';
 import { useColors, useScheme } from '@/theme';
 
 export function RootStack({ children }: { children: ReactNode }): ReactNode {
@@ -9,9 +8,7 @@ export function RootStack({ children }: { children: ReactNode }): ReactNode {
   const colors = { ...theme.colors, background: useColors().page };
   return (
     <ThemeProvider value={{ ...theme, colors }}>
-      <ResumeGate>
-        <Stack screenOptions={{ headerShown: false }}>{children}</Stack>
-      </ResumeGate>
+      <Stack screenOptions={{ headerShown: false }}>{children}</Stack>
     </ThemeProvider>
   );
 }

@@ -1,19 +1,18 @@
-import { Navigator, TabRouter } from 'expo-router';
+import { Tabs as RouterTabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { Scenes } from './scenes';
 import { TabBar } from './tab-bar';
 
-/** The router's bare navigator: its ready-made tabs would load headers and animations that this app never shows. */
-export function Tabs(): ReactNode {
-  return (
-    <Navigator router={TabRouter} initialRouteName="index" routerOptions={{ backBehavior: 'initialRoute' }}>
-      <Scenes />
-      <CurrentTabBar />
-    </Navigator>
-  );
+function drawTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  return <TabBar current={state.routes[state.index]?.name} onSelect={(route) => navigation.navigate(route)} />;
 }
 
-function CurrentTabBar(): ReactNode {
-  const { state, navigation } = Navigator.useContext();
-  return <TabBar current={state.routes[state.index]?.name} onSelect={(route) => navigation.navigate(route)} />;
+export function Tabs(): ReactNode {
+  return (
+    <RouterTabs
+      initialRouteName="index"
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      tabBar={drawTabBar}
+    />
+  );
 }

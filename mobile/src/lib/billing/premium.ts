@@ -11,10 +11,12 @@ const now = (): number => Date.now();
 export const billing: Billing = createLocalBilling(AsyncStorage, now);
 export const subscription = createSubscription(billing, AsyncStorage, now);
 
-void subscription.refresh();
-AppState.addEventListener('change', (state) => {
-  if (state === 'active') void subscription.refresh();
-});
+/** Asks the store now and on each return to the app. Returns the way to stop. */
+export function keepPremiumCurrent(): () => void {
+  void subscription.refresh();
+  const appState = AppState.addEventListener('change', (state) => state === 'active' && void subscription.refresh());
+  return () => appState.remove();
+}
 
 /** False until `subscription.loaded` has resolved. */
 export function isPremium(): boolean {

@@ -13,8 +13,8 @@ export interface SubscriptionState extends Entitlement {
 
 export interface Subscription {
   store: StoreApi<SubscriptionState>;
-  /** Resolves once the cache has been read. */
-  loaded: Promise<void>;
+  /** Resolves once the cache has been read, which the first use of this starts. */
+  readonly loaded: Promise<void>;
   /** Asks the store. If it cannot be reached, the cached entitlement holds until it expires. */
   refresh(): Promise<void>;
   purchase: Billing['purchase'];
@@ -27,6 +27,7 @@ const FREE: Cached = { premium: false, expiresAt: null, checkedAt: null };
 
 export function createSubscription(billing: Billing, storage: BillingStorage, now: () => number): Subscription {
   const store = createStore<SubscriptionState>(() => ({ ...FREE, known: false }));
+  let loaded: Promise<void> | undefined;
   let expiry: ReturnType<typeof setTimeout> | undefined;
 
   function publish(cached: Cached): void {
@@ -39,7 +40,7 @@ export function createSubscription(billing: Billing, storage: BillingStorage, no
   }
 
   async function remember(ask: () => Promise<Entitlement>): Promise<void> {
-    await loaded;
+    await load();
     const cached = { ...(await ask()), checkedAt: now() };
     publish(cached);
     await storage.setItem(KEY, JSON.stringify(cached));
@@ -49,14 +50,18 @@ export function createSubscription(billing: Billing, storage: BillingStorage, no
     return remember(() => billing.getEntitlement()).catch(() => publish(store.getState()));
   }
 
-  const loaded = storage
-    .getItem(KEY)
-    .then((text): Cached => ({ ...FREE, ...JSON.parse(text ?? '{}') }))
-    .then(publish, () => publish(FREE));
+  function load(): Promise<void> {
+    return (loaded ??= storage
+      .getItem(KEY)
+      .then((text): Cached => ({ ...FREE, ...JSON.parse(text ?? '{}') }))
+      .then(publish, () => publish(FREE)));
+  }
 
   return {
     store,
-    loaded,
+    get loaded() {
+      return load();
+    },
     refresh,
     async purchase() {
       const result = await billing.purchase();

@@ -1,0 +1,27 @@
+import { Navigator } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/**
+ * The current screen of the enclosing `Navigator`. Each mounts on its first visit, then keeps its state while hidden.
+ * In a browser react-native-screens does the same, but runs the whole animation library at launch.
+ */
+export function Scenes(): ReactNode {
+  const { state, descriptors, NavigationContent } = Navigator.useContext();
+  const current = state.routes[state.index];
+  const [visited, setVisited] = useState([current?.key]);
+  if (!visited.includes(current?.key)) setVisited([...visited, current?.key]);
+  return (
+    <NavigationContent>
+      {state.routes
+        .filter((route) => visited.includes(route.key))
+        .map((route) => (
+          <View key={route.key} style={route === current ? styles.shown : styles.hidden}>
+            {descriptors[route.key]?.render()}
+          </View>
+        ))}
+    </NavigationContent>
+  );
+}
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });
