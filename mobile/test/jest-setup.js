@@ -31,5 +31,7 @@ jest.mock('expo-secure-store', () => {
 
 // These phones are offline: nothing under jest opens a connection.
 jest.mock('@/lib/api/http-transport', () => ({ httpTransport: jest.fn(() => Promise.reject(new Error('Offline'))) }));
-jest.mock('@/lib/sync/hub', () => ({ connectHub: jest.fn(() => ({ connectNow: jest.fn(), close: jest.fn() })) }));
+jest.mock('@/lib/sync/hub', () => ({
+  connectHub: jest.fn(() => ({ isConnected: jest.fn(() => true), connectNow: jest.fn(), close: jest.fn() })),
+}));
 process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1:3000';

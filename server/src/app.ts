@@ -3,13 +3,16 @@ import fastifyCors from '@fastify/cors';
 import fastifyWebsocket from '@fastify/websocket';
 import { MAX_SMALL_BODY_BYTES } from '@potty/core/limits';
 import { DAY, MINUTE, SECOND } from '@potty/core/time';
-import Fastify, { LogController, type FastifyInstance, type FastifyRequest, type FastifyServerOptions } from 'fastify';
+import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import type { Context } from './context';
 import type { Database } from './database/database';
 import { loadIdentity } from './database/identity';
 import { Housekeeper } from './housekeeper';
-import { authenticate } from './http/auth';
-import { errorHandler, invalid, notFound } from './http/errors';
+import { authenticate, tokenHashOf } from './http/auth';
+import { errorHandler, notFound } from './http/errors';
+import { FairShare } from './http/fair-share';
+import { healthRoute } from './http/health';
+import { networkOf } from './http/rate-limits';
 import { isPageVisit, serveWebApp } from './http/web-app';
 import { DEFAULT_TIMINGS, type HubTimings } from './hub/connection';
 import { Hub, hubRoutes } from './hub/hub';
@@ -31,6 +34,8 @@ export interface ServerOptions {
   trustedProxies?: string[];
   logger?: FastifyServerOptions['logger'];
   hubTimings?: Partial<HubTimings>;
+  /** How long a request may take to arrive whole. */
+  requestTimeout?: number;
 }
 
 /** Smaller replies fit a few packets anyway. */
@@ -38,35 +43,30 @@ const COMPRESS_FROM_BYTES = 4096;
 /** How long requests under way may take to finish once the server is closing. */
 const CLOSING_GRACE = 3 * SECOND;
 
-/** Every body is JSON, whatever its declared type: clients label an empty one in all sorts of ways. */
-async function parseBody(_request: FastifyRequest, text: string): Promise<unknown> {
-  try {
-    return text === '' ? undefined : JSON.parse(text);
-  } catch {
-    throw invalid('The body is not valid JSON');
-  }
-}
-
 function apiRoutes(api: FastifyInstance, context: Context, hub: Hub, housekeeper: Housekeeper): void {
+  const fairShare = new FairShare();
   api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
-  api.get('/health', async () => {
-    await context.database.queries.selectFrom('server').select('id').execute();
-    return { status: 'ok' };
+  healthRoute(api, context);
+
+  api.register(async (newcomers) => {
+    newcomers.addHook('onRequest', async (request) => void tokenHashOf(request));
+    fairShare.guard(newcomers, (request) => networkOf(request.ip));
+    newcomerRoutes(newcomers, context);
   });
-  newcomerRoutes(api, context);
 
   api.register(async (members) => {
     members.decorateRequest('caller');
     members.addHook('onRequest', authenticate(context));
+    fairShare.guard(members, (request) => request.caller.familyId);
     for (const routes of [familyRoutes, memberRoutes, dogRoutes, spotRoutes, entryRoutes, syncRoutes]) {
       routes(members, context, housekeeper);
     }
-    hubRoutes(members, hub);
+    hubRoutes(members, context, hub);
   });
 }
 
 export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
-  const { database, now = () => Date.now(), webRoot } = options;
+  const { database, now = () => Date.now(), webRoot, requestTimeout = 30 * SECOND } = options;
   const context: Context = { database, now, identity: await loadIdentity(database, now()) };
   const hub = new Hub(context, { ...DEFAULT_TIMINGS, ...options.hubTimings });
   const onError = errorHandler(context);
@@ -78,12 +78,13 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     trustProxy: options.trustedProxies ?? false,
     bodyLimit: MAX_SMALL_BODY_BYTES,
     connectionTimeout: MINUTE,
-    requestTimeout: 2 * MINUTE,
+    requestTimeout,
+    // Node would look for late requests only every 30 seconds, and let a longer limit on headers win.
+    http: { connectionsCheckingInterval: SECOND, headersTimeout: requestTimeout },
     frameworkErrors: onError,
   });
   app.setErrorHandler(onError);
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'string' }, parseBody);
 
   app.register(fastifyWebsocket, {
     options: { maxPayload: MAX_MESSAGE_LENGTH },

@@ -3,6 +3,7 @@ import { MINUTE } from '@potty/core/time';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Context } from './context';
 import { forgetOldAttempts } from './http/rate-limits';
+import { forgetOldTickets } from './hub/tickets';
 import { resumeErasing } from './resources/erasing';
 
 /** About as long as a step of erasing, which leaves half of the time to requests. */
@@ -35,6 +36,7 @@ export class Housekeeper {
   private async round(): Promise<void> {
     try {
       if (!this.stopped) await forgetOldAttempts(this.context);
+      if (!this.stopped) await forgetOldTickets(this.context);
       while (!this.stopped && (await resumeErasing(this.context))) await sleep(PAUSE_BETWEEN_STEPS);
     } catch (error) {
       // Only the stack: a database error can hold the values of a row.

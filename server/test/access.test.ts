@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
+import { MINUTE } from '@potty/core/time';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { household, idsOf, Phone, type Method } from './api-client';
 import { onBothDatabases } from './engines';
-import { connectSignalR, openSocket } from './hub-client';
+import { connectSignalR, openSocket, openSocketWith } from './hub-client';
 import { startServer } from './test-server';
 
 onBothDatabases((newStorage) => {
@@ -33,6 +34,7 @@ onBothDatabases((newStorage) => {
       ...aboutTheFamily,
       ['POST', '/entries/batch', { entries: [{ ...entry, deleted: true }] }],
       ['GET', '/sync'],
+      ['POST', '/hub/ticket'],
       ['POST', '/hub/negotiate'],
       ['GET', '/hub'],
     ];
@@ -129,12 +131,23 @@ onBothDatabases((newStorage) => {
     expect((await sam.sync()).entries).toHaveLength(1);
   });
 
-  it('takes a token in the address for the hub only', async () => {
+  it('takes no token in an address, and a ticket only at the hub, once, for a minute', async () => {
     const { server, sam } = await setUp();
-    const send = (method: Method, path: string) =>
-      server.send({ method, url: `${path}?access_token=${sam.token}`, headers: {} });
-    expect((await send('POST', '/hub/negotiate')).status).toBe(200);
-    expect((await send('GET', '/sync')).status).toBe(401);
+    const url = await server.listen();
+    const newTicket = async () => (await sam.ok('POST', '/hub/ticket')).ticket;
+    const [ticket, late] = [await newTicket(), await newTicket()];
+    const send = (method: Method, path: string, secret: string) =>
+      server.send({ method, url: `${path}?access_token=${secret}`, headers: {} });
+    expect((await send('POST', '/hub/negotiate', sam.token)).status).toBe(401);
+    await expect(openSocketWith(url, sam.token)).rejects.toThrow('401');
+    for (const secret of [sam.token, ticket]) expect((await send('GET', '/sync', secret)).status).toBe(401);
+    expect((await new Phone(server, ticket).call('POST', '/hub/ticket')).status).toBe(401);
+
+    const twice = await Promise.allSettled([openSocketWith(url, ticket), openSocketWith(url, ticket)]);
+    expect(twice.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+    await connectSignalR(url, await newTicket(), { skipNegotiation: false });
+    server.clock.time += MINUTE;
+    await expect(openSocketWith(url, late)).rejects.toThrow('401');
   });
 
   it('puts no token in a reply, the log or the database', async () => {

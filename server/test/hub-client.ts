@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { HttpTransportType, HubConnectionBuilder, LogLevel } from '@microsoft/signalr';
 import { onTestFinished } from 'vitest';
 import WebSocket from 'ws';
+import { Phone } from './api-client';
+import { endpointAt } from './server-process';
 
 const HANDSHAKE = '{"protocol":"json","version":1}\u001e';
 
@@ -23,9 +25,14 @@ export async function connectSignalR(url: string, token: string, { skipNegotiati
   return client;
 }
 
-/** A bare socket, with the token in the address as a browser sends it. */
+/** A bare socket, opened as a browser opens it. */
 export async function openSocket(url: string, token: string, options?: WebSocket.ClientOptions) {
-  const socket = new WebSocket(`${url}/hub?access_token=${token}`, options);
+  const { ticket } = await new Phone(endpointAt(url), token).ok('POST', '/hub/ticket');
+  return openSocketWith(url, ticket, options);
+}
+
+export async function openSocketWith(url: string, ticket: string, options?: WebSocket.ClientOptions) {
+  const socket = new WebSocket(`${url}/hub?access_token=${ticket}`, options);
   const messages: Record<string, unknown>[] = [];
   socket.on('message', (data) => messages.push(JSON.parse(String(data).slice(0, -1))));
   const closed = new Promise<number>((resolve) => socket.on('close', resolve));

@@ -29,10 +29,10 @@ export async function startServer(storage: DatabaseOptions, options: Partial<Ser
       const { statusCode, headers, body } = await app.inject(request);
       return { status: statusCode, headers, body: body && JSON.parse(body) };
     },
-    /** All that is stored about families, in a stable order. */
+    /** All that is stored about families but when their phones last called, in a stable order. */
     async dump() {
       const tables = TABLES.map((table) => database.queries.selectFrom(table).selectAll().orderBy('id').execute());
-      return JSON.stringify(await Promise.all(tables));
+      return JSON.stringify(await Promise.all(tables), (key, value) => (key === 'lastHeardAt' ? undefined : value));
     },
   };
 }

@@ -23,6 +23,7 @@ export interface Phone {
   sync: Sync;
   account: Account;
   identity: Identity;
+  openApi: OpenApi;
 }
 
 export function createPhone({ storage, identity, transport, clock, newId }: PhoneParts): Phone {
@@ -34,5 +35,5 @@ export function createPhone({ storage, identity, transport, clock, newId }: Phon
   const log = new Log(storage, identity, clock);
   const sync = new Sync(log, clock, openApi);
   const account = new Account({ log, sync, identity, clock, openApi, newId });
-  return { log, taps: new Taps(log, newId), edits: new Edits(log, newId), sync, account, identity };
+  return { log, taps: new Taps(log, newId), edits: new Edits(log, newId), sync, account, identity, openApi };
 }

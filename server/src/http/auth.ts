@@ -1,13 +1,16 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import { id } from '@potty/core/api';
+import { LAST_HEARD_STEP } from '@potty/core/succession';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
-import type { FamilyRow, Flag, Queries } from '../database/tables';
+import type { FamilyRow, Flag, MemberRow, Queries } from '../database/tables';
 import { ApiError, forbidden } from './errors';
 
 export interface Caller {
   familyId: string;
   memberId: string;
+  /** The token that the request came with. A recovery can put it out while the request is under way. */
+  tokenHash?: string;
 }
 
 declare module 'fastify' {
@@ -16,25 +19,37 @@ declare module 'fastify' {
     caller: Caller;
   }
   interface FastifyContextConfig {
-    /** Browsers cannot give a WebSocket headers. */
-    allowTokenInQuery?: boolean;
+    /** For a route that takes something in the token's place. */
+    findTokenHash?: (request: FastifyRequest) => Promise<string>;
   }
 }
 
+export const newSecret = (): string => randomBytes(16).toString('hex');
+export const hashOf = (secret: string): string => createHash('sha256').update(secret).digest('hex');
+
+const removed = (): ApiError => new ApiError(401, 'removed', 'This device is no longer a member of the family');
+
+export function bearerOf(request: FastifyRequest): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
 export function tokenHashOf(request: FastifyRequest): string {
-  const inHeader = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const inQuery = (request.query as { access_token?: unknown }).access_token;
-  const token = id.safeParse(inHeader ?? (request.routeOptions.config.allowTokenInQuery ? inQuery : undefined));
+  const token = id.safeParse(bearerOf(request));
   if (!token.success) {
     throw new ApiError(401, 'unknown_member', 'Send the secret uuid of this device as "Authorization: Bearer <uuid>"');
   }
-  return createHash('sha256').update(token.data).digest('hex');
+  return hashOf(token.data);
 }
 
 export function requireActive<Member extends { removed: Flag }>(member: Member | undefined): Member {
   if (!member) throw new ApiError(401, 'unknown_member', 'This device is not a member of a family on this server');
-  if (member.removed) throw new ApiError(401, 'removed', 'This device is no longer a member of the family');
+  if (member.removed) throw removed();
   return member;
+}
+
+/** The member who holds a token, removed or not. */
+export function holderOf(queries: Queries, tokenHash: string): Promise<MemberRow | undefined> {
+  return queries.selectFrom('members').selectAll().where('tokenHash', '=', tokenHash).executeTakeFirst();
 }
 
 /** Reads the caller's family, checking in the same statement that they have not been removed meanwhile. */
@@ -43,25 +58,37 @@ export async function familyOf(trx: Queries, caller: Caller): Promise<FamilyRow>
     .selectFrom('members')
     .innerJoin('families', 'families.id', 'members.familyId')
     .selectAll('families')
-    .select('members.removed')
+    .select(['members.removed', 'members.tokenHash'])
     .where('members.familyId', '=', caller.familyId)
     .where('members.id', '=', caller.memberId)
     .executeTakeFirst();
-  const { removed, ...family } = requireActive(row);
+  const { removed: _, tokenHash, ...family } = requireActive(row);
+  if (caller.tokenHash && caller.tokenHash !== tokenHash) throw removed();
   return family;
 }
 
+async function noteCall({ database, now }: Context, { familyId, id, lastHeardAt }: MemberRow): Promise<void> {
+  if (lastHeardAt && Math.abs(now() - lastHeardAt) < LAST_HEARD_STEP) return;
+  await database.write((trx) =>
+    trx
+      .updateTable('members')
+      .set({ lastHeardAt: now() })
+      .where('familyId', '=', familyId)
+      .where('id', '=', id)
+      .execute(),
+  );
+}
+
 /** Runs before the body is read, so that strangers cost next to nothing. */
-export function authenticate({ database }: Context) {
+export function authenticate(context: Context) {
   return async (request: FastifyRequest): Promise<void> => {
-    const member = await database.queries
-      .selectFrom('members')
-      .select(['familyId', 'id', 'removed'])
-      .where('tokenHash', '=', tokenHashOf(request))
-      .executeTakeFirst();
-    const { familyId, id: memberId } = requireActive(member);
+    const tokenHash = await (request.routeOptions.config.findTokenHash ?? tokenHashOf)(request);
+    const member = requireActive(await holderOf(context.database.queries, tokenHash));
+    const { familyId, id: memberId } = member;
     const named = (request.params as { familyId?: string }).familyId;
     if (named !== undefined && named.toLowerCase() !== familyId) throw forbidden('That is not your family');
-    request.caller = { familyId, memberId };
+    request.caller = { familyId, memberId, tokenHash };
+    // A full disk must not stop a family from reading its log.
+    await noteCall(context, member).catch(() => undefined);
   };
 }

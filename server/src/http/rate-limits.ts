@@ -1,25 +1,32 @@
 /** Limits by address. They are counted in the database, so they hold across processes and restarts. */
-import { MINUTE, SECOND } from '@potty/core/time';
+import { DAY, MINUTE } from '@potty/core/time';
 import ipaddr from 'ipaddr.js';
 import type { Context } from '../context';
 import type { Announce } from '../database/database';
 import type { Queries } from '../database/tables';
-import { ApiError } from './errors';
+import { rateLimited } from './errors';
 
 interface Limit {
   what: string;
-  perMinute: number;
+  /** The longest span comes last. */
+  allowed: { times: number; within: number }[];
 }
 
-export const WRONG_CODES: Limit = { what: 'wrong codes', perMinute: 10 };
-export const NEW_FAMILIES: Limit = { what: 'new families', perMinute: 60 };
+export const WRONG_CODES: Limit = {
+  what: 'wrong codes',
+  allowed: [
+    { times: 10, within: MINUTE },
+    { times: 100, within: DAY },
+  ],
+};
+export const NEW_FAMILIES: Limit = { what: 'new families', allowed: [{ times: 60, within: MINUTE }] };
 
-/** One IPv6 customer holds a whole /64, so that counts as one address. Some proxies append a port. */
+/** One IPv6 customer can hold a whole /48, so that counts as one address. Some proxies append a port. */
 export function networkOf(forwarded: string): string {
   const text = forwarded.replace(/^\[(.*)\](?::\d+)?$|^([\d.]+):\d+$/, '$1$2');
   if (!ipaddr.isValid(text)) return 'unknown';
   const address = ipaddr.process(text);
-  return address.kind() === 'ipv4' ? String(address) : `${ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`)}/64`;
+  return address.kind() === 'ipv4' ? String(address) : `${ipaddr.IPv6.networkAddressFromCIDR(`${address}/48`)}/48`;
 }
 
 export async function forgetOldAttempts({ database, now }: Context): Promise<void> {
@@ -38,24 +45,27 @@ export async function writeWithinLimit<T>(
 ): Promise<T> {
   const time = context.now();
   const bucket = `${limit.what} ${networkOf(address)}`;
-  const expiresAt = time + MINUTE;
+  const longestSpan = limit.allowed.at(-1)!.within;
+  const expiresAt = time + longestSpan;
   await forgetOldAttempts(context);
 
   return context.database.write(async (trx, announce) => {
     const locked = await trx
       .insertInto('attempts')
-      .values({ bucket, times: '[]', expiresAt })
-      .onConflict((conflict) => conflict.column('bucket').doUpdateSet({ expiresAt }))
+      .values({ bucket, times: '[]', expiresAt: time })
+      .onConflict((conflict) => conflict.column('bucket').doUpdateSet({ bucket }))
       .returning('times')
       .executeTakeFirstOrThrow();
-    const recent = (JSON.parse(locked.times) as number[]).filter((attempt) => Math.abs(time - attempt) < MINUTE);
-    if (recent.length >= limit.perMinute) {
-      const seconds = Math.ceil((Math.min(...recent) + MINUTE - time) / SECOND);
-      throw new ApiError(429, 'rate_limited', `Too many ${limit.what}. Try again in ${seconds} s`, seconds);
-    }
+    const recentWithin = (span: number): number[] =>
+      (JSON.parse(locked.times) as number[]).filter((attempt) => Math.abs(time - attempt) < span);
+    const waits = limit.allowed.map(({ times, within }) => {
+      const recent = recentWithin(within);
+      return recent.length < times ? 0 : Math.min(...recent) + within - time;
+    });
+    if (waits.some(Boolean)) throw rateLimited(`Too many ${limit.what}`, Math.max(...waits));
     return work(trx, announce, async () => {
-      const times = JSON.stringify([...recent, time]);
-      await trx.updateTable('attempts').set({ times }).where('bucket', '=', bucket).execute();
+      const times = JSON.stringify([...recentWithin(longestSpan), time]);
+      await trx.updateTable('attempts').set({ times, expiresAt }).where('bucket', '=', bucket).execute();
     });
   });
 }

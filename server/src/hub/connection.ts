@@ -1,5 +1,6 @@
 import { SECOND } from '@potty/core/time';
 import type { WebSocket } from 'ws';
+import type { Caller } from '../http/auth';
 import {
   CHANGED,
   CLOSE_FOR_NOW,
@@ -30,7 +31,7 @@ export class Connection {
 
   constructor(
     private readonly socket: WebSocket,
-    readonly memberId: string,
+    readonly caller: Caller,
     private readonly timings: HubTimings,
   ) {
     this.timer = setTimeout(() => this.refuse('The handshake took too long'), timings.handshakeTimeout);

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { WebSocket } from 'ws';
 import type { Context } from '../context';
 import type { Notice } from '../database/database';
-import type { Caller } from '../http/auth';
-import { invalid } from '../http/errors';
+import { familyOf, tokenHashOf, type Caller } from '../http/auth';
+import { ApiError, invalid } from '../http/errors';
 import { Connection, type HubTimings } from './connection';
+import { issueTicket, tokenHashAtHub } from './tickets';
 
 /** Ample for one person's tabs, and a bound on what one token can hold open. */
 export const MAX_SOCKETS_PER_MEMBER = 20;
@@ -20,31 +21,32 @@ export class Hub {
     private readonly timings: HubTimings,
   ) {}
 
-  async accept(socket: WebSocket, { familyId, memberId }: Caller): Promise<void> {
+  async accept(socket: WebSocket, caller: Caller): Promise<void> {
+    const { familyId, memberId } = caller;
     const connections = this.families.get(familyId) ?? new Set();
-    const connection = new Connection(socket, memberId, this.timings);
+    const connection = new Connection(socket, caller, this.timings);
     this.families.set(familyId, connections.add(connection));
     socket.on('close', () => {
       connections.delete(connection);
       if (connections.size === 0) this.families.delete(familyId);
     });
-    const own = [...connections].filter((other) => other.memberId === memberId);
+    const own = [...connections].filter((other) => other.caller.memberId === memberId);
     for (const oldest of own.slice(0, -MAX_SOCKETS_PER_MEMBER)) oldest.refuse('This device has too many connections');
     // A removal between the token check and now found no socket to close.
-    await this.closeRemoved(familyId);
+    await this.closeIfRemoved(connection);
   }
 
   deliver({ familyId, removedMemberId }: Notice): void {
     for (const connection of this.families.get(familyId) ?? []) {
-      if (connection.memberId === removedMemberId) connection.refuse(REMOVED);
+      if (connection.caller.memberId === removedMemberId) connection.refuse(REMOVED);
       else connection.sendChanged();
     }
   }
 
   /** Makes up for lost notices: any family may have changed, and anyone may have been removed. */
   async catchUp(): Promise<void> {
-    for (const familyId of [...this.families.keys()]) {
-      await this.closeRemoved(familyId);
+    for (const [familyId, connections] of [...this.families]) {
+      for (const connection of [...connections]) await this.closeIfRemoved(connection);
       this.deliver({ familyId });
     }
   }
@@ -53,22 +55,20 @@ export class Hub {
     for (const connections of this.families.values()) for (const connection of connections) connection.closeForNow();
   }
 
-  private async closeRemoved(familyId: string): Promise<void> {
-    // Listed first, since someone who joins during the query may be missing from its result.
-    const connections = [...(this.families.get(familyId) ?? [])];
-    const active = await this.context.database.queries
-      .selectFrom('members')
-      .select('id')
-      .where('familyId', '=', familyId)
-      .where('removed', '=', 0)
-      .execute();
-    const activeIds = new Set(active.map((member) => member.id));
-    for (const connection of connections) if (!activeIds.has(connection.memberId)) connection.refuse(REMOVED);
+  private async closeIfRemoved(connection: Connection): Promise<void> {
+    try {
+      await familyOf(this.context.database.queries, connection.caller);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      connection.refuse(REMOVED);
+    }
   }
 }
 
-export function hubRoutes(app: FastifyInstance, hub: Hub): void {
-  const config = { allowTokenInQuery: true };
+export function hubRoutes(app: FastifyInstance, context: Context, hub: Hub): void {
+  const config = { findTokenHash: (request: FastifyRequest) => tokenHashAtHub(context, request) };
+
+  app.post('/hub/ticket', async (request) => ({ ticket: await issueTicket(context, tokenHashOf(request)) }));
 
   // The ids are never looked up again, so the socket may land on any process.
   app.post('/hub/negotiate', { config }, async () => ({

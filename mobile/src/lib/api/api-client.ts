@@ -1,6 +1,7 @@
 /** The server's calls, typed and checked by the schemas in core. */
+import * as access from '@potty/core/access-api';
 import * as schemas from '@potty/core/api';
-import type { Dog, Member, Spot } from '@potty/core/records';
+import type { Dog, Family, Member, Spot } from '@potty/core/records';
 import { toWire } from '@potty/core/wire';
 import * as z from 'zod';
 import { ApiError, NoAddressError, UnreachableError } from './errors';
@@ -32,6 +33,31 @@ export class ApiClient {
 
   async removeMember(id: string): Promise<void> {
     await this.call(z.literal(''), 'DELETE', `/members/${id}`);
+  }
+
+  /** The last member's leaving erases the family. With `unlessLast` it is refused instead, as `last_member`. */
+  async leave(memberId: string, unlessLast: boolean): Promise<void> {
+    await this.call(z.literal(''), 'DELETE', `/members/${memberId}?unlessLast=${unlessLast}`);
+  }
+
+  makeCreator(familyId: string, memberId: string): Promise<Family> {
+    return this.call(schemas.familyReply, 'PUT', `/families/${familyId}/creator`, { memberId });
+  }
+
+  phones(familyId: string): Promise<access.PhonesReply> {
+    return this.call(access.phonesReply, 'GET', `/families/${familyId}/phones`);
+  }
+
+  async newRecoverySecret(): Promise<string> {
+    return (await this.call(access.recoveryLinkReply, 'POST', '/recovery-link', {})).secret;
+  }
+
+  recover(secret: string): Promise<schemas.MembershipReply> {
+    return this.call(schemas.membershipReply, 'POST', '/families/recover', { secret });
+  }
+
+  async newHubTicket(): Promise<string> {
+    return (await this.call(access.ticketReply, 'POST', '/hub/ticket', {})).ticket;
   }
 
   saveDog(familyId: string, dog: Dog): Promise<Dog> {

@@ -19,7 +19,11 @@ async function setUp(wait = 20) {
   const relay = createServer((socket) => (server ? server.server.emit('connection', socket) : socket.destroy()));
   await new Promise((listening) => relay.listen(0, '127.0.0.1', listening));
   const news = vi.fn();
-  const hub = connectHub(`http://127.0.0.1:${relay.address().port}`, () => lee.identity.read(), news);
+  const hub = connectHub(
+    `http://127.0.0.1:${relay.address().port}`,
+    async () => (await lee.openApi()).newHubTicket(),
+    news,
+  );
 
   async function start() {
     const app = await buildServer({ database: world.database, now: () => world.time });
@@ -42,13 +46,15 @@ async function setUp(wait = 20) {
 }
 
 test('it outlasts failed first tries and a restart, with news on each connect, loss and change', async () => {
-  const { sam, news, start, stop, heard, failed } = await setUp();
+  const { sam, hub, news, start, stop, heard, failed } = await setUp();
   await failed(6);
   expect(news).not.toHaveBeenCalled();
   await start();
   await heard(1);
+  expect(hub.isConnected()).toBe(true);
   await stop();
   await heard(2);
+  expect(hub.isConnected()).toBe(false);
   await start();
   await heard(3);
   await sam.tap('meal');

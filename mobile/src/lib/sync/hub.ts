@@ -1,7 +1,8 @@
-import { HttpTransportType, HubConnectionBuilder, LogLevel } from '@microsoft/signalr';
+import { HttpTransportType, HubConnectionBuilder, HubConnectionState, LogLevel } from '@microsoft/signalr';
 import { backOff } from './back-off';
 
 export interface Hub {
+  isConnected(): boolean;
   /** Skips the wait before the next try, for when the network or the app has just come back. */
   connectNow(): void;
   close(): void;
@@ -12,10 +13,10 @@ export interface Hub {
  * retries a first attempt. `onNews` is also called on connecting and on losing the connection: events are not
  * replayed, and a closed socket may mean that the member was removed.
  */
-export function connectHub(serverUrl: string, token: () => Promise<string | null>, onNews: () => void): Hub {
+export function connectHub(serverUrl: string, newTicket: () => Promise<string>, onNews: () => void): Hub {
   const connection = new HubConnectionBuilder()
     .withUrl(`${serverUrl}/hub`, {
-      accessTokenFactory: async () => (await token()) ?? '',
+      accessTokenFactory: newTicket,
       transport: HttpTransportType.WebSockets,
       skipNegotiation: true,
       withCredentials: false,
@@ -47,6 +48,7 @@ export function connectHub(serverUrl: string, token: () => Promise<string | null
   connect();
 
   return {
+    isConnected: () => connection.state === HubConnectionState.Connected,
     connectNow: () => void (retry && connect()),
     close() {
       closed = true;

@@ -50,6 +50,14 @@ test('it syncs at the start, on news, on foreground, on regaining the network, a
   expect(await syncsAfter(() => {}, 125)).toBe(2);
 });
 
+test('where WebSockets are blocked it syncs every 4 seconds, from joining until the hub gets through', async () => {
+  phone.sync.report('needs-code');
+  connectHub.mockReturnValueOnce({ isConnected: jest.fn(() => false), close() {} });
+  expect(await syncsAfter(() => phone.sync.report('online'), 41)).toBe(10);
+  hub().isConnected.mockReturnValue(true);
+  expect(await syncsAfter(lastListener(connectHub), 59)).toBe(1);
+});
+
 test('a network that is reported again unchanged starts no sync', async () => {
   const report = (state) => syncsAfter(() => lastListener(addNetworkStateListener)(state));
   const wifi = { type: 'WIFI', isConnected: true, isInternetReachable: false };

@@ -11,14 +11,17 @@ import { queryKeys } from '../query-client';
 import { backOff } from './back-off';
 import { connectHub, type Hub } from './hub';
 
-/** For networks that block WebSockets. */
-const POLL_INTERVAL = MINUTE;
+/** In case the hub misses something. */
+const POLL_WITH_HUB = MINUTE;
+/** Where WebSockets are blocked, this alone brings another phone's entry within 10 seconds. */
+const POLL_WITHOUT_HUB = 4 * SECOND;
 
-export function keepInSync({ log, sync, account, identity }: Phone, queryClient: QueryClient): () => void {
+export function keepInSync({ log, sync, account, openApi }: Phone, queryClient: QueryClient): () => void {
+  let hub: Hub | undefined;
   let failures = 0;
-  let wait = POLL_INTERVAL;
+  let retryWait: number | null = null;
   function retryAfter(seconds = 0): void {
-    wait = Math.max(backOff(failures++), seconds * SECOND);
+    retryWait = Math.max(backOff(failures++), seconds * SECOND);
   }
 
   const observer = new QueryObserver(queryClient, {
@@ -32,21 +35,21 @@ export function keepInSync({ log, sync, account, identity }: Phone, queryClient:
         throw error;
       }
       if (log.store.getState().waiting > 0 && sync.store.getState().connection === 'online') retryAfter();
-      else [failures, wait] = [0, POLL_INTERVAL];
+      else [failures, retryWait] = [0, null];
       return true;
     },
     // A refetch starts afresh during a run only for a query that has data.
     initialData: false,
     // The library's retries pause out of focus, and the phone is often in a pocket by then. Its interval need not.
     retry: false,
-    refetchInterval: () => wait,
+    refetchInterval: () => retryWait ?? (hub && !hub.isConnected() ? POLL_WITHOUT_HUB : POLL_WITH_HUB),
     refetchIntervalInBackground: true,
     staleTime: 0,
     refetchOnWindowFocus: false,
   });
   const syncNow = (): void => void observer.refetch();
 
-  let hub: Hub | undefined;
+  const newTicket = async (): Promise<string> => (await openApi())?.newHubTicket() ?? '';
   let hubMemberId: string | undefined;
   function followMembership(): void {
     const turnedAway = ['other-server', 'needs-code'].includes(sync.store.getState().connection);
@@ -54,7 +57,9 @@ export function keepInSync({ log, sync, account, identity }: Phone, queryClient:
     if (memberId === hubMemberId) return;
     hubMemberId = memberId;
     hub?.close();
-    hub = memberId ? connectHub(serverUrl(), () => identity.read(), syncNow) : undefined;
+    hub = memberId ? connectHub(serverUrl(), newTicket, syncNow) : undefined;
+    // Has the interval read again: this hub may never connect.
+    observer.setOptions(observer.options);
   }
   function wake(): void {
     syncNow();

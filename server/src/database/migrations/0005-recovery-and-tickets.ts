@@ -2,10 +2,7 @@ import type { Kysely } from 'kysely';
 
 export async function up(db: Kysely<{ server: { listeningSince: number } }>): Promise<void> {
   const steps = [
-    db.schema.alterTable('members').addColumn('recoveryHash', 'text'),
-    db.schema.createIndex('membersByRecovery').on('members').column('recoveryHash'),
     db.schema.createIndex('membersBySeniority').on('members').columns(['familyId', 'removed', 'seniority']),
-    db.schema.createTable('retiredTokens').addColumn('hash', 'text', (column) => column.notNull().primaryKey()),
 
     db.schema.alterTable('members').addColumn('lastHeardAt', 'bigint'),
     db.schema.alterTable('server').addColumn('listeningSince', 'bigint'),
