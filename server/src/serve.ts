@@ -2,12 +2,15 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildServer } from './app';
+import { lockFolder } from './database/folder-lock';
 import { openDatabase, type Database } from './database/open';
 import type { Settings } from './settings';
 
 async function open({ storage }: Settings): Promise<Database> {
   try {
-    return await openDatabase(storage);
+    const unlock = 'dataDir' in storage ? lockFolder(storage.dataDir) : undefined;
+    const database = await openDatabase(storage);
+    return { ...database, close: () => database.close().finally(unlock) };
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
     const place = 'dataDir' in storage ? `in ${storage.dataDir} (DATA_DIR)` : 'at DATABASE_URL';

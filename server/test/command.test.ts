@@ -3,6 +3,7 @@ import { existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { expect, it } from 'vitest';
+import { LOCK_FILE } from '../src/database/folder-lock';
 import { DATABASE_FILE } from '../src/database/sqlite';
 import { household, idsOf } from './api-client';
 import { onBothDatabases, tempFolder } from './engines';
@@ -57,7 +58,7 @@ onBothDatabases((newStorage) => {
     expect(String(await once(slow!, 'data'))).toContain('200 OK');
     expect(await ended).toMatchObject({ exitCode: 0, stderr: '' });
     expect(hub.messages.at(-1)).toEqual({ type: 7, allowReconnect: true });
-    if ('dataDir' in storage) expect(readdirSync(storage.dataDir)).toEqual([DATABASE_FILE]);
+    if ('dataDir' in storage) expect(readdirSync(storage.dataDir)).toEqual([DATABASE_FILE, LOCK_FILE]);
   });
 
   it('says that the port is in use', async () => {
@@ -65,6 +66,13 @@ onBothDatabases((newStorage) => {
     const second = await runCommand([], { ...settingsFor(await newStorage()), PORT: port });
     expect(second).toEqual(failure(new RegExp(`^Port ${port} is already in use[^\n]*\n$`)));
   });
+});
+
+it('refuses a second server on one SQLite folder, with the reason', async () => {
+  const dataDir = tempFolder();
+  const first = await startProcess({ dataDir });
+  expect(await runCommand([], { DATA_DIR: dataDir })).toEqual(failure(/another server is using it.*use PostgreSQL/));
+  await household(first);
 });
 
 it('backs up while entries arrive, and restores once the server has stopped', async () => {

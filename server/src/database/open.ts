@@ -1,7 +1,6 @@
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import BetterSqlite3 from 'better-sqlite3';
 import type { Database } from './database';
+import { privateFile } from './folder-lock';
 import { migrate } from './migrate';
 import { postgresDatabase } from './postgres';
 import { DATABASE_FILE, sqliteDatabase } from './sqlite';
@@ -13,9 +12,5 @@ export type DatabaseOptions = { dataDir: string } | { databaseUrl: string } | { 
 export async function openDatabase(options: DatabaseOptions): Promise<Database> {
   if ('databaseUrl' in options) return migrate(await postgresDatabase(options.databaseUrl));
   if ('memory' in options) return migrate(sqliteDatabase(new BetterSqlite3(':memory:')));
-  mkdirSync(options.dataDir, { recursive: true, mode: 0o700 });
-  const file = join(options.dataDir, DATABASE_FILE);
-  // SQLite would let every user of the machine read it, and the folder may not be ours alone.
-  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
-  return migrate(sqliteDatabase(new BetterSqlite3(file)));
+  return migrate(sqliteDatabase(new BetterSqlite3(privateFile(options.dataDir, DATABASE_FILE))));
 }
