@@ -19,7 +19,11 @@ export function entryLabel({ type, outcome }: Pick<EntryFacts, 'type' | 'outcome
   return outcome === 'none' ? TYPE_LABELS[type] : `${TYPE_LABELS[type]} ${outcome}`;
 }
 
-/** "1 entry" or "1,200 entries". */
+/** "1 row" or "1,200 rows". A first `toLocaleString` is slow, and a small number needs none. */
+export function countOf(count: number, one: string, many = `${one}s`): string {
+  return `${count < 1000 ? count : count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+}
+
 export function countEntries(count: number): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? 'entry' : 'entries'}`;
+  return countOf(count, 'entry', 'entries');
 }

@@ -10,18 +10,21 @@ interface DogChoiceProps {
   value: string | undefined;
   onChange: (dogId: string | undefined) => void;
   offerAll?: boolean;
+  withArchived?: boolean;
   /** One line that scrolls, unless false. */
   scroll?: boolean;
 }
 
 /** A chip for each dog. A family with one dog has nothing to choose, and sees nothing. */
-export const DogChoice = memo(function DogChoice({ offerAll, ...chips }: DogChoiceProps): ReactNode {
-  const dogs = useLog((snapshot) => snapshot.dogs);
+export const DogChoice = memo(function DogChoice({ offerAll, withArchived, ...chips }: DogChoiceProps): ReactNode {
+  const onHome = useLog((snapshot) => snapshot.dogs);
+  const archivedDogs = useLog((snapshot) => snapshot.archivedDogs);
+  const dogs = withArchived ? [...onHome, ...archivedDogs] : onHome;
   const names = useNames();
   if (dogs.length < 2) return null;
-  const options = dogs.map(({ id, name, color }) => ({
+  const options = dogs.map(({ id, name, color, archived }) => ({
     value: id,
-    label: names.dog(id),
+    label: archived ? `${names.dog(id)} · archived` : names.dog(id),
     leading: <Avatar name={name} color={color} size={22} />,
   }));
   return (
