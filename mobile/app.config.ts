@@ -7,6 +7,7 @@ const ACCENT = { tint: '#DDF3FB', text: '#0F6C90' };
 /** Set APP_ID to an identifier that you own before building for a store. */
 const appId = process.env.APP_ID ?? 'app.puppypottylog';
 const splashImage = './assets/splash-icon.png';
+const widget = { name: 'PottyWidget', description: 'See who is due, and log a potty in one tap.' };
 
 const config: ExpoConfig = {
   name: 'Puppy Potty Log',
@@ -20,6 +21,9 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     supportsTablet: true,
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: "Your family's log is shared through a server, which may be in your home.",
+    },
   },
   android: {
     package: appId,
@@ -50,6 +54,35 @@ const config: ExpoConfig = {
     // Plugins change native files from last to first, so this one sees what the others added.
     './plugins/with-native-settings.js',
     ['expo-router', { sitemap: false }],
+    // Built with Xcode 27, an app without scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${appId}.widget`,
+        groupIdentifier: `group.${appId}`,
+        // The small size can hold only one link.
+        widgets: [{ ...widget, displayName: 'Potty Log', ios: { supportedFamilies: ['systemMedium', 'systemLarge'] } }],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            ...widget,
+            label: 'Potty Log',
+            minWidth: '250dp',
+            minHeight: '120dp',
+            targetCellWidth: 4,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal|vertical',
+            // The shortest that Android allows.
+            updatePeriodMillis: 30 * 60_000,
+          },
+        ],
+      },
+    ],
     'expo-background-task',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT.text }],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -1,4 +1,4 @@
-const { AndroidConfig, withEntitlementsPlist, withGradleProperties } = require('expo/config-plugins');
+const { AndroidConfig, withAppDelegate, withEntitlementsPlist, withGradleProperties } = require('expo/config-plugins');
 
 /** AsyncStorage on Android stops at 6 MB unless told otherwise, and a log has no limit on entries. */
 function withRoomForTheLog(config) {
@@ -8,7 +8,7 @@ function withRoomForTheLog(config) {
   });
 }
 
-/** expo-notifications always adds the push entitlement. Reminders are local and need none. */
+/** expo-notifications and expo-widgets always add the push entitlement. Reminders are local and need none. */
 function withoutPush(config) {
   return withEntitlementsPlist(config, (mod) => {
     delete mod.modResults['aps-environment'];
@@ -16,4 +16,25 @@ function withoutPush(config) {
   });
 }
 
-module.exports = (config) => withoutPush(withRoomForTheLog(config));
+const FACTORY_MADE = '    reactNativeFactory = factory\n';
+const START_JAVASCRIPT = `
+    factory.rootViewFactory.initializeReactHost(
+      launchOptions: launchOptions,
+      bundleConfiguration: factory.bundleConfiguration,
+      devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default())
+`;
+
+/**
+ * With scenes, Expo starts JavaScript only when one connects, and iOS connects none for a background task. This starts
+ * it at launch, with no screen. A scene that connects later uses the same runtime.
+ */
+function withJavaScriptAtLaunch(config) {
+  return withAppDelegate(config, (mod) => {
+    const source = mod.modResults.contents.replace(START_JAVASCRIPT, '');
+    if (!source.includes(FACTORY_MADE)) throw new Error('AppDelegate.swift no longer sets reactNativeFactory.');
+    mod.modResults.contents = source.replace(FACTORY_MADE, FACTORY_MADE + START_JAVASCRIPT);
+    return mod;
+  });
+}
+
+module.exports = (config) => withJavaScriptAtLaunch(withoutPush(withRoomForTheLog(config)));
