@@ -64,6 +64,7 @@ export function InviteCard({ code }: { code: string }): ReactNode {
       <ErrorNotice error={regenerate.error ?? copy.error ?? share.error} />
       <Button icon={copied ? Check : Copy} label={copied ? 'Copied' : 'Copy code'} onPress={() => copy.mutate(code)} />
       <Button
+        kind="plain"
         icon={linkCopied ? Check : Share}
         label={linkCopied ? 'Link copied' : 'Share invite link'}
         onPress={() => share.mutate(link)}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { NoticeSlot } from '@/components/controls/notice-slot';
+import { LateRingNotice } from '@/components/reminders/late-ring-notice';
 import { PermissionNotice } from '@/components/reminders/permission-notice';
 import { SyncNotices } from './sync-notices';
 import { OvernightTip } from './tips';
@@ -9,6 +10,7 @@ export function HomeNotices(): ReactNode {
   return (
     <NoticeSlot>
       <SyncNotices />
+      <LateRingNotice />
       <PermissionNotice />
       <OvernightTip />
     </NoticeSlot>

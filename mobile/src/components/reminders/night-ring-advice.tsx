@@ -2,8 +2,9 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Notice } from '@/components/controls/notice';
-import { showAlarmSettings, showNotificationSettings, useStepDone } from '@/lib/reminders/permission';
+import { showAlarmSettings, useStepDone } from '@/lib/reminders/permission';
 import { needsAlarmPermission } from '@/lib/reminders/system-settings';
+import { showNotificationSettings } from './notification-settings';
 
 /** What only the member can allow, for a ring in the night to be heard. */
 export const NIGHT_RING_ADVICE = Platform.select({

@@ -4,16 +4,10 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Notice } from '@/components/controls/notice';
 import { useLog } from '@/lib/hooks/use-log';
-import {
-  askPermission,
-  finishStep,
-  showAlarmSettings,
-  showNotificationSettings,
-  usePermission,
-  useStepDone,
-} from '@/lib/reminders/permission';
+import { askPermission, finishStep, showAlarmSettings, usePermission, useStepDone } from '@/lib/reminders/permission';
 import { reminderStore } from '@/lib/reminders/reminder-store';
-import { needsAlarmPermission, SETTINGS_LABEL } from '@/lib/reminders/system-settings';
+import { needsAlarmPermission } from '@/lib/reminders/system-settings';
+import { SETTINGS_LABEL, showNotificationSettings } from './notification-settings';
 
 /** The one thing, if any, that keeps reminders from ringing on this phone, with the way to put it right. */
 export function PermissionNotice(): ReactNode {
@@ -55,7 +49,7 @@ export function PermissionNotice(): ReactNode {
         icon={BellOff}
         action={{ label: 'OK', onPress: () => finishStep('unsupported-browser') }}
       >
-        This browser can't show notifications from this address. Reminder times still show here.
+        This browser can't show notifications here. On an iPhone, add this page to the Home Screen and join there.
       </Notice>
     );
   }

@@ -4,9 +4,11 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { ListRow } from '@/components/controls/list-row';
-import { askPermission, showAlarmSettings, showNotificationSettings, usePermission } from '@/lib/reminders/permission';
+import { askPermission, showAlarmSettings, usePermission } from '@/lib/reminders/permission';
 import type { PermissionStatus } from '@/lib/reminders/scheduler';
 import { needsAlarmPermission } from '@/lib/reminders/system-settings';
+import { showNotificationSettings } from './notification-settings';
+import { StatusNotificationSetting } from './status-notification-setting';
 
 const ROWS: Record<PermissionStatus, { detail: string; onPress?: () => void }> = {
   granted:
@@ -36,6 +38,7 @@ export function PermissionRow(): ReactNode {
           onPress={showAlarmSettings}
         />
       )}
+      <StatusNotificationSetting />
     </>
   );
 }

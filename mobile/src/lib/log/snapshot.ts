@@ -29,6 +29,17 @@ export interface Preferences {
   snoozes: Record<string, Snooze>;
   /** The one-time notices that the member has put away. */
   dismissed: string[];
+  statusNotification?: boolean;
+  /** In the links of this phone's iOS widget, and nowhere else. */
+  widgetSecret?: string;
+  lateRing?: LateRing;
+}
+
+/** The last reminder that Android held back. `dueAt` is on the device's own clock. */
+export interface LateRing {
+  dueAt: number;
+  lateBy: number;
+  seen?: boolean;
 }
 
 export const NO_PREFERENCES: Preferences = { selected: null, reminders: {}, snoozes: {}, dismissed: [] };

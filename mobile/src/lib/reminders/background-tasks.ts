@@ -1,5 +1,5 @@
 /** The system may start the app with no screen just to run these, so `index.ts` defines them. Their work loads late. */
-import type { NotificationTaskPayload } from 'expo-notifications';
+import type { NotificationResponse, NotificationTaskPayload } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
@@ -14,8 +14,15 @@ defineTask(SYNC_TASK, async () => {
   return (await import('expo-background-task')).BackgroundTaskResult.Success;
 });
 
+/** Resolves false for a press on any other notification. */
+async function logStatusPress(response: NotificationResponse): Promise<boolean> {
+  const press = (await import('../glance/status-notification')).pressOnStatus(response);
+  if (press) await (await import('./this-phone-reminders')).logPress(press);
+  return press !== undefined;
+}
+
 defineTask<NotificationTaskPayload | null>(BUTTON_TASK, async ({ data }) => {
-  if (!data || !('actionIdentifier' in data)) return;
+  if (!data || !('actionIdentifier' in data) || (await logStatusPress(data))) return;
   const [{ respond }, { toResponse }] = await Promise.all([
     import('./this-phone-reminders'),
     import('./device-scheduler'),
@@ -24,6 +31,11 @@ defineTask<NotificationTaskPayload | null>(BUTTON_TASK, async ({ data }) => {
 });
 
 export async function registerBackgroundTasks(): Promise<void> {
-  if (Platform.OS === 'android') await (await import('expo-notifications')).registerTaskAsync(BUTTON_TASK);
+  if (Platform.OS === 'android') {
+    const notifications = await import('expo-notifications');
+    // The task gets no press that is made while the app is in front.
+    notifications.addNotificationResponseReceivedListener((response) => void logStatusPress(response));
+    await notifications.registerTaskAsync(BUTTON_TASK);
+  }
   await (await import('expo-background-task')).registerTaskAsync(SYNC_TASK, { minimumInterval: SYNC_MINUTES });
 }

@@ -5,7 +5,7 @@ import { useLog } from '../hooks/use-log';
 import { phone } from '../this-phone';
 import { reminderStore } from './reminder-store';
 import type { PermissionStatus, ReminderScheduler } from './scheduler';
-import { openAlarmSettings, openNotificationSettings } from './system-settings';
+import { openAlarmSettings } from './system-settings';
 
 export type PermissionStep = 'notification-prompt' | 'exact-alarms' | 'unsupported-browser';
 
@@ -27,7 +27,7 @@ export function usePermission(): PermissionStatus | null {
   return status === 'undetermined' && asked && Platform.OS === 'android' ? 'denied' : status;
 }
 
-function thenRenew(ask: (scheduler: ReminderScheduler) => Promise<void>, step?: PermissionStep): void {
+export function askThenRenew(ask: (scheduler: ReminderScheduler) => Promise<unknown>, step?: PermissionStep): void {
   import('./this-phone-reminders')
     .then(async ({ scheduler, reconciler }) => {
       await ask(scheduler);
@@ -37,6 +37,6 @@ function thenRenew(ask: (scheduler: ReminderScheduler) => Promise<void>, step?: 
     .catch((error: Error) => reminderStore.setState({ actionError: error.message }));
 }
 
-export const askPermission = (): void => thenRenew((scheduler) => scheduler.requestPermission(), 'notification-prompt');
-export const showNotificationSettings = (): void => thenRenew(openNotificationSettings);
-export const showAlarmSettings = (): void => thenRenew(openAlarmSettings, 'exact-alarms');
+export const askPermission = (): void =>
+  askThenRenew((scheduler) => scheduler.requestPermission(), 'notification-prompt');
+export const showAlarmSettings = (): void => askThenRenew(openAlarmSettings, 'exact-alarms');

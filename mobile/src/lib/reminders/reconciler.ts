@@ -22,6 +22,8 @@ interface ReconcilerParts {
   store: StoreApi<ReminderState>;
   isPremium: () => boolean | Promise<boolean>;
   uses12HourClock: () => boolean;
+  /** Shows the plan outside the app, in step with the rings. */
+  onPlanned?: () => Promise<void>;
 }
 
 function missingFrom(kept: Reminder[], reminders: Reminder[]): Reminder[] {
@@ -112,6 +114,7 @@ export class Reconciler {
       ...missingFrom(wanted, pending).map(({ id }) => scheduler.cancel(id)),
       ...wanted.map(hand),
     ]);
+    await this.parts.onPlanned?.();
     const failure = results.find((result) => result.status === 'rejected');
     if (failure) throw failure.reason;
   }

@@ -1,11 +1,5 @@
 import Constants from 'expo-constants';
-import { Linking, Platform } from 'react-native';
-
-export const SETTINGS_LABEL = 'Open settings';
-
-export function openNotificationSettings(): Promise<void> {
-  return Linking.openSettings();
-}
+import { Platform } from 'react-native';
 
 /** From Android 14, exact alarms are off until the member allows them, and the library cannot tell whether they did. */
 export function needsAlarmPermission(): boolean {

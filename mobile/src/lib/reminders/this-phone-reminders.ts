@@ -1,14 +1,17 @@
 /** This phone's scheduler and reconciler, which the app and its background tasks share. */
 import { isPremium, subscription } from '../billing/premium';
 import { uses12HourClock } from '../clock-style';
+import { drawGlances } from '../glance/draw-glances';
+import type { ButtonPress } from '../glance/widget-card';
 import { phone } from '../this-phone';
 import { createDeviceScheduler } from './device-scheduler';
+import { noteLateRing } from './late-rings';
 import { messageOf, Reconciler } from './reconciler';
 import { reminderStore } from './reminder-store';
 import { applyResponse } from './responses';
 import type { ReminderResponse } from './scheduler';
 
-export const scheduler = createDeviceScheduler();
+export const scheduler = createDeviceScheduler((ring) => noteLateRing(phone.log, ring));
 
 export const reconciler = new Reconciler({
   log: phone.log,
@@ -16,19 +19,28 @@ export const reconciler = new Reconciler({
   store: reminderStore,
   isPremium: () => subscription.loaded.then(isPremium),
   uses12HourClock,
+  onPlanned: drawGlances,
 });
 
-/** Plans before syncing as well as after, since the system may end a background task while it waits for the network. */
+/** The system may allow only seconds, so the upload and the plan start together, and neither waits for the other. */
 export async function syncAndReplan(): Promise<void> {
-  await reconciler.run();
   // Unreachable is normal here: entries stay pending, and the app retries when it is next opened.
-  await phone.sync.now().catch(() => undefined);
+  const synced = phone.account.resume().then(() => phone.sync.now());
+  await Promise.all([synced.catch(() => undefined), reconciler.run()]);
   await reconciler.run();
 }
 
-export async function respond(response: ReminderResponse): Promise<void> {
-  await applyResponse(phone, scheduler, response).catch((error: unknown) =>
-    reminderStore.setState({ actionError: messageOf(error) }),
-  );
+async function finishPress(saving: Promise<unknown>): Promise<void> {
+  await saving.catch((error: unknown) => reminderStore.setState({ actionError: messageOf(error) }));
   await syncAndReplan();
+}
+
+export function respond(response: ReminderResponse): Promise<void> {
+  return finishPress(applyResponse(phone, scheduler, response));
+}
+
+/** For the buttons of Android's widget and status notification. */
+export function logPress(press: ButtonPress): Promise<void> {
+  reminderStore.setState({ actionError: null });
+  return finishPress(phone.taps.tap(press));
 }

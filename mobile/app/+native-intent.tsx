@@ -1,0 +1,1 @@
+export { openLink as redirectSystemPath } from '@/components/home/open-link';

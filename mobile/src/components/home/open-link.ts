@@ -1,0 +1,14 @@
+import { isWidgetLink, pressInLink } from '@/lib/glance/widget-link';
+import { phone } from '@/lib/this-phone';
+import { save, selectDogs } from './home-actions';
+
+/** Where a link that opened the app leads. The widget's logs as Home's own button does, with its toast and Undo. */
+export function openLink({ path }: { path: string }): string {
+  if (!isWidgetLink(path)) return path;
+  const press = pressInLink(phone.log, path);
+  if (press) {
+    save(press);
+    selectDogs(press.dogIds);
+  }
+  return '/';
+}

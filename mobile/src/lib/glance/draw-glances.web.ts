@@ -1,0 +1,2 @@
+/** A browser has no widget and no status notification. */
+export async function drawGlances(): Promise<void> {}
