@@ -116,7 +116,7 @@ test('leaving and deleting both ask first, and a phone that has the entry open i
 test('a refused entry is pending, then failed with its reason, and Retry sends it', async ({ world }) => {
   const { sam, saved, family } = await openEntry(world);
   const { id } = await saved();
-  const { serverId, epoch } = await world.server.call(family.tokens[0], 'GET', '/sync');
+  const { serverId, epoch, position } = await world.server.call(family.tokens[0], 'GET', '/sync');
   const answerUploads = (reply) => {
     world.server.intercept = ({ url }) => url.endsWith('/entries/batch') && reply();
   };
@@ -126,7 +126,10 @@ test('a refused entry is pending, then failed with its reason, and Retry sends i
   await expect(rows(sam)).toContainText('Pending');
 
   const results = [{ id, status: 'refused', error: { code: 'invalid', message: 'No room' } }];
-  answerUploads(() => ({ status: 200, body: { serverId, epoch, serverTime: new Date(world.server.now()), results } }));
+  answerUploads(() => ({
+    status: 200,
+    body: { serverId, epoch, position, serverTime: new Date(world.server.now()), results },
+  }));
   await expect(async () => {
     await world.advance(2);
     await expect(rows(sam)).toContainText('Failed to sync', { timeout: 500 });

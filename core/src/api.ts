@@ -6,15 +6,33 @@ import type { Records } from './kinds';
 import { MAX_BATCH_ENTRIES } from './limits';
 import { id, instant, replySchema, uploadSchema } from './record-schemas';
 import type { Dog, Entry, Spot } from './records';
+import { MAX_MOVED_MEMBERS } from './rollback';
 
 export { id, instant };
 
 /** A later time has no four-digit year in UTC, so no phone could parse the sync that brought it. */
 const LAST_INSTANT = Date.parse('9999-12-31T23:59:59.999Z');
 
-export const createFamilyBody = z.object({ displayName: displayNameField });
+const movedMember = z.object({
+  id,
+  displayName: displayNameField,
+  joinedAt: instant,
+  deviceHash: z.base64url().max(64).nullable().default(null),
+});
+export type MovedMember = z.output<typeof movedMember>;
+
+export const createFamilyBody = z.object({
+  displayName: displayNameField,
+  /** For a family whose log comes from a server that is gone. */
+  movedMembers: z
+    .array(movedMember)
+    .max(MAX_MOVED_MEMBERS, `At most ${MAX_MOVED_MEMBERS} members can move with a family`)
+    .refine((members) => new Set(members.map((member) => member.id)).size === members.length, 'List each member once')
+    .optional(),
+});
 export const joinFamilyBody = z.object({ code: codeField, displayName: displayNameField });
-export const renameMemberBody = createFamilyBody;
+export const renameMemberBody = z.object({ displayName: displayNameField });
+export const receiptBody = z.object({ receipt: z.string().default('') });
 
 /** What a `PUT` says of a record. Its address has the ids. */
 export type Body<Item> = Omit<Item, 'id' | 'familyId' | 'createdAt' | 'deletedAt'>;
@@ -27,8 +45,8 @@ export const dogBody = uploadSchema<Body<Dog> & { createdAt?: number }>('dog', {
 
 export const spotBody = uploadSchema<Body<Spot>>('spot', { id: null });
 
-/** Who first logged an entry that a phone puts back after a backup was restored. */
-const firstLoggedBy = z.object({ id, displayName: displayNameField }).optional();
+/** Who first logged an entry that a phone puts back. `proof` is the `authorProof` that the entry came with. */
+const firstLoggedBy = z.object({ id, displayName: displayNameField, proof: z.string().max(64).optional() }).optional();
 
 export type EntryUpload = Omit<Entry, 'loggedBy'> & { firstLoggedBy?: z.output<typeof firstLoggedBy> };
 
@@ -55,22 +73,25 @@ export const memberReply = z.object({
   displayName: z.string(),
   joinedAt: instant,
   removed: z.boolean(),
+  removedBy: z.string().nullable(),
+  deviceHash: z.string().nullable(),
 });
 
 export const dogReply = replySchema<Dog>('dog');
 export const spotReply = replySchema<Spot>('spot');
-export const entryReply = replySchema<Records['entry']>('entry');
+export const entryReply = replySchema<Records['entry'] & { authorProof?: string }>('entry');
 
-/** `serverId` names a database for life. `epoch` changes each time that database is restored from a backup. */
-const serverStamp = { serverId: z.string(), epoch: z.string(), serverTime: instant };
+/** `serverId` names a database for life. `epoch` changes each time that database is found to have gone back in time. */
+const serverStamp = { serverId: z.string(), epoch: z.string(), position: z.string(), serverTime: instant };
 
 export const membershipReply = z.object({ family: familyReply, member: memberReply, ...serverStamp });
 export const codeReply = z.object({ code: z.string() });
+export const receiptReply = z.object({ position: z.string() });
 
 export const errorReply = z.object({
   code: z.string(),
   message: z.string(),
-  /** On a 401 only. */
+  /** On a 401, and with `rolled_back`. */
   serverId: z.string().optional(),
   epoch: z.string().optional(),
 });
@@ -96,6 +117,8 @@ export const syncReply = z.object({
   /** The caller, so that a token that outlived a reinstall can resume. */
   memberId: z.string(),
   family: familyReply,
+  /** Comes whenever the members or the code may have changed. */
+  receipt: z.string().optional(),
   members: z.array(memberReply),
   dogs: z.array(dogReply),
   spots: z.array(spotReply),

@@ -46,7 +46,12 @@ export interface Member {
   familyId: string;
   displayName: string;
   joinedAt: number;
+  /** Also true while a member whom the server lost has yet to enter the code again. */
   removed: boolean;
+  /** Who ended the membership for good: the creator, or the member. */
+  removedBy?: string | null;
+  /** Lets a new server recognise the member's phone. It gives no access. */
+  deviceHash?: string | null;
 }
 
 /** The reminder settings that a member saved on a dog for the whole family. Times of day are `HH:MM`. */

@@ -23,6 +23,7 @@ import { familyRoutes, newcomerRoutes } from './resources/families';
 import { memberRoutes } from './resources/members';
 import { spotRoutes } from './resources/spots';
 import { syncRoutes } from './resources/sync';
+import { rollbackRoutes } from './rollback/routes';
 
 export interface ServerOptions {
   /** Stays open when the server closes. */
@@ -52,6 +53,7 @@ function apiRoutes(api: FastifyInstance, context: Context, hub: Hub, housekeeper
     newcomers.addHook('onRequest', async (request) => void tokenHashOf(request));
     fairShare.guard(newcomers, (request) => networkOf(request.ip));
     newcomerRoutes(newcomers, context);
+    rollbackRoutes(newcomers, context);
   });
 
   api.register(async (members) => {
@@ -67,7 +69,7 @@ function apiRoutes(api: FastifyInstance, context: Context, hub: Hub, housekeeper
 
 export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
   const { database, now = () => Date.now(), webRoot, requestTimeout = 30 * SECOND } = options;
-  const context: Context = { database, now, identity: await loadIdentity(database, now()) };
+  const context: Context = { database, now, identity: await loadIdentity(database) };
   const hub = new Hub(context, { ...DEFAULT_TIMINGS, ...options.hubTimings });
   const onError = errorHandler(context);
 
@@ -114,7 +116,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   const stopListening = database.listen({
     onNotice: (notice) => hub.deliver(notice),
     async onGap() {
-      context.identity = await loadIdentity(database, now());
+      context.identity = await loadIdentity(database);
       await hub.catchUp();
     },
   });

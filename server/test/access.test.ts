@@ -46,10 +46,10 @@ onBothDatabases((newStorage) => {
     return { server, log, sam, lee, dogId, spotId, entry, routes, identity: { serverId, epoch } };
   }
 
-  it('has no route that these tests leave out, but /health', async () => {
+  it('has no route that these tests leave out, but /health and /families/receipt, which need no member', async () => {
     const { server, routes } = await setUp();
     const registered = server.app.printRoutes({ commonPrefix: false }).match(/\b(GET|POST|PUT|PATCH|DELETE)\b/g);
-    expect(registered).toHaveLength(routes.forMembers.length + routes.forNewcomers.length + 1);
+    expect(registered).toHaveLength(routes.forMembers.length + routes.forNewcomers.length + 2);
   });
 
   it.each([

@@ -21,7 +21,11 @@ onBothDatabases((newStorage) => {
     const fixed = { loggedBy: sam.memberId, familyId: sam.familyId, serial: 0 };
     const firstLoggedBy = { id: lee.memberId, displayName: 'Lee' };
     expect(await sam.upload({ ...entry, ...claims, firstLoggedBy })).toEqual([
-      { id: entry.id, status: 'saved', entry: { ...entry, ...fixed } },
+      {
+        id: entry.id,
+        status: 'saved',
+        entry: { ...entry, ...fixed, imported: { author: 'Lee' }, authorProof: expect.any(String) },
+      },
     ]);
     expect(await lee.upload(lee.entry(dogId), version(1, { ...claims, note: 'second' }))).toMatchObject([
       { entry: { loggedBy: lee.memberId, serial: 1 } },

@@ -85,7 +85,7 @@ onBothDatabases((newStorage) => {
     const { storage, server, withoutThem, sam, leave } = await setUp();
     await interrupt(server, leave);
     expect(await server.dump()).toContain('private');
-    expect((await sam.call('GET', '/sync')).body.code).toBe('unknown_member');
+    expect((await sam.call('GET', '/sync')).body.code).toBe('removed');
     for (const code of [sam.code, sam.familyId, `?code=${sam.familyId}`]) {
       await expect(new Phone(server).join(code)).rejects.toThrow('code_not_found');
     }

@@ -23,7 +23,7 @@ onBothDatabases((newStorage) => {
     const sam = await new Phone(server).create();
     const spaced = `${sam.code.slice(0, 3)} - ${sam.code.slice(3)}`.toLowerCase();
     await new Phone(server).join(spaced, 'Lee');
-    await new Phone(server).join(inviteLink(sam.code), '👩‍👧 さくら');
+    await new Phone(server).join(inviteLink('https://potty.example.com', sam.code), '👩‍👧 さくら');
     expect((await sam.sync()).members.map((member) => member.displayName)).toEqual(['Sam', 'Lee', '👩‍👧 さくら']);
   });
 
@@ -111,6 +111,6 @@ onBothDatabases((newStorage) => {
     await sam.ok('DELETE', sam.path(`dogs/${second}`));
     await Promise.all([sam, lee].map((phone) => phone.ok('DELETE', `/members/${phone.memberId}`)));
     expect(await server.dump()).toBe(before);
-    expect(await sam.call('GET', '/sync')).toMatchObject({ status: 401, body: { code: 'unknown_member' } });
+    expect(await sam.call('GET', '/sync')).toMatchObject({ status: 401, body: { code: 'removed' } });
   });
 });

@@ -1,22 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import { Signer } from '../rollback/signer';
 import type { Database } from './database';
 
 export interface Identity {
   serverId: string;
   epoch: string;
-  restoredAt: number | null;
+  signer: Signer;
 }
 
 /** Reads who this server is, first starting a new epoch if its data came from a backup. */
-export async function loadIdentity(database: Database, now: number): Promise<Identity> {
+export async function loadIdentity(database: Database): Promise<Identity> {
   const placement = await database.placement();
   await database.queries
     .updateTable('server')
-    .set({ epoch: randomUUID(), restoredAt: now, placement })
+    .set({ epoch: randomUUID(), placement })
     .where('placement', '!=', placement)
     .execute();
-  return database.queries
-    .selectFrom('server')
-    .select(['id as serverId', 'epoch', 'restoredAt'])
-    .executeTakeFirstOrThrow();
+  const { id, epoch, secret } = await database.queries.selectFrom('server').selectAll().executeTakeFirstOrThrow();
+  return { serverId: id, epoch, signer: new Signer(secret) };
 }

@@ -18,7 +18,8 @@ interface Stamped {
 export interface ServerRow {
   id: string;
   epoch: string;
-  restoredAt: number | null;
+  /** Signs what phones may later be asked to put back. */
+  secret: string;
   /** Where the data lived when the epoch was chosen. Finding it anywhere else means that it was restored. */
   placement: string;
   /** When an upgraded server began to note `lastHeardAt`. */
@@ -32,18 +33,32 @@ export interface FamilyRow extends Family {
   nextSerial: number;
   /** Whether rows of a deleted dog, or of the whole family, are still to be erased. */
   erasing: Flag;
+  /** Names the last commit. Those before it are in `marks`. */
+  mark: string;
+  /** Joins the server's epoch once a phone has shown that the family went back in time, which was at `restoredAt`. */
+  epoch: string;
+  restoredAt: number | null;
+  /** The stamp at which `createdBy` got the role. */
+  creatorSince: number;
+  /** The member who brought the family's log from another server. */
+  movedBy: string | null;
 }
 
-export interface MemberRow extends Omit<Member, 'removed'>, Stamped {
+export interface MemberRow extends Omit<Member, 'removed' | 'deviceHash'>, Stamped {
   removed: Flag;
-  /** Null for a former member known only as the author of entries that were put back. */
+  removedBy: string | null;
+  /** Null for a member known only from what phones put back. */
   tokenHash: string | null;
+  /** The `deviceHash` of the phone that becomes this member again by entering the code. */
+  awaitedDevice: string | null;
+  /** The stamp at which `displayName` was chosen. */
+  namedAt: number;
   /** Lets a join be repeated after the family's code has changed. */
   joinedWithCode: string | null;
   /** The stamp of the join, which orders members even when the clock does not. */
   seniority: number;
   /** The hash of the secret in the member's recovery link, while they have one. */
-  recoveryHash?: string | null;
+  recoveryHash: string | null;
   /** Changes without a stamp, so sync does not carry it. */
   lastHeardAt?: number | null;
 }
@@ -75,8 +90,8 @@ export interface Tables {
   entries: EntryRow;
   droppedEntries: DroppedEntryRow;
   attempts: AttemptsRow;
-  /** Tokens that no member holds any more. Their phones are told that they are out. */
-  retiredTokens: { hash: string };
+  marks: { familyId: string; id: string };
+  retiredSecrets: { familyId: string; id: string; retiredAt: number };
   hubTickets: { hash: string; tokenHash: string; expiresAt: number };
   /** Empty outside the transaction of a health check. */
   writeProbes: { filler: string };

@@ -4,6 +4,8 @@ import { LAST_HEARD_STEP } from '@potty/core/succession';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { FamilyRow, Flag, MemberRow, Queries } from '../database/tables';
+import { isRetired } from '../resources/retired-secrets';
+import { positionOf, requireInHistory, requireNothingLost, type Position } from '../rollback/positions';
 import { ApiError, forbidden } from './errors';
 
 export interface Caller {
@@ -11,6 +13,7 @@ export interface Caller {
   memberId: string;
   /** The token that the request came with. A recovery can put it out while the request is under way. */
   tokenHash?: string;
+  position?: Position;
 }
 
 declare module 'fastify' {
@@ -41,18 +44,20 @@ export function tokenHashOf(request: FastifyRequest): string {
   return hashOf(token.data);
 }
 
-export function requireActive<Member extends { removed: Flag }>(member: Member | undefined): Member {
+function requireActive<Member extends { removed: Flag }>(member: Member | undefined): Member {
   if (!member) throw new ApiError(401, 'unknown_member', 'This device is not a member of a family on this server');
   if (member.removed) throw removed();
   return member;
 }
 
-/** The member who holds a token, removed or not. */
-export function holderOf(queries: Queries, tokenHash: string): Promise<MemberRow | undefined> {
-  return queries.selectFrom('members').selectAll().where('tokenHash', '=', tokenHash).executeTakeFirst();
+/** The member who holds a token. Throws if it has been put out. */
+export async function holderOf(queries: Queries, tokenHash: string): Promise<MemberRow | undefined> {
+  const member = await queries.selectFrom('members').selectAll().where('tokenHash', '=', tokenHash).executeTakeFirst();
+  if (member ? member.removed : await isRetired(queries, tokenHash)) throw removed();
+  return member;
 }
 
-/** Reads the caller's family, checking in the same statement that they have not been removed meanwhile. */
+/** Reads the caller's family, checking in the same transaction that neither they nor what they saw are gone. */
 export async function familyOf(trx: Queries, caller: Caller): Promise<FamilyRow> {
   const row = await trx
     .selectFrom('members')
@@ -62,6 +67,7 @@ export async function familyOf(trx: Queries, caller: Caller): Promise<FamilyRow>
     .where('members.familyId', '=', caller.familyId)
     .where('members.id', '=', caller.memberId)
     .executeTakeFirst();
+  if (row) await requireInHistory(trx, row, caller.position);
   const { removed: _, tokenHash, ...family } = requireActive(row);
   if (caller.tokenHash && caller.tokenHash !== tokenHash) throw removed();
   return family;
@@ -79,15 +85,25 @@ async function noteCall({ database, now }: Context, { familyId, id, lastHeardAt 
   );
 }
 
+async function findCaller(queries: Queries, tokenHash: string, position?: Position): Promise<MemberRow> {
+  try {
+    return requireActive(await holderOf(queries, tokenHash));
+  } catch (error) {
+    if (error instanceof ApiError) await requireNothingLost(queries, position);
+    throw error;
+  }
+}
+
 /** Runs before the body is read, so that strangers cost next to nothing. */
 export function authenticate(context: Context) {
   return async (request: FastifyRequest): Promise<void> => {
     const tokenHash = await (request.routeOptions.config.findTokenHash ?? tokenHashOf)(request);
-    const member = requireActive(await holderOf(context.database.queries, tokenHash));
+    const position = positionOf(context.identity, request);
+    const member = await findCaller(context.database.queries, tokenHash, position);
     const { familyId, id: memberId } = member;
     const named = (request.params as { familyId?: string }).familyId;
     if (named !== undefined && named.toLowerCase() !== familyId) throw forbidden('That is not your family');
-    request.caller = { familyId, memberId, tokenHash };
+    request.caller = { familyId, memberId, tokenHash, position };
     // A full disk must not stop a family from reading its log.
     await noteCall(context, member).catch(() => undefined);
   };

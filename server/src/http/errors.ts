@@ -71,11 +71,11 @@ export function errorHandler(context: Context) {
       request.log.error({ route: `${request.method} ${request.routeOptions.url}`, stack: error.stack }, message);
     }
     const body: ErrorReply = { code, message };
-    if (status === 401) {
+    if (status === 401 || code === 'rolled_back') {
       body.serverId = context.identity.serverId;
       body.epoch = context.identity.epoch;
-      reply.header('www-authenticate', 'Bearer');
     }
+    if (status === 401) reply.header('www-authenticate', 'Bearer');
     if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
     reply.code(status).send(body);
   };

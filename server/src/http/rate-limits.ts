@@ -20,6 +20,7 @@ export const WRONG_CODES: Limit = {
   ],
 };
 export const NEW_FAMILIES: Limit = { what: 'new families', allowed: [{ times: 60, within: MINUTE }] };
+export const RECEIPTS: Limit = { what: 'receipts', allowed: [{ times: 120, within: MINUTE }] };
 
 /** One IPv6 customer can hold a whole /48, so that counts as one address. Some proxies append a port. */
 export function networkOf(forwarded: string): string {

@@ -20,7 +20,7 @@ export function entryRoutes(app: FastifyInstance, context: Context): void {
       const checked = entries.map((entry) => entryUpload.safeParse(entry));
 
       return changeFamily(context, caller, async (change) => {
-        const batch = new EntryBatch(change, caller.memberId, context.identity.restoredAt);
+        const batch = new EntryBatch(change, caller.memberId, context.identity.signer);
         await batch.load(checked.flatMap(({ data }) => data ?? []));
         const results: EntryResult[] = [];
         for (const [index, { data, error }] of checked.entries()) {
@@ -29,7 +29,7 @@ export function entryRoutes(app: FastifyInstance, context: Context): void {
             results.push(refused(named.safeParse(entries[index]).data?.id ?? null, 'invalid', describeProblem(error)));
         }
         await batch.save();
-        return { results, ...serverStamp(context) };
+        return { results, ...serverStamp(context, change.family) };
       });
     },
   );

@@ -6,12 +6,13 @@ import { NOT_SURE_WHO } from '@potty/core/records';
 import type * as z from 'zod';
 import { fromRow, toRow, type RowOf } from '../database/record-rows';
 import { flag, type DroppedEntryRow, type EntryRow } from '../database/tables';
-import { showRecord } from '../http/replies';
+import { showEntry } from '../http/replies';
+import { Authors } from '../rollback/authors';
+import type { Signer } from '../rollback/signer';
 import { storeEntries } from './entry-rows';
 import { dropLeftovers } from './erasing';
 import type { FamilyChange } from './family-change';
-import { addMember } from './members';
-import { findRow, findRows } from './rows';
+import { findRows } from './rows';
 import { withBelievableTimes } from './versions';
 
 export type EntryResult = z.input<typeof batchReply>['results'][number];
@@ -31,13 +32,15 @@ export class EntryBatch {
   private stored = new Map<string, EntryRow>();
   private dropped = new Map<string, DroppedEntryRow>();
   private readonly changed = new Map<string, EntryRow>();
-  private readonly knownAuthors = new Set<string>();
+  private readonly authors: Authors;
 
   constructor(
     private readonly change: FamilyChange,
-    private readonly callerId: string,
-    private readonly restoredAt: number | null,
-  ) {}
+    callerId: string,
+    private readonly signer: Signer,
+  ) {
+    this.authors = new Authors(change, signer, callerId);
+  }
 
   async load(uploads: EntryUpload[]): Promise<void> {
     const ids = uploads.map((upload) => upload.id);
@@ -98,7 +101,7 @@ export class EntryBatch {
     const entry = {
       ...sent,
       familyId: this.change.family.id,
-      loggedBy: dropped?.loggedBy ?? (await this.authorOf(sent)),
+      ...(dropped ? { loggedBy: dropped.loggedBy } : await this.authors.of(sent)),
       serial: dropped?.serial ?? this.change.takeSerial(),
     };
     return this.result('saved', this.keep(entry, dropped !== undefined));
@@ -112,22 +115,10 @@ export class EntryBatch {
   }
 
   private result(status: EntryResult['status'], row: RowOf<'entry'>): EntryResult {
-    return { id: row.id, status, entry: showRecord('entry', row) };
+    return { id: row.id, status, entry: showEntry(this.signer, row) };
   }
 
   private hasLostItsDog({ dogId }: { dogId: string }): boolean {
     return this.dogs.get(dogId)?.deletedAt !== null;
-  }
-
-  /** The caller, unless the entry is someone else's that a restore lost and the caller's phone is putting back. */
-  private async authorOf({ firstLoggedBy, occurredAt, updatedAt }: EntryUpload): Promise<string> {
-    // A phone may edit such an entry before it hears of the restore.
-    const isPutBack = this.restoredAt !== null && Math.min(occurredAt, updatedAt) <= this.restoredAt + MAX_CLOCK_LEAD;
-    if (!firstLoggedBy || !isPutBack) return this.callerId;
-    if (!this.knownAuthors.has(firstLoggedBy.id) && !(await findRow(this.change, 'members', firstLoggedBy.id))) {
-      await addMember(this.change, { ...firstLoggedBy, tokenHash: null, joinedWithCode: null });
-    }
-    this.knownAuthors.add(firstLoggedBy.id);
-    return firstLoggedBy.id;
   }
 }

@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { flag, type Tables } from '../database/tables';
 import { storeEntries } from './entry-rows';
 import { FamilyChange, lockFamily } from './family-change';
+import { retireAllTokens } from './retired-secrets';
 
 export const ROWS_PER_STEP = 250;
 
@@ -56,6 +57,7 @@ async function deleteSome({ trx, family }: FamilyChange): Promise<number> {
   for (const [table, order] of [
     ['entries', 'changedAt'],
     ['droppedEntries', 'id'],
+    ['marks', 'id'],
   ] as const) {
     const some = trx
       .selectFrom(table)
@@ -90,6 +92,7 @@ export async function endFamily(change: FamilyChange): Promise<void> {
   // Codes must be unique, and nothing that can be typed as one equals an id.
   family.code = family.id;
   await trx.updateTable('families').set({ code: family.code }).where('id', '=', family.id).execute();
+  await retireAllTokens(change);
   await trx.deleteFrom('members').where('familyId', '=', family.id).execute();
   await takeErasingStep(change);
 }

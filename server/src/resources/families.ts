@@ -1,17 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { createFamilyBody, joinFamilyBody, type membershipReply } from '@potty/core/api';
+import { createFamilyBody, joinFamilyBody, type membershipReply, type MovedMember } from '@potty/core/api';
 import type { FastifyInstance } from 'fastify';
 import type * as z from 'zod';
 import type { Context } from '../context';
 import type { FamilyRow, MemberRow, Queries } from '../database/tables';
-import { familyOf, requireActive, tokenHashOf } from '../http/auth';
+import { familyOf, holderOf, tokenHashOf } from '../http/auth';
 import { ApiError, parse } from '../http/errors';
 import { NEW_FAMILIES, writeWithinLimit, WRONG_CODES } from '../http/rate-limits';
 import { serverStamp, showFamily, showMember } from '../http/replies';
 import { regenerateCode, unusedCode } from './codes';
 import { changeFamily, FamilyChange, lockFamily } from './family-change';
-import { addMember } from './members';
+import { addMember, admitMember, makeCreator } from './member-rows';
+import { findRow } from './rows';
 import { seedSpots } from './spots';
+
+/** Room for the members of a family that moves here. */
+const MAX_MOVING_BYTES = 2 ** 15;
 
 interface Membership {
   family: FamilyRow;
@@ -22,12 +26,14 @@ interface Newcomer {
   tokenHash: string;
   displayName: string;
   address: string;
+  /** The members of a family that moves here from another server, the newcomer among them. */
+  movedMembers?: MovedMember[];
 }
 
 async function findMembership(queries: Queries, tokenHash: string): Promise<Membership | undefined> {
-  const member = await queries.selectFrom('members').selectAll().where('tokenHash', '=', tokenHash).executeTakeFirst();
+  const member = await holderOf(queries, tokenHash);
   if (!member) return undefined;
-  return { member, family: await familyOf(queries, { familyId: requireActive(member).familyId, memberId: member.id }) };
+  return { member, family: await familyOf(queries, { familyId: member.familyId, memberId: member.id }) };
 }
 
 /** A request can race its own repeat. The loser breaks a unique key, and then finds what the winner made. */
@@ -41,7 +47,8 @@ async function againIfRaced<T>(attempt: () => Promise<T>): Promise<T> {
   }
 }
 
-async function createFamily(context: Context, { tokenHash, displayName, address }: Newcomer): Promise<Membership> {
+async function createFamily(context: Context, newcomer: Newcomer): Promise<Membership> {
+  const { tokenHash, displayName, address, movedMembers } = newcomer;
   const existing = await findMembership(context.database.queries, tokenHash);
   if (existing) return existing;
 
@@ -51,7 +58,12 @@ async function createFamily(context: Context, { tokenHash, displayName, address 
       id: randomUUID(),
       code: await unusedCode(trx),
       createdAt: context.now(),
-      createdBy: randomUUID(),
+      createdBy: '',
+      creatorSince: 0,
+      movedBy: null,
+      mark: '',
+      epoch: '',
+      restoredAt: null,
       lastChangeAt: 0,
       rosterChangedAt: 0,
       nextSerial: 0,
@@ -59,10 +71,16 @@ async function createFamily(context: Context, { tokenHash, displayName, address 
     };
     await trx.insertInto('families').values(family).execute();
     const change = new FamilyChange(trx, family, family.createdAt);
-    const member = await addMember(change, { id: family.createdBy, displayName, tokenHash, joinedWithCode: null });
-    await seedSpots(change);
+    for (const { deviceHash, ...moved } of movedMembers ?? []) {
+      await addMember(change, { ...moved, joinedAt: Math.min(moved.joinedAt, change.now), awaitedDevice: deviceHash });
+    }
+    const member = await admitMember(change, { displayName, tokenHash, joinedWithCode: null });
+    makeCreator(change, member.id);
+    // A log that moves here brings its own spots.
+    if (movedMembers) change.family.movedBy = member.id;
+    else await seedSpots(change);
     await change.finish(announce);
-    return { family, member };
+    return { family: change.family, member };
   });
 }
 
@@ -80,9 +98,11 @@ async function joinFamily(context: Context, newcomer: Newcomer, code: string): P
     }
     if (existing) throw new ApiError(409, 'already_member', 'Leave your family before joining another');
     const change = new FamilyChange(trx, family, context.now());
-    const member = await addMember(change, { id: randomUUID(), displayName, tokenHash, joinedWithCode: code });
+    const member = await admitMember(change, { displayName, tokenHash, joinedWithCode: code });
+    // After a rollback, everyone whom the database knew may have left.
+    if ((await findRow(change, 'members', family.createdBy))?.removedBy) makeCreator(change, member.id);
     await change.finish(announce);
-    return { family, member };
+    return { family: change.family, member };
   });
   if (!joined) throw new ApiError(404, 'code_not_found', 'Code not found');
   return joined;
@@ -91,10 +111,10 @@ async function joinFamily(context: Context, newcomer: Newcomer, code: string): P
 /** The two calls open to a token that belongs to no family yet. */
 export function newcomerRoutes(app: FastifyInstance, context: Context): void {
   function show({ family, member }: Membership): z.input<typeof membershipReply> {
-    return { family: showFamily(family), member: showMember(member), ...serverStamp(context) };
+    return { family: showFamily(family), member: showMember(member), ...serverStamp(context, family) };
   }
 
-  app.post('/families', async (request) => {
+  app.post('/families', { bodyLimit: MAX_MOVING_BYTES }, async (request) => {
     const newcomer = { tokenHash: tokenHashOf(request), address: request.ip, ...parse(createFamilyBody, request.body) };
     return show(await againIfRaced(() => createFamily(context, newcomer)));
   });

@@ -1,17 +1,21 @@
+import { randomBytes } from 'node:crypto';
 import type { Context } from '../context';
 import type { Announce } from '../database/database';
 import type { FamilyRow, Queries } from '../database/tables';
 import { familyOf, type Caller } from '../http/auth';
+
+const unguessable = (): string => randomBytes(12).toString('base64url');
 
 /**
  * One transaction on one locked family. Its stamps are handed out under that lock, so they increase in commit
  * order whichever process writes, and a cursor can never pass a change that is still to commit.
  */
 export class FamilyChange {
-  /** Changes to this row are saved by `finish`. */
+  /** Changes to this row are saved by `finish`, but for `code` and `erasing`. */
   readonly family: FamilyRow;
-  removedMemberId?: string;
-  private readonly previousChangeAt: number;
+  /** The members whose phones lose access by this change. */
+  readonly shutOutIds = new Set<string>();
+  private readonly previousMark: string;
 
   constructor(
     readonly trx: Queries,
@@ -19,19 +23,34 @@ export class FamilyChange {
     readonly now: number,
   ) {
     this.family = { ...family };
-    this.previousChangeAt = family.lastChangeAt;
+    this.previousMark = family.mark;
   }
 
-  /** The stamp for one changed entry, or for a change to the family itself. */
+  /** The stamp for one changed entry. */
   stamp(): number {
+    if (this.family.mark === this.previousMark) this.family.mark = unguessable();
     this.family.lastChangeAt = Math.max(this.now, this.family.lastChangeAt + 1);
     return this.family.lastChangeAt;
   }
 
-  /** The stamp for one changed member, dog or spot. */
+  /** The stamp for one changed member, dog or spot, or for a change to the family itself. */
   stampRoster(): number {
     this.family.rosterChangedAt = this.stamp();
     return this.family.rosterChangedAt;
+  }
+
+  /** From here on, stamps are later than one that a lost history gave out. */
+  stampAfter(lostStamp: number): void {
+    if (lostStamp <= this.family.lastChangeAt) return;
+    this.family.lastChangeAt = lostStamp;
+    this.stamp();
+  }
+
+  /** Tells all of the family's phones that the database went back in time. */
+  startEpoch(): void {
+    this.family.epoch = unguessable();
+    this.family.restoredAt = this.now;
+    this.stamp();
   }
 
   takeSerial(): number {
@@ -39,14 +58,14 @@ export class FamilyChange {
   }
 
   async finish(announce: Announce): Promise<void> {
-    const { id, createdBy, lastChangeAt, rosterChangedAt, nextSerial } = this.family;
-    if (lastChangeAt === this.previousChangeAt) return;
-    await this.trx
-      .updateTable('families')
-      .set({ createdBy, lastChangeAt, rosterChangedAt, nextSerial })
-      .where('id', '=', id)
-      .execute();
-    announce({ familyId: id, removedMemberId: this.removedMemberId });
+    const { id, code, erasing, ...columns } = this.family;
+    if (columns.mark === this.previousMark) return;
+    const saved = await this.trx.updateTable('families').set(columns).where('id', '=', id).executeTakeFirst();
+    // The family is gone if its last member just left.
+    if (saved.numUpdatedRows)
+      await this.trx.insertInto('marks').values({ familyId: id, id: this.previousMark }).execute();
+    for (const removedMemberId of this.shutOutIds) announce({ familyId: id, removedMemberId });
+    if (this.shutOutIds.size === 0) announce({ familyId: id });
   }
 }
 

@@ -8,13 +8,14 @@ import type { Context } from '../context';
 import type { EntryRow, Queries } from '../database/tables';
 import { familyOf, type Caller } from '../http/auth';
 import { parse } from '../http/errors';
-import { iso, serverStamp, showFamily, showMember, showRecord } from '../http/replies';
+import { iso, serverStamp, showEntry, showFamily, showMember, showRecord } from '../http/replies';
+import { issueReceipt } from '../rollback/receipts';
 import { isLeftover } from './erasing';
 import { BEFORE_EVERYTHING, rosterRows } from './rows';
 
 const PAGE_SIZE = 1000;
 
-type Page = Omit<z.input<typeof syncReply>, keyof ReturnType<typeof serverStamp>>;
+type Page = z.input<typeof syncReply>;
 
 /** What Home needs of a dog: its latest entry of each type, and its latest few of all. */
 async function latestEntriesOf(trx: Queries, familyId: string, dogId: string): Promise<EntryRow[]> {
@@ -37,7 +38,8 @@ async function latestEntriesOf(trx: Queries, familyId: string, dogId: string): P
   return [...new Set([...feed, ...latestByType.flatMap((latest) => latest.slice(0, 1))])];
 }
 
-async function readPage(trx: Queries, caller: Caller, since: number): Promise<Page> {
+async function readPage(context: Context, trx: Queries, caller: Caller, since: number): Promise<Page> {
+  const { signer } = context.identity;
   const family = await familyOf(trx, caller);
   const changed = trx
     .selectFrom('entries')
@@ -75,17 +77,18 @@ async function readPage(trx: Queries, caller: Caller, since: number): Promise<Pa
     total,
     memberId: caller.memberId,
     family: showFamily(family),
+    receipt: rosterChanged ? await issueReceipt(trx, signer, family) : undefined,
     members: members.map(showMember),
     dogs: dogs.map((row) => showRecord('dog', row)),
     spots: spots.map((row) => showRecord('spot', row)),
-    entries: entries.map((row) => showRecord('entry', row)),
+    entries: entries.map((row) => showEntry(signer, row)),
+    ...serverStamp(context, family),
   };
 }
 
 export function syncRoutes(app: FastifyInstance, context: Context): void {
-  app.get('/sync', async ({ query, caller }): Promise<z.input<typeof syncReply>> => {
+  app.get('/sync', async ({ query, caller }): Promise<Page> => {
     const { since = BEFORE_EVERYTHING } = parse(syncQuery, query);
-    const page = await context.database.read((trx) => readPage(trx, caller, since));
-    return { ...page, ...serverStamp(context) };
+    return context.database.read((trx) => readPage(context, trx, caller, since));
   });
 }
