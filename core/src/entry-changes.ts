@@ -17,3 +17,10 @@ export function entryChanges(before: EntryFacts, edited: EntryFacts): Partial<En
   };
   return Object.fromEntries(Object.entries(after).filter(([key, value]) => value !== before[key as keyof EntryFacts]));
 }
+
+const FACTS = ['dogId', 'type', 'outcome', 'spotId', 'note', 'occurredAt'] as const;
+
+/** Only what differs, so that another member's edit of another field survives. */
+export function changedFacts(before: EntryFacts, after: EntryFacts): Partial<EntryFacts> {
+  return Object.fromEntries(FACTS.filter((key) => after[key] !== before[key]).map((key) => [key, after[key]]));
+}

@@ -69,8 +69,15 @@ export function rowOfOne<Logged extends Entry>(entry: Logged): EntryRow<Logged> 
 }
 
 /** Shared by the entries that one tap wrote for one instant. */
-export function tapKey({ id, tapId, occurredAt, loggedBy }: Entry): string {
-  return tapId ? `${tapId} ${occurredAt} ${loggedBy}` : id;
+export function tapKey({ id, tapId, occurredAt }: Entry): string {
+  return tapId ? `${tapId} ${occurredAt}` : id;
+}
+
+/** The entries of each of the last `count` taps, whatever the order of `entries`. */
+export function latestTaps<Logged extends Entry>(entries: readonly Logged[], count: number): Logged[][] {
+  return groupBy(entries, tapKey)
+    .sort(([a], [b]) => b!.occurredAt - a!.occurredAt || compareText(tapKey(a!), tapKey(b!)))
+    .slice(0, count);
 }
 
 /** Newest first, whatever the order of `entries`. */

@@ -1,6 +1,16 @@
 /** What one tap on Home writes. */
-import { isResting, latestOf, openSession, SESSIONS, type DogState, type SessionKind } from './dog-state';
-import { entryLabel } from './labels';
+import {
+  isResting,
+  lastTurn,
+  openSession,
+  provesOver,
+  SESSION_KINDS,
+  sessionOf,
+  SESSIONS,
+  type DogState,
+  type SessionKind,
+} from './dog-state';
+import { eventLabel } from './entry-rows';
 import { MAX_CLOCK_LEAD } from './limits';
 import type { Entry, EntryFacts, EntryType, Outcome } from './records';
 import { MINUTE } from './time';
@@ -8,25 +18,23 @@ import { MINUTE } from './time';
 interface ButtonRule {
   writes: readonly EntryType[];
   outcome?: Outcome;
-  /** The sessions that this tap proves are over. Left open, they would silence reminders for good. */
-  alsoEnds?: readonly SessionKind[];
 }
 
 const BUTTON_RULES = {
-  pee_outside: { writes: ['pee'], outcome: 'outside', alsoEnds: ['nap', 'crate'] },
-  poop_outside: { writes: ['poop'], outcome: 'outside', alsoEnds: ['nap', 'crate'] },
-  both_outside: { writes: ['pee', 'poop'], outcome: 'outside', alsoEnds: ['nap', 'crate'] },
+  pee_outside: { writes: ['pee'], outcome: 'outside' },
+  poop_outside: { writes: ['poop'], outcome: 'outside' },
+  both_outside: { writes: ['pee', 'poop'], outcome: 'outside' },
   pee_accident: { writes: ['pee'], outcome: 'accident' },
   poop_accident: { writes: ['poop'], outcome: 'accident' },
-  no_luck: { writes: ['no_luck'], alsoEnds: ['nap', 'crate'] },
+  no_luck: { writes: ['no_luck'] },
   meal: { writes: ['meal'] },
   water: { writes: ['water'] },
-  walk: { writes: ['walk'], alsoEnds: ['nap', 'crate'] },
+  walk: { writes: ['walk'] },
   nap_start: { writes: ['nap_start'] },
   nap_end: { writes: ['nap_end'] },
   crate_in: { writes: ['crate_in'] },
-  crate_out: { writes: ['crate_out'], alsoEnds: ['nap'] },
-  wake: { writes: ['wake'], alsoEnds: ['nap'] },
+  crate_out: { writes: ['crate_out'] },
+  wake: { writes: ['wake'] },
 } as const satisfies Record<string, ButtonRule>;
 
 export type TapAction = keyof typeof BUTTON_RULES;
@@ -41,6 +49,8 @@ export interface TapDog {
 export interface Tap {
   action: TapAction;
   at: number;
+  /** For a nap or crate time that is already over. */
+  until?: number;
   /** For an accident. */
   spotId?: string;
 }
@@ -54,13 +64,13 @@ function ruleFor(action: TapAction): ButtonRule {
   return BUTTON_RULES[action];
 }
 
-function sessionOf(type: string): SessionKind | undefined {
-  return (['nap', 'crate'] as const).find((kind) => SESSIONS[kind].start === type || SESSIONS[kind].end === type);
+function eventsOf(action: TapAction): Pick<EntryFacts, 'type' | 'outcome'>[] {
+  const { writes, outcome = 'none' } = ruleFor(action);
+  return writes.map((type) => ({ type, outcome }));
 }
 
 export function tapLabel(action: TapAction): string {
-  const { writes, outcome = 'none' } = ruleFor(action);
-  return writes.length === 1 && writes[0] ? entryLabel({ type: writes[0], outcome }) : 'Both outside';
+  return eventLabel(eventsOf(action));
 }
 
 export function isAccident(action: TapAction): boolean {
@@ -91,28 +101,42 @@ export function dogsForTap<Candidate extends TapDog>(action: TapAction, dogs: re
   return meant.length > 0 ? meant : [...dogs];
 }
 
-/** A tapped start or end takes effect: it is stamped after the session's last turn, whatever time was asked for. */
-function timeOfTap({ action, at }: Tap, state: DogState): number {
-  const kind = sessionOf(action);
-  const lastTurn = kind && latestOf(state[SESSIONS[kind].start], state[SESSIONS[kind].end]);
-  return lastTurn && lastTurn.type !== action ? Math.max(at, lastTurn.occurredAt + 1) : at;
+/** A tap made now takes effect: it is stamped after any turn of a session that a faster clock has put ahead of it. */
+export function instantOfTap(action: TapAction, dogs: readonly TapDog[], now: number): number {
+  const times = dogs.flatMap(({ state }) =>
+    SESSION_KINDS.map((kind) => {
+      if (action === SESSIONS[kind].start) return lastTurn(state, kind)?.occurredAt ?? now;
+      const start = eventsOf(action).some((event) => provesOver(event, kind)) && openSession(state, kind);
+      const follows = start && (action === SESSIONS[kind].end || start.occurredAt <= now + MAX_CLOCK_LEAD);
+      return follows ? start.occurredAt + 1 : now;
+    }),
+  );
+  return Math.max(now, ...times);
 }
 
-export function planTap(tap: Tap, { id: dogId, state }: TapDog, now: number): PlannedEntry[] {
-  const { writes, outcome = 'none', alsoEnds = [] } = ruleFor(tap.action);
-  const asked = timeOfTap(tap, state);
-  const allowance = tap.at >= now ? MAX_CLOCK_LEAD : 0;
-  const ending = alsoEnds.flatMap((kind) => {
-    const start = openSession(state, kind);
-    // A start just ahead of a tap made now came from a faster clock. A backdated tap proves nothing about a later one.
-    return start && start.occurredAt <= asked + allowance ? [{ type: SESSIONS[kind].end, start }] : [];
+/** The ends to write beside one dog's `events`. Its `state` is that at `occurredAt`, without them. */
+export function impliedEnds(
+  events: readonly Pick<EntryFacts, 'type' | 'outcome'>[],
+  { id: dogId, state }: TapDog,
+  occurredAt: number,
+): EntryFacts[] {
+  return SESSION_KINDS.flatMap((kind) => {
+    const type = SESSIONS[kind].end;
+    const wasOpen = (openSession(state, kind)?.occurredAt ?? Infinity) < occurredAt;
+    const implied = events.some((event) => provesOver(event, kind)) && !events.some((event) => event.type === type);
+    return wasOpen && implied ? [{ dogId, type, outcome: 'none', spotId: null, note: null, occurredAt }] : [];
   });
-  const occurredAt = Math.max(asked, ...ending.map(({ start }) => start.occurredAt + 1));
-  const shared = { dogId, note: null, occurredAt };
-  const spotId = outcome === 'accident' ? (tap.spotId ?? null) : null;
+}
+
+/** The dog's `state` is that at the time of the tap. */
+export function planTap({ action, at, until, spotId }: Tap, dog: TapDog): PlannedEntry[] {
+  const events = eventsOf(action);
+  const shared = { dogId: dog.id, note: null, occurredAt: at, spotId: (isAccident(action) && spotId) || null };
+  const kind = sessionOf(action);
   return [
-    ...ending.map(({ type }): PlannedEntry => ({ ...shared, type, outcome: 'none', spotId: null, implied: true })),
-    ...writes.map((type) => ({ ...shared, type, outcome, spotId, implied: false })),
+    ...impliedEnds(events, dog, at).map((end) => ({ ...end, implied: true })),
+    ...events.map((event) => ({ ...shared, ...event, implied: false })),
+    ...(kind && until !== undefined ? planTap({ action: SESSIONS[kind].end, at: until }, { ...dog, state: {} }) : []),
   ];
 }
 

@@ -2,6 +2,7 @@ import type { Transport } from './api/transport';
 import type { Identity } from './identity/identity';
 import { Edits } from './log/edits';
 import { Log, type Clock } from './log/log';
+import { Rows } from './log/rows';
 import { Taps } from './log/taps';
 import type { Storage } from './storage/storage';
 import { Account } from './sync/account';
@@ -19,6 +20,7 @@ export interface PhoneParts {
 export interface Phone {
   log: Log;
   taps: Taps;
+  rows: Rows;
   edits: Edits;
   sync: Sync;
   account: Account;
@@ -35,5 +37,14 @@ export function createPhone({ storage, identity, transport, clock, newId }: Phon
   const log = new Log(storage, identity, clock);
   const sync = new Sync(log, clock, openApi);
   const account = new Account({ log, sync, identity, clock, openApi, newId });
-  return { log, taps: new Taps(log, newId), edits: new Edits(log, newId), sync, account, identity, openApi };
+  return {
+    log,
+    taps: new Taps(log, newId),
+    rows: new Rows(log, newId),
+    edits: new Edits(log, newId),
+    sync,
+    account,
+    identity,
+    openApi,
+  };
 }

@@ -10,6 +10,10 @@ async function chooseEntry(phone, number) {
   return number < 45 ? choose(entries.slice(0, 4), number) : entries.at(-1 - (number % 2));
 }
 
+function unlessRefused(error) {
+  if (!/at that time|later|has been deleted/.test(error.message)) throw error;
+}
+
 async function takeBack(phone, ledger, work) {
   const receipt = phone.receipt;
   if (!receipt) return;
@@ -32,9 +36,16 @@ export const actions = {
   async replay(phone, { dog, minutesAgo }, ledger) {
     if (phone.state.dogs.length === 0) return;
     const changes = { dogIds: [choose(phone.state.dogs, dog).id], at: phone.log.now() - minutesAgo * MINUTE };
-    await takeBack(phone, ledger, async (receipt) => {
-      phone.receipt = await ledger.tapping(phone, () => phone.taps.replay(receipt, changes));
-    });
+    const { receipt } = phone;
+    phone.receipt = null;
+    const moved = receipt && (await phone.taps.replay(receipt, changes).catch(unlessRefused));
+    if (!moved) return;
+    for (const entry of moved.entries) {
+      if (ledger.entries.has(entry.id)) await ledger.editing(phone, entry.id, { dogId: entry.dogId }, () => {});
+      else ledger.add(phone.name, entry);
+    }
+    for (const { id } of receipt.entries) if (!(await phone.log.find(id))) await ledger.deleting(phone, [id], () => {});
+    phone.receipt = moved;
   },
 
   async edit(phone, { entry: number, dog, change }, ledger) {

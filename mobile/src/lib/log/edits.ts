@@ -51,6 +51,13 @@ export function spotNamed(storedLog: StoredLog, name: string, newId: () => strin
   return record;
 }
 
+export function deleteSpotsNamed(storedLog: StoredLog, name: string, now: number): void {
+  for (const spot of storedLog.spots()) {
+    if (spot.deletedAt !== null || spotKey(spot.name) !== spotKey(name)) continue;
+    storedLog.outbox.add({ kind: 'spot', record: { ...spot, updatedAt: nextUpdatedAt(spot, now), deletedAt: now } });
+  }
+}
+
 export function liveDog(storedLog: StoredLog, id: string): Dog {
   const dog = storedLog.dogs().find((candidate) => candidate.id === id);
   if (dog?.deletedAt !== null) throw new Error(`${dog?.name ?? 'This dog'} has been deleted.`);
@@ -112,15 +119,15 @@ export class Edits {
 
   /** Removes every spot of that name from the picker. Old entries keep the name. */
   deleteSpot(name: string): Promise<void> {
-    return this.log.change((storedLog) => {
-      const now = this.log.now();
-      for (const spot of storedLog.spots()) {
-        if (spot.deletedAt !== null || spotKey(spot.name) !== spotKey(name)) continue;
-        storedLog.outbox.add({
-          kind: 'spot',
-          record: { ...spot, updatedAt: nextUpdatedAt(spot, now), deletedAt: now },
-        });
-      }
+    return this.log.change((storedLog) => deleteSpotsNamed(storedLog, name, this.log.now()));
+  }
+
+  /** Puts a removed spot back in its old place. A deletion is final, so it gets a new id. */
+  restoreSpot(spot: Spot): Promise<void> {
+    return this.log.change(({ outbox }) => {
+      const { familyId, name, sortOrder } = spot;
+      const record = { id: this.newId(), familyId, name, sortOrder, updatedAt: this.log.now(), deletedAt: null };
+      outbox.add({ kind: 'spot', record });
     });
   }
 

@@ -1,20 +1,29 @@
-/** What Home and a tap need from the log: each dog's latest entry of every type, and its last few entries. */
-import { latestOf } from '@potty/core/dog-state';
+/** What Home and a tap need from the log: each dog's latest entry of every type, and its last few taps. */
+import { addToState, type DogState, type StateKey } from '@potty/core/dog-state';
+import { latestTaps } from '@potty/core/entry-rows';
 import { FEED_LENGTH } from '@potty/core/limits';
 import { newestFirst } from '@potty/core/order';
-import { ENTRY_TYPES, NOT_SURE_WHO, type EntryType } from '@potty/core/records';
+import { ENTRY_TYPES, NOT_SURE_WHO } from '@potty/core/records';
 import type { StoredLog } from './stored-log';
-import type { ChunkSummary } from './chunk';
+import type { ChunkSummary, DogTally } from './chunk';
 import type { LoggedEntry, LogSnapshot } from './snapshot';
 import { scanEntries } from './scan-entries';
 
 interface DogRecent {
-  state: Partial<Record<EntryType, LoggedEntry>>;
+  state: Partial<Record<StateKey, LoggedEntry>>;
   feed: LoggedEntry[];
+  /** The feed's oldest entry, once it is full. */
+  last?: LoggedEntry;
 }
 
 function mayBeat(known: LoggedEntry | undefined, time: number): boolean {
   return !known || known.occurredAt <= time;
+}
+
+/** Every potty that has no spot was outside. */
+function wentOutside({ types, spots }: DogTally): boolean {
+  const potties = (types[ENTRY_TYPES.indexOf('pee')] ?? 0) + (types[ENTRY_TYPES.indexOf('poop')] ?? 0);
+  return potties > Object.values(spots).reduce((sum, count) => sum + count, 0);
 }
 
 class Recent {
@@ -25,11 +34,11 @@ class Recent {
   }
 
   readonly couldChange = ({ newest, dogs: tallies }: ChunkSummary): boolean => {
-    for (const [id, { state, feed }] of this.dogs) {
-      const counts = tallies[id]?.types;
-      if (!counts) continue;
-      if (mayBeat(feed[FEED_LENGTH - 1], newest)) return true;
-      if (ENTRY_TYPES.some((type, position) => counts[position] && mayBeat(state[type], newest))) return true;
+    for (const [id, { state, last }] of this.dogs) {
+      const tally = tallies[id];
+      if (!tally) continue;
+      if (mayBeat(last, newest) || (mayBeat(state.outside, newest) && wentOutside(tally))) return true;
+      if (ENTRY_TYPES.some((type, position) => tally.types[position] && mayBeat(state[type], newest))) return true;
     }
     return false;
   };
@@ -38,11 +47,11 @@ class Recent {
     const dog = this.dogs.get(entry.dogId);
     if (!dog || entry.deleted) return;
     const { state, feed } = dog;
-    if (mayBeat(state[entry.type], entry.occurredAt)) state[entry.type] = latestOf(state[entry.type], entry);
-    if (!mayBeat(feed[FEED_LENGTH - 1], entry.occurredAt)) return;
-    const place = feed.findIndex((other) => newestFirst(entry, other) < 0);
-    feed.splice(place < 0 ? feed.length : place, 0, entry);
-    if (feed.length > FEED_LENGTH) feed.pop();
+    addToState(state, entry);
+    if (!mayBeat(dog.last, entry.occurredAt)) return;
+    const taps = latestTaps([...feed, entry], FEED_LENGTH);
+    dog.feed = taps.flat();
+    dog.last = taps[FEED_LENGTH - 1]?.[0];
   };
 }
 
@@ -73,4 +82,21 @@ export async function readRecent(storedLog: StoredLog): Promise<Pick<LogSnapshot
     states: Object.fromEntries(onHome.map((id) => [id, dogs.get(id)?.state ?? {}])),
     recent: [...dogs.values()].flatMap(({ feed }) => feed).sort(newestFirst),
   };
+}
+
+/** The dogs' states as they stood at `time`, had the entries `without` never been logged. */
+export async function readStatesAt(
+  storedLog: StoredLog,
+  dogIds: readonly string[],
+  time: number,
+  without: readonly string[] = [],
+): Promise<Record<string, DogState>> {
+  const { dogs, couldChange, add } = new Recent(dogIds);
+  await scanEntries(
+    storedLog.synced,
+    storedLog.outbox.entries(),
+    (summary) => summary.oldest <= time && couldChange(summary),
+    (entry) => entry.occurredAt <= time && !without.includes(entry.id) && add(entry),
+  );
+  return Object.fromEntries([...dogs].map(([id, { state }]) => [id, state]));
 }

@@ -100,13 +100,13 @@ test("another member's same entry is pointed out for 2 minutes, and the tap stil
   expect(await sam.log.read()).toHaveLength(5);
 });
 
-test('an end comes after the start that it closes, from a faster clock or when backdated', async () => {
-  const { world, phones, sam, lee } = await startFamily();
+test('an end comes after the start that it closes, although that came from a faster clock', async () => {
+  const { phones, sam, lee } = await startFamily();
   lee.skew = 45 * SECOND;
   await lee.tap('nap_start');
   await lee.tap('crate_in');
   await syncAll(phones);
-  await sam.tap('nap_end', { at: world.time - 30 * MINUTE });
+  await sam.tap('nap_end');
   expect(isOpen(sam, 'nap')).toBe(false);
   await sam.tap('walk');
   expect(isOpen(sam, 'crate')).toBe(false);

@@ -1,10 +1,13 @@
 /** Records taps on Home's buttons and on a notification's, and takes them back. */
 import { FUTURE_TIME_MESSAGE } from '@potty/core/entry-time';
 import type { Entry } from '@potty/core/records';
+import { sessionOf } from '@potty/core/dog-state';
+import { checkChosenTime } from '@potty/core/session-times';
 import {
   buttonOf,
   dogsForTap,
   findEcho,
+  instantOfTap,
   isAccident,
   planTap,
   type PlannedEntry,
@@ -12,11 +15,21 @@ import {
   type TapAction,
 } from '@potty/core/taps';
 import { DAY } from '@potty/core/time';
-import type { StoredLog } from './stored-log';
-import { deleteEntries, householdOf, liveDog, spotNamed } from './edits';
+import { deleteEntries, deleteSpotsNamed, householdOf, spotNamed } from './edits';
 import type { Log } from './log';
 import { findEntry } from './reads';
-import { readRecent } from './recent';
+import { readRecent, readStatesAt } from './recent';
+import {
+  addEntry,
+  dogName,
+  findRow,
+  idsOf,
+  liveRow,
+  writeRow,
+  type RowAddress,
+  type Writing,
+  type WrittenEntry,
+} from './rows';
 
 const SLIP_WINDOW = 500;
 /** How long a notification might stay on screen before its button is pressed a second time. */
@@ -27,8 +40,10 @@ export interface TapRequest {
   dogIds: readonly string[];
   /** With All dogs: leave out those that the tap is not meant for, such as a napping dog for a meal. */
   skipOthers?: boolean;
-  /** Now, when left out. */
+  /** Now, when left out. Otherwise the tap is saved at exactly this time, or refused. */
   at?: number;
+  /** With `at`: the end of a nap or crate time that is already over. */
+  until?: number;
   /** For an accident. A name that the family doesn't have yet becomes a new spot. */
   spotName?: string;
   /** A uuid that becomes the id of the tap's entry, so that repeating the request, even after a restart, does nothing. */
@@ -40,9 +55,88 @@ export interface TapReceipt extends Tap {
   dogIds: string[];
   skippedDogIds: string[];
   spotName?: string;
-  entries: (PlannedEntry & { id: string })[];
+  /** Whether the tap added its spot, which Undo then removes. */
+  addedSpot: boolean;
+  entries: WrittenEntry[];
   /** Another member's entry that is probably the same event. */
   echo?: Entry;
+}
+
+export type TapChanges = Partial<Pick<TapRequest, 'at' | 'until' | 'dogIds'>>;
+
+function addressOf({ entries }: TapReceipt): RowAddress {
+  return { ids: entries.filter(({ implied }) => !implied).map(({ id }) => id) };
+}
+
+/** Throws the reason why the chosen time cannot be saved. */
+async function checkTime(
+  { storedLog, now }: Writing,
+  tap: Tap,
+  dogIds: readonly string[],
+  without: readonly string[] = [],
+): Promise<void> {
+  if (Math.max(tap.at, tap.until ?? now) > now) throw new Error(FUTURE_TIME_MESSAGE);
+  if (!sessionOf(tap.action)) return;
+  const atStart = await readStatesAt(storedLog, dogIds, tap.at, without);
+  const atEnd = await readStatesAt(storedLog, dogIds, (tap.until ?? Infinity) - 1, without);
+  for (const id of dogIds) {
+    checkChosenTime(tap, { name: dogName(storedLog, id), atStart: atStart[id]!, atEnd: atEnd[id]! }, now);
+  }
+}
+
+function addEntries(writing: Writing, planned: PlannedEntry[], ids: string[], tapId?: string | null): WrittenEntry[] {
+  const entries = planned.map((entry, i) => ({ ...entry, id: ids[i]! }));
+  for (const { implied, ...entry } of entries) addEntry(writing, { ...entry, tapId });
+  return entries;
+}
+
+async function writeTap(writing: Writing, request: TapRequest): Promise<TapReceipt> {
+  const { storedLog, newId, now } = writing;
+  const { action, at, until, spotName, skipOthers } = request;
+  if (isAccident(action) && spotName === undefined) throw new Error('Choose where the accident happened.');
+  for (const id of request.dogIds) dogName(storedLog, id);
+  const states =
+    at === undefined ? (await readRecent(storedLog)).states : await readStatesAt(storedLog, request.dogIds, at);
+  const offered = request.dogIds.map((id) => ({ id, state: states[id] ?? {} }));
+  const dogs = skipOthers ? dogsForTap(action, offered) : offered;
+  const dogIds = dogs.map((dog) => dog.id);
+  if (at !== undefined) await checkTime(writing, { action, at, until }, dogIds);
+
+  const spotCount = storedLog.spots().length;
+  const spot = spotName === undefined ? undefined : spotNamed(storedLog, spotName, newId, now);
+  const tap: Tap = { action, at: at ?? instantOfTap(action, dogs, now), until, spotId: spot?.id };
+  const latest = at === undefined ? states : (await readRecent(storedLog)).states;
+  const { memberId } = householdOf(storedLog);
+  const planned = dogs.flatMap((dog) => planTap(tap, dog));
+  const ids = planned.map((entry) => (entry === planned.at(-1) && request.onceId) || newId());
+  return {
+    ...tap,
+    dogIds,
+    skippedDogIds: request.dogIds.filter((id) => !dogIds.includes(id)),
+    spotName: spot?.name,
+    addedSpot: storedLog.spots().length > spotCount,
+    entries: addEntries(writing, planned, ids, ids.at(-1)),
+    echo: dogIds.map((id) => findEcho(tap, latest[id] ?? {}, memberId)).find(Boolean),
+  };
+}
+
+async function moveTap(writing: Writing, receipt: TapReceipt, changes: TapChanges): Promise<TapReceipt> {
+  const row = await liveRow(writing.storedLog, addressOf(receipt));
+  const { at = row.lead.occurredAt, until, dogIds = row.dogIds } = changes;
+  const tap = { action: receipt.action, at, until };
+  // A time that nobody chose may lie just ahead of this clock.
+  await checkTime({ ...writing, now: changes.at ? writing.now : Math.max(at, writing.now) }, tap, dogIds, idsOf(row));
+  const entries = await writeRow(writing, row, { dogIds, occurredAt: at });
+  const ends = dogIds.flatMap((id) => planTap(tap, { id, state: {} })).filter(({ occurredAt }) => occurredAt === until);
+  entries.push(
+    ...addEntries(
+      writing,
+      ends,
+      ends.map(() => writing.newId()),
+      row.lead.tapId,
+    ),
+  );
+  return { ...receipt, ...tap, dogIds: [...dogIds], skippedDogIds: [], entries, echo: undefined };
 }
 
 export class Taps {
@@ -56,7 +150,7 @@ export class Taps {
   /** Resolves once the tap is in storage; with null when it was a slip of the finger or a repeat of `onceId`. */
   async tap(request: TapRequest): Promise<TapReceipt | null> {
     const now = this.log.now();
-    const button = `${buttonOf(request.action)} ${request.dogIds.join()}`;
+    const button = `${buttonOf(request.action)} ${request.dogIds.join()} ${request.at}`;
     if (Math.abs(now - (this.lastTapAt.get(button) ?? -Infinity)) <= SLIP_WINDOW) return null;
     this.lastTapAt.set(button, now);
     try {
@@ -64,7 +158,7 @@ export class Taps {
         // Read here, not above: before the log has been opened, the clock's correction is unknown.
         const at = this.log.now();
         if (request.onceId && (await findEntry(storedLog, request.onceId, at - ONCE_WINDOW))) return null;
-        return this.write(storedLog, request, at);
+        return writeTap({ storedLog, newId: this.newId, now: at }, request);
       });
     } catch (error) {
       this.lastTapAt.delete(button);
@@ -73,50 +167,19 @@ export class Taps {
   }
 
   undo(receipt: TapReceipt): Promise<void> {
-    return this.log.change((storedLog) => this.takeBack(storedLog, receipt));
-  }
-
-  /** Takes the whole tap back and makes it again at another time or for other dogs, in one write. */
-  replay(receipt: TapReceipt, changes: Partial<Pick<TapRequest, 'at' | 'dogIds'>>): Promise<TapReceipt> {
-    const { action, at, dogIds, spotName } = receipt;
     return this.log.change(async (storedLog) => {
-      await this.takeBack(storedLog, receipt);
-      return this.write(storedLog, { action, at, dogIds, spotName, ...changes }, this.log.now());
+      const now = this.log.now();
+      // An edit since the tap may have given it other ends.
+      const row = await findRow(storedLog, addressOf(receipt));
+      await deleteEntries(storedLog, [...receipt.entries.map(({ id }) => id), ...(row ? idsOf(row) : [])], now);
+      if (receipt.addedSpot && receipt.spotName) deleteSpotsNamed(storedLog, receipt.spotName, now);
     });
   }
 
-  private takeBack(storedLog: StoredLog, { entries }: TapReceipt): Promise<void> {
-    const ids = entries.map((entry) => entry.id);
-    return deleteEntries(storedLog, ids, this.log.now());
-  }
-
-  private async write(storedLog: StoredLog, request: TapRequest, now: number): Promise<TapReceipt> {
-    const { action, at = now, spotName, skipOthers } = request;
-    if (at > now) throw new Error(FUTURE_TIME_MESSAGE);
-    if (isAccident(action) && spotName === undefined) throw new Error('Choose where the accident happened.');
-    const { memberId } = householdOf(storedLog);
-    const { states } = await readRecent(storedLog);
-    const offered = request.dogIds.map((id) => ({ id: liveDog(storedLog, id).id, state: states[id] ?? {} }));
-    const dogs = skipOthers ? dogsForTap(action, offered) : offered;
-    const spot = spotName === undefined ? undefined : spotNamed(storedLog, spotName, this.newId, now);
-    const tap: Tap = { action, at, spotId: spot?.id };
-
-    const planned = dogs.flatMap((dog) => planTap(tap, dog, now));
-    const entries = planned.map((entry) => ({
-      ...entry,
-      id: (entry === planned.at(-1) && request.onceId) || this.newId(),
-    }));
-    for (const { implied, ...entry } of entries) {
-      const record = { ...entry, loggedBy: memberId, updatedAt: now, deleted: false, serial: null };
-      storedLog.outbox.add({ kind: 'entry', record });
-    }
-    return {
-      ...tap,
-      dogIds: dogs.map((dog) => dog.id),
-      skippedDogIds: offered.filter((dog) => !dogs.includes(dog)).map((dog) => dog.id),
-      spotName: spot?.name,
-      entries,
-      echo: dogs.map((dog) => findEcho(tap, dog.state, memberId)).find(Boolean),
-    };
+  /** Moves the whole tap to another time or to other dogs. What anyone has added to it since, such as a note, stays. */
+  replay(receipt: TapReceipt, changes: TapChanges): Promise<TapReceipt> {
+    return this.log.change((storedLog) =>
+      moveTap({ storedLog, newId: this.newId, now: this.log.now() }, receipt, changes),
+    );
   }
 }
