@@ -1,3 +1,4 @@
+import { dogChoice } from './support/home';
 import { button, expect, openTab, test } from './support/world';
 
 const nameField = (page) => page.getByLabel("Dog's name");
@@ -9,7 +10,7 @@ async function openDogs(page) {
   await page.getByRole('button', { name: /^Dogs/ }).click();
 }
 
-test('a dog gets an unused colour and shows its age; a missing name and a future date are refused', async ({
+test('a dog gets an unused colour and shows its age; a missing name and an impossible date are refused', async ({
   world,
 }) => {
   await world.setTime('2026-06-10T10:00Z');
@@ -22,6 +23,9 @@ test('a dog gets an unused colour and shows its age; a missing name and a future
   await expect(sam.getByRole('alert')).toHaveText(["Enter your dog's name", "A birth date can't be in the future"]);
 
   await nameField(sam).fill(' juno ');
+  await sam.getByLabel('Birth date').fill('1026-03-25');
+  await button(sam, 'Save').click();
+  await expect(sam.getByRole('alert')).toHaveText([/Check the year/]);
   await sam.getByLabel('Birth date').fill('2026-03-25');
   await button(sam, 'Save').dblclick();
   await expect(dogRows(sam)).toHaveText([/Biscuit/, /Juno/, /juno \(2\)11 weeks old/]);
@@ -119,4 +123,62 @@ test('deleting the last dog leads to Add Dog, from where the code and Settings a
   await button(sam, 'Save').click();
   await expect(sam.getByTestId('dog-switcher')).toContainText('Juno');
   await expect(sam.getByTestId('log-grid')).toBeVisible();
+});
+
+test('a litter takes a name and one tap a puppy, and Home stays on its dog', async ({ world }) => {
+  await world.setTime('2026-06-10T10:00Z');
+  const { phones, id, tokens } = await world.family({ dogs: ['Mum'] });
+  const [sam] = phones;
+  await openDogs(sam);
+  await button(sam, 'Add dog').click();
+  await sam.getByLabel('Birth date').fill('2026-04-15');
+  for (const name of ['Ash', 'Bo']) {
+    await nameField(sam).fill(name);
+    await button(sam, 'Add another').click();
+    await expect(sam.getByText(`Added ${name}`)).toBeVisible();
+  }
+  await expect(nameField(sam)).toBeFocused();
+  await sam.keyboard.type('Cleo\n');
+  await button(sam, 'Done').click();
+  await expect(dogRows(sam)).toHaveText([/Mum$/, /Ash8 weeks old/, /Bo8 weeks old/, /Cleo8 weeks old/]);
+  const colors = async () =>
+    (await world.server.call(tokens[0], 'GET', `/families/${id}/dogs`)).map((dog) => dog.color);
+  await expect.poll(async () => new Set(await colors()).size).toBe(4);
+
+  await button(sam, 'Back').click();
+  await openTab(sam, 'Home');
+  await expect(dogChoice(sam, 'Mum')).toBeChecked();
+});
+
+test("the family's first dog takes the others to Home, but drops nothing that they typed", async ({ world }) => {
+  const { tokens } = await world.seedFamily({ members: ['Sam', 'Lee', 'Ana'], dogs: [] });
+  const [sam, lee, ana] = await Promise.all(tokens.map((token) => world.phone({ token })));
+  await nameField(lee).focus();
+  await nameField(ana).fill('Bisc');
+  await nameField(sam).fill('Biscuit');
+  await button(sam, 'Save').click();
+  for (const page of [sam, lee]) await expect(dogChoice(page, 'Biscuit')).toBeChecked();
+  await expect(ana.getByText('Someone in your family has added Biscuit.')).toBeVisible();
+  await expect(nameField(ana)).toHaveValue('Bisc');
+});
+
+test('Delete offers Archive; with every dog archived the tabs stay, and a dog can be brought back', async ({
+  world,
+}) => {
+  const entries = [{ type: 'meal', at: Date.now() - 60_000 }];
+  const [sam, lee] = (await world.family({ members: ['Sam', 'Lee'], entries })).phones;
+  await openDogs(sam);
+  await dogRows(sam).click();
+  await button(sam, 'Delete dog').click();
+  await answer(sam, 'Archive');
+  await expect(sam.getByTestId('archived-dog-row')).toHaveText([/Biscuit/]);
+
+  await expect(lee.getByText('Every dog is archived')).toBeVisible();
+  await openTab(lee, 'History');
+  await expect(lee.getByTestId('history-row')).toHaveText([/Meal/]);
+  await openTab(lee, 'Home');
+  await button(lee, 'Archived dogs').click();
+  await lee.getByTestId('archived-dog-row').click();
+  await button(lee, 'Bring back').click();
+  for (const page of [lee, sam]) await expect(dogRows(page)).toHaveText([/Biscuit/]);
 });

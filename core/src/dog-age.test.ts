@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { ageOn, describeAge } from './dog-age';
+import { ageOn, birthDateProblem, describeAge } from './dog-age';
 
 test.each([
   ['2026-06-10', 'Born today'],
@@ -17,4 +17,11 @@ test.each([
 
 test('a birth date of tomorrow has a negative age', () => {
   expect(ageOn('2026-06-11', new Date(2026, 5, 10, 23, 59).getTime()).days).toBe(-1);
+});
+
+test('a birth date must be one that a living dog can have', () => {
+  const now = new Date(2026, 5, 10, 12).getTime();
+  expect(birthDateProblem('1026-03-25', now)).toMatch('Check the year');
+  expect(birthDateProblem('2026-06-11', now)).toMatch('future');
+  expect(['2004-03-25', '2026-06-10'].map((date) => birthDateProblem(date, now))).toEqual([null, null]);
 });

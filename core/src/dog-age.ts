@@ -17,6 +17,15 @@ export function ageOn(birthDate: string, now: number): Age {
   };
 }
 
+/** No dog on record has lived this long. */
+const OLDEST_YEARS = 35;
+
+export function birthDateProblem(birthDate: string, now: number): string | null {
+  const { days, months } = ageOn(birthDate, now);
+  if (days < 0) return "A birth date can't be in the future";
+  return months > OLDEST_YEARS * 12 ? `That is more than ${OLDEST_YEARS} years ago. Check the year` : null;
+}
+
 /** "5 days old", "11 weeks old", "7 months old" or "3 years old", as people speak of dogs. */
 export function describeAge(birthDate: string, now: number): string {
   const { days, months } = ageOn(birthDate, now);

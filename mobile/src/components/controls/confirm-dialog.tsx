@@ -12,8 +12,12 @@ interface ConfirmDialogProps extends Question {
 
 /** What `confirm` shows in a browser. Cancel comes first, so it takes the focus. */
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, onAnswer } = props;
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, alternative, onAnswer } = props;
   const styles = useStyles();
+  const takeAlternative = (): void => {
+    alternative?.onPress();
+    onAnswer(false);
+  };
   return (
     <Modal transparent aria-label={title} onRequestClose={() => onAnswer(false)}>
       <ScrollView contentContainerStyle={styles.scrim}>
@@ -26,6 +30,9 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
           </Text>
           <View style={styles.buttons}>
             <Button kind="plain" label={cancelLabel} onPress={() => onAnswer(false)} style={styles.button} />
+            {alternative && (
+              <Button kind="plain" label={alternative.label} onPress={takeAlternative} style={styles.button} />
+            )}
             <Button
               kind={destructive ? 'danger' : 'main'}
               label={confirmLabel}

@@ -7,6 +7,8 @@ export interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** A gentler way, on a button of its own. Taking it answers false. */
+  alternative?: { label: string; onPress: () => void };
 }
 
 /** Resolves true only if the user goes ahead. */
@@ -16,13 +18,19 @@ export function confirm({
   confirmLabel,
   cancelLabel = 'Cancel',
   destructive,
+  alternative,
 }: Question): Promise<boolean> {
   return new Promise((resolve) => {
+    const takeAlternative = (): void => {
+      alternative?.onPress();
+      resolve(false);
+    };
     Alert.alert(
       title,
       message,
       [
         { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+        ...(alternative ? [{ text: alternative.label, onPress: takeAlternative }] : []),
         { text: confirmLabel, style: destructive ? 'destructive' : 'default', onPress: () => resolve(true) },
       ],
       { cancelable: true, onDismiss: () => resolve(false) },

@@ -1,83 +1,104 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { ageOn, describeAge } from '@potty/core/dog-age';
+import { birthDateProblem, describeAge } from '@potty/core/dog-age';
 import { birthDateField, colorField, dogNameField } from '@potty/core/fields';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { Avatar } from '@/components/controls/avatar';
 import { Button } from '@/components/controls/button';
+import { RowGroup } from '@/components/controls/card';
 import { DateField } from '@/components/controls/date-field';
 import { ErrorNotice } from '@/components/controls/error-notice';
 import { FormTextField } from '@/components/controls/form-text-field';
+import { SwitchRow } from '@/components/controls/switch-row';
 import { dayOf } from '@/components/controls/wall-clock';
 import { useDiscardQuestion } from '@/components/navigation/use-discard-question';
 import { haptics } from '@/lib/haptics';
-import type { DogDetails } from '@/lib/log/edits';
+import { useMinute } from '@/lib/hooks/use-now';
 import { phone } from '@/lib/this-phone';
 import { space } from '@/theme';
 import { ColorChoice } from './color-choice';
 
-const isBorn = (birthDate: string): boolean => ageOn(birthDate, phone.log.now()).days >= 0;
-
 const dogSchema = z.object({
   name: dogNameField,
-  birthDate: birthDateField.refine(isBorn, "A birth date can't be in the future").nullable(),
+  birthDate: birthDateField
+    .superRefine((birthDate, context) => {
+      const problem = birthDateProblem(birthDate, phone.log.now());
+      if (problem) context.addIssue(problem);
+    })
+    .nullable(),
   color: colorField,
+  houseTrained: z.boolean(),
 });
 
-interface DogFormProps {
-  initial: DogDetails;
+export type DogValues = z.output<typeof dogSchema>;
+export type NextStep = 'leave' | 'another';
+
+interface DogFormProps<Saved> {
+  initial: DogValues;
   /** `changes` has only what was edited here, so that another member's edit of another field survives. */
-  save: (details: DogDetails, changes: Partial<DogDetails>) => Promise<unknown>;
-  /** Must keep its identity between renders. */
-  onSaved: () => void;
+  save: (values: DogValues, changes: Partial<DogValues>) => Promise<Saved>;
+  onSaved: (next: NextStep, saved: Saved) => void;
+  /** Given while a litter is being added: the return key adds another, and an empty name means that all are in. */
+  onDone?: () => void;
+  /** Shown above the fields, except while saving. */
+  news?: (isUntouched: boolean) => ReactNode;
+  nameHint?: string;
 }
 
-export function DogForm({ initial, save, onSaved }: DogFormProps): ReactNode {
+export function DogForm<Saved>({ initial, save, onSaved, onDone, news, nameHint }: DogFormProps<Saved>): ReactNode {
   const [before] = useState(initial);
   const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(dogSchema), defaultValues: before });
-  const name = useWatch({ control, name: 'name' });
+  const name = useWatch({ control, name: 'name' }).trim();
   const { field: birthDate, fieldState: birthDateState } = useController({ control, name: 'birthDate' });
   const { field: color } = useController({ control, name: 'color' });
+  const { field: houseTrained } = useController({ control, name: 'houseTrained' });
+  const now = useMinute();
 
   const saving = useMutation({
-    mutationFn: (details: DogDetails) => {
-      const changed = Object.entries(details).filter(([key, value]) => value !== before[key as keyof DogDetails]);
-      return save(details, Object.fromEntries(changed));
+    mutationFn: async ({ values, next }: { values: DogValues; next: NextStep }) => {
+      const changed = Object.entries(values).filter(([key, value]) => value !== before[key as keyof DogValues]);
+      return { next, saved: await save(values, Object.fromEntries(changed)) };
     },
     onSuccess: haptics.saved,
   });
   const busy = saving.isPending || saving.isSuccess;
-  const submit = handleSubmit((details) => busy || saving.mutateAsync(details).catch(haptics.failed));
+  const done = name ? undefined : onDone;
+  const submit = (next: NextStep): void =>
+    void handleSubmit((values) => busy || saving.mutateAsync({ values, next }).catch(haptics.failed))();
 
-  useDiscardQuestion(formState.isDirty && !busy);
+  useDiscardQuestion(formState.isDirty && !busy && !done);
   // Leaving waits for the render that lifts the question.
+  const reportSaved = useEffectEvent(onSaved);
   useEffect(() => {
-    if (saving.isSuccess) onSaved();
-  }, [saving.isSuccess, onSaved]);
+    if (saving.data) reportSaved(saving.data.next, saving.data.saved);
+  }, [saving.data]);
 
-  const now = phone.log.now();
   return (
     <View style={styles.form}>
+      {!busy && news?.(!formState.isDirty)}
       <View style={styles.preview}>
-        <Avatar name={name.trim() || '?'} color={color.value} size={72} />
+        <Avatar name={name || '?'} color={color.value} size={56} />
       </View>
       <FormTextField
         control={control}
         name="name"
         label="Dog's name"
+        hint={nameHint}
         autoFocus={!before.name}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="done"
-        onSubmitEditing={() => void submit()}
+        returnKeyType={onDone ? 'next' : 'done'}
+        onSubmitEditing={() => (done ? done() : submit(onDone ? 'another' : 'leave'))}
       />
       <DateField
         label="Birth date"
-        hint={birthDate.value && isBorn(birthDate.value) ? describeAge(birthDate.value, now) : 'Optional'}
+        hint={
+          birthDate.value && !birthDateProblem(birthDate.value, now) ? describeAge(birthDate.value, now) : 'Optional'
+        }
         error={birthDateState.error?.message}
         value={birthDate.value}
         max={dayOf(now)}
@@ -85,10 +106,31 @@ export function DogForm({ initial, save, onSaved }: DogFormProps): ReactNode {
         onClear={() => birthDate.onChange(null)}
       />
       <ColorChoice value={color.value} onChange={color.onChange} />
+      <RowGroup>
+        <SwitchRow
+          label="House-trained"
+          detail="Still logged, but never due"
+          value={houseTrained.value}
+          onChange={houseTrained.onChange}
+        />
+      </RowGroup>
       <ErrorNotice error={saving.error} />
-      <Button label="Save" busy={busy || formState.isSubmitting} onPress={submit} />
+      <View style={styles.buttons}>
+        <Button kind="plain" label="Add another" onPress={() => submit('another')} style={styles.button} />
+        <Button
+          label={done ? 'Done' : 'Save'}
+          busy={busy || formState.isSubmitting}
+          onPress={done ?? (() => submit('leave'))}
+          style={styles.button}
+        />
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: space.lg }, preview: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  form: { gap: space.md },
+  preview: { alignItems: 'center' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,10 +1,7 @@
-import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AfterPaint } from '@/components/controls/after-paint';
-import { EmptyState } from '@/components/controls/empty-state';
-import { Screen } from '@/components/controls/screen';
 import { useTabBarClearance } from '@/components/controls/tab-bar-metrics';
 import { AdSlot } from '@/components/premium/ad-slot';
 import { useLog } from '@/lib/hooks/use-log';
@@ -14,6 +11,7 @@ import { Feed } from './feed';
 import { Hero } from './hero';
 import { HomeNotices } from './home-notices';
 import { LogGrid } from './log-grid';
+import { NoDogs } from './no-dogs';
 import { SheetHost } from './sheet-host';
 import { InviteTip } from './tips';
 import { Toast } from './toast';
@@ -23,17 +21,8 @@ export function Home(): ReactNode {
   const insets = useSafeAreaInsets();
   const paddingBottom = useTabBarClearance() + space.sm;
   const hasDogs = useLog((snapshot) => snapshot.dogs.length > 0);
-  const hasSynced = useLog((snapshot) => snapshot.hasSynced);
 
-  if (!hasDogs && hasSynced) return <Redirect href="/dogs/new" />;
-  if (!hasDogs) {
-    return (
-      <Screen tab centered>
-        <EmptyState title="Getting your family's log…" />
-        <HomeNotices />
-      </Screen>
-    );
-  }
+  if (!hasDogs) return <NoDogs />;
   return (
     <View role="main" style={[styles.page, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={[styles.column, { paddingBottom }]}>

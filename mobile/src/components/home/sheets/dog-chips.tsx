@@ -1,3 +1,4 @@
+import { NOT_SURE_WHO } from '@potty/core/records';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/controls/avatar';
 import { Chip } from '@/components/controls/chip';
@@ -6,19 +7,21 @@ import { Field } from '@/components/controls/field';
 import { useLog } from '@/lib/hooks/use-log';
 import { useNames } from '@/lib/hooks/use-names';
 
-/** More than these would push the spots and times out of sight. */
-const MOST_WRAPPED = 6;
+/** A litter, its mother and Not sure who. More would push the spots and times out of sight. */
+const MOST_WRAPPED = 10;
+const UNKNOWN_DOG = { id: NOT_SURE_WHO, name: '?', color: undefined };
 
 interface DogChipsProps {
   label: string;
   role: 'checkbox' | 'radio' | 'button';
+  /** May include `NOT_SURE_WHO`, which comes first so that it never scrolls out of sight. */
   dogIds: readonly string[];
   chosen: readonly string[];
   onPress: (dogId: string) => void;
 }
 
 export function DogChips({ label, role, dogIds, chosen, onPress }: DogChipsProps): ReactNode {
-  const dogs = useLog((snapshot) => snapshot.dogs).filter((dog) => dogIds.includes(dog.id));
+  const dogs = [UNKNOWN_DOG, ...useLog((snapshot) => snapshot.dogs)].filter((dog) => dogIds.includes(dog.id));
   const names = useNames();
   return (
     <Field label={label}>
