@@ -1,5 +1,6 @@
 import { Tabs as RouterTabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { InLocalTime } from './in-local-time';
 import { TabBar } from './tab-bar';
 
 function drawTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
@@ -12,6 +13,7 @@ export function Tabs(): ReactNode {
       initialRouteName="index"
       backBehavior="initialRoute"
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={({ children }) => <InLocalTime>{children}</InLocalTime>}
       tabBar={drawTabBar}
     />
   );

@@ -1,5 +1,6 @@
 import { Navigator, TabRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { InLocalTime } from './in-local-time';
 import { Scenes } from './scenes.web';
 import { TabBar } from './tab-bar';
 
@@ -7,7 +8,9 @@ import { TabBar } from './tab-bar';
 export function Tabs(): ReactNode {
   return (
     <Navigator router={TabRouter} initialRouteName="index" routerOptions={{ backBehavior: 'initialRoute' }}>
-      <Scenes />
+      <InLocalTime>
+        <Scenes />
+      </InLocalTime>
       <CurrentTabBar />
     </Navigator>
   );

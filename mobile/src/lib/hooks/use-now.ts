@@ -1,9 +1,11 @@
 import { MINUTE, SECOND } from '@potty/core/time';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { uses12HourClock } from '../clock-style';
 import { phone } from '../this-phone';
 
 const TICK = 5 * SECOND;
+const WINTER_AND_SUMMER = [0, 6].map((month) => Date.UTC(new Date().getUTCFullYear(), month));
 
 function subscribe(onTick: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
@@ -27,7 +29,14 @@ export function useTick(): number {
   return useSyncExternalStore(subscribe, () => Math.floor(phone.log.now() / TICK));
 }
 
-/** The start of the current minute, for screens that only need to notice midnight or a change of zone. */
+/** The start of the current minute, for screens that only need to notice midnight. */
 export function useMinute(): number {
   return useSyncExternalStore(subscribe, () => Math.floor(phone.log.now() / MINUTE) * MINUTE);
+}
+
+/** Changes with the phone's time zone and its 12 or 24-hour setting, but not when the clocks go forward or back. */
+export function useClockSettings(): string {
+  return useSyncExternalStore(subscribe, () =>
+    [uses12HourClock(), ...WINTER_AND_SUMMER.map((instant) => new Date(instant).getTimezoneOffset())].join(),
+  );
 }
