@@ -1,5 +1,6 @@
 /** The bodies and replies of the HTTP API. Parsing turns ISO times into milliseconds; encoding turns them back. */
 import * as z from 'zod';
+import { WRONG_CLOCKS } from './clocks';
 import { findEntryProblem } from './entry-rules';
 import { codeField, displayNameField } from './fields';
 import type { Records } from './kinds';
@@ -55,15 +56,19 @@ export const entryUpload = uploadSchema<EntryUpload>('entry', {
   firstLoggedBy,
 }).superRefine((entry, context) => {
   const problem = findEntryProblem(entry);
+  // Two members' edits, each in order, can add up to this.
+  if (problem?.field === 'dogId' && entry.fieldTimes) return;
   if (problem) context.addIssue({ code: 'custom', path: [problem.field], message: problem.message });
 });
 
 /** The entries are checked one by one with `entryUpload`, so that a bad one is refused alone. */
 export const batchBody = z.object({
   entries: z.array(z.unknown()).max(MAX_BATCH_ENTRIES, `A batch can have at most ${MAX_BATCH_ENTRIES} entries`),
+  /** Asks that nothing be saved if the sender's clock is wrong. */
+  sentAt: instant.optional(),
 });
 
-export const syncQuery = z.object({ since: instant.optional() });
+export const syncQuery = z.object({ since: instant.optional(), deviceTime: instant.optional() });
 
 export const familyReply = z.object({ id: z.string(), code: z.string(), createdAt: instant, createdBy: z.string() });
 
@@ -79,7 +84,7 @@ export const memberReply = z.object({
 
 export const dogReply = replySchema<Dog>('dog');
 export const spotReply = replySchema<Spot>('spot');
-export const entryReply = replySchema<Records['entry'] & { authorProof?: string }>('entry');
+export const entryReply = replySchema<Records['entry']>('entry');
 
 /** `serverId` names a database for life. `epoch` changes each time that database is found to have gone back in time. */
 const serverStamp = { serverId: z.string(), epoch: z.string(), position: z.string(), serverTime: instant };
@@ -123,6 +128,8 @@ export const syncReply = z.object({
   dogs: z.array(dogReply),
   spots: z.array(spotReply),
   entries: z.array(entryReply),
+  /** Comes when the request's `deviceTime` differs from the server's. */
+  wrongClock: z.enum(WRONG_CLOCKS).optional(),
   ...serverStamp,
 });
 

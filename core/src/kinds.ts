@@ -7,6 +7,7 @@ import type { Dog, Entry, Spot } from './records';
 /** What a field holds. `record-schemas.ts` has the rule that an upload must meet for each. */
 export type ValueName =
   | 'id'
+  | 'text'
   | 'time'
   | 'flag'
   | 'integer'
@@ -30,6 +31,8 @@ export interface Field {
   optional?: true;
   /** Members edit every field that has no `setBy`. */
   setBy?: 'server' | 'first save' | 'merge';
+  /** The server works it out for each reply, so it has no column. */
+  derived?: true;
   /** The field that it is edited with, as one. */
   partOf?: string;
 }
@@ -95,6 +98,7 @@ export const KINDS = {
       tapId: { holds: 'id', nullable: true, optional: true },
       imported: { holds: 'origin', nullable: true, optional: true, setBy: 'first save' },
       loggedBy: { holds: 'id', setBy: 'server' },
+      authorProof: { holds: 'text', setBy: 'server', optional: true, derived: true },
       serial: { holds: 'integer', setBy: 'server' },
     },
     erasedWhenDeleted: ['note'],

@@ -14,9 +14,14 @@ export const TYPE_LABELS: Record<EntryType, string> = {
   no_luck: 'No luck',
 };
 
+/** A type from a later version is shown by its own name: `vet_visit` as "Vet visit". */
+export function typeLabel(type: EntryType): string {
+  return TYPE_LABELS[type] ?? type.charAt(0).toUpperCase() + type.slice(1).replaceAll('_', ' ');
+}
+
 /** "Pee outside", "Poop accident" or "Meal". */
 export function entryLabel({ type, outcome }: Pick<EntryFacts, 'type' | 'outcome'>): string {
-  return outcome === 'none' ? TYPE_LABELS[type] : `${TYPE_LABELS[type]} ${outcome}`;
+  return outcome === 'none' ? typeLabel(type) : `${typeLabel(type)} ${outcome}`;
 }
 
 /** "1 row" or "1,200 rows". A first `toLocaleString` is slow, and a small number needs none. */

@@ -22,10 +22,13 @@ export function compareText(a: string, b: string): number {
   return a < b ? -1 : Number(a > b);
 }
 
+/** A type from a later version ranks with the everyday ones. */
+function rankOf({ type }: Ordered): number {
+  return RANK_AT_ONE_INSTANT[type] ?? RANK_AT_ONE_INSTANT.walk;
+}
+
 export function oldestFirst(a: Ordered, b: Ordered): number {
-  return (
-    a.occurredAt - b.occurredAt || RANK_AT_ONE_INSTANT[a.type] - RANK_AT_ONE_INSTANT[b.type] || compareText(a.id, b.id)
-  );
+  return a.occurredAt - b.occurredAt || rankOf(a) - rankOf(b) || compareText(a.id, b.id);
 }
 
 export function newestFirst(a: Ordered, b: Ordered): number {

@@ -32,6 +32,7 @@ const routine: z.ZodType<Routine> = z.object({
 /** A reply is read more loosely than an upload, so that a later server's types and limits stop no phone. */
 const VALUES: Record<ValueName, { upload: z.ZodType; reply: z.ZodType }> = {
   id: { upload: id, reply: z.string() },
+  text: { upload: z.string().max(200), reply: z.string() },
   time: { upload: instant, reply: instant },
   flag: { upload: z.boolean(), reply: z.boolean() },
   integer: { upload: z.int32(), reply: z.number() },

@@ -106,6 +106,8 @@ export interface EntryFacts {
 export interface Entry extends EntryFacts, Versioned {
   id: string;
   loggedBy: string;
+  /** The server's signature on `loggedBy`, for the day that it must be given the entry back. */
+  authorProof?: string;
   /** Shared by the entries that one tap wrote. */
   tapId?: string | null;
   /** Set when `loggedBy` brought it in from a file, which may name an author. */

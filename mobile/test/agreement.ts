@@ -1,4 +1,5 @@
 /** Checks that a phone agrees with the server, and with itself. */
+import { latestTaps } from '@potty/core/entry-rows';
 import { FEED_LENGTH } from '@potty/core/limits';
 import { compareText, newestFirst } from '@potty/core/order';
 import { expect } from 'vitest';
@@ -28,17 +29,23 @@ export async function expectShortCutsRight(phone) {
   const entries = await phone.log.read();
   const { dogs, states, recent } = phone.state;
   expect(states).toEqual(Object.fromEntries(dogs.map(({ id }) => [id, dogState(entries, id)])));
-  const feeds = dogs.flatMap(({ id }) => entries.filter((entry) => entry.dogId === id).slice(0, FEED_LENGTH));
+  const feeds = dogs.flatMap(({ id }) =>
+    latestTaps(
+      entries.filter((entry) => entry.dogId === id),
+      FEED_LENGTH,
+    ).flat(),
+  );
   expect(recent).toEqual(feeds.sort(newestFirst));
+  const outside = entries.filter(({ outcome }) => outcome === 'outside').length;
   const accidents = {};
   for (const { spotId } of entries) if (spotId) accidents[spotId] = (accidents[spotId] ?? 0) + 1;
-  expect(await phone.log.count()).toEqual({ entries: entries.length, accidents });
+  expect(await phone.log.count()).toEqual({ entries: entries.length, outside, accidents });
 }
 
 const asText = (entry) =>
   Object.keys(entry)
     .sort()
-    .map((key) => `${key}=${entry[key]}`)
+    .map((key) => `${key}=${JSON.stringify(entry[key])}`)
     .join(' ');
 
 export async function expectInStep(phone, server = undefined) {
@@ -46,11 +53,11 @@ export async function expectInStep(phone, server = undefined) {
   const synced = server.entries.map((entry) => ({ ...entry, syncState: 'synced', syncError: null }));
   // Compared as text, which is many times quicker for long logs.
   expect((await phone.log.read()).map(asText)).toEqual(synced.map(asText));
-  const { dogs, spots, waiting, failures } = phone.state;
-  expect({ dogs: byId(dogs), spots: byId(spots), waiting, failures, connection: phone.connection }).toEqual({
+  const { dogs, spots, hasPending, failures } = phone.state;
+  expect({ dogs: byId(dogs), spots: byId(spots), hasPending, failures, connection: phone.connection }).toEqual({
     dogs: server.dogs,
     spots: server.spots,
-    waiting: 0,
+    hasPending: false,
     failures: [],
     connection: 'online',
   });

@@ -48,7 +48,7 @@ export class TestPhone {
 
   constructor(world) {
     this.world = world;
-    this.clock = { now: () => world.time + this.skew };
+    this.clock = { now: () => world.time + this.skew, uptime: () => world.time };
     this.start();
   }
 

@@ -21,6 +21,7 @@ import { dogRoutes } from './resources/dogs';
 import { entryRoutes } from './resources/entries';
 import { familyRoutes, newcomerRoutes } from './resources/families';
 import { memberRoutes } from './resources/members';
+import { PhoneClocks } from './resources/phone-clocks';
 import { spotRoutes } from './resources/spots';
 import { syncRoutes } from './resources/sync';
 import { rollbackRoutes } from './rollback/routes';
@@ -69,7 +70,7 @@ function apiRoutes(api: FastifyInstance, context: Context, hub: Hub, housekeeper
 
 export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
   const { database, now = () => Date.now(), webRoot, requestTimeout = 30 * SECOND } = options;
-  const context: Context = { database, now, identity: await loadIdentity(database) };
+  const context: Context = { database, now, phoneClocks: new PhoneClocks(now), identity: await loadIdentity(database) };
   const hub = new Hub(context, { ...DEFAULT_TIMINGS, ...options.hubTimings });
   const onError = errorHandler(context);
 

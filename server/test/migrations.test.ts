@@ -1,28 +1,20 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import BetterSqlite3 from 'better-sqlite3';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
 import { sql } from 'kysely';
-import pg from 'pg';
 import { expect, it } from 'vitest';
 import { openDatabase } from '../src/database/open';
-import { DATABASE_FILE } from '../src/database/sqlite';
 import { Phone } from './api-client';
-import { onBothDatabases, type Storage } from './engines';
+import { onBothDatabases } from './engines';
+import { loadFixture, runScript } from './released-database';
 import { startServer } from './test-server';
 
-const FIRST_SCHEMA = readFileSync(new URL('fixtures/first-schema.sql', import.meta.url), 'utf8');
-
-async function runScript(storage: Storage, script: string) {
-  if ('dataDir' in storage) return void new BetterSqlite3(join(storage.dataDir, DATABASE_FILE)).exec(script).close();
-  const client = new pg.Client(storage.databaseUrl);
-  await client.connect();
-  await client.query(script).finally(() => client.end());
-}
+const DIE_IN_MIGRATION = fileURLToPath(new URL('die-in-migration.ts', import.meta.url));
 
 onBothDatabases((newStorage) => {
   it('opens a database of the first schema, and carries on from it', async () => {
     const storage = await newStorage();
-    await runScript(storage, FIRST_SCHEMA);
+    await loadFixture(storage, 'first-schema');
     const server = await startServer(storage);
     const sam = new Phone(server, '11111111-1111-4111-8111-111111111111');
     const page = await sam.sync();
@@ -69,6 +61,23 @@ onBothDatabases((newStorage) => {
     await expect(openDatabase(storage)).rejects.toThrow(/attempts.* already exists/);
     await runScript(storage, 'drop table attempts');
     expect((await new Phone(await startServer(storage)).call('GET', '/health')).status).toBe(200);
+  });
+
+  it("upgrades the released version's data after being killed halfway through", async () => {
+    const storages = [await newStorage(), await newStorage()];
+    for (const storage of storages) await loadFixture(storage);
+    const args = ['--import', 'tsx', DIE_IN_MIGRATION, JSON.stringify(storages[0]), 'add column "tapId"'];
+    expect(await once(spawn(process.execPath, args, { stdio: 'inherit' }), 'exit')).toEqual([null, 'SIGKILL']);
+
+    const [killed, undisturbed] = await Promise.all(
+      storages.map(async (storage) => {
+        const { queries } = (await startServer(storage)).database;
+        const entries = await queries.selectFrom('entries').selectAll().orderBy('serial').execute();
+        return { entries, tables: await queries.introspection.getTables() };
+      }),
+    );
+    expect(killed).toEqual(undisturbed);
+    expect(killed?.entries.map(({ type }) => type)).toEqual(['meal', 'wake', 'pee', 'poop']);
   });
 
   it('refuses a database that a newer version wrote', async () => {

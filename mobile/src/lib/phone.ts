@@ -36,7 +36,7 @@ export function createPhone({ storage, identity, transport, clock, newId }: Phon
   };
   const log = new Log(storage, identity, clock);
   const sync = new Sync(log, clock, openApi);
-  const account = new Account({ log, sync, identity, clock, openApi, newId });
+  const account = new Account({ log, sync, identity, openApi, newId });
   return {
     log,
     taps: new Taps(log, newId),

@@ -8,6 +8,6 @@ export const phone: Phone = createPhone({
   storage: deviceStorage,
   identity: deviceIdentity,
   transport: async (request) => (await import('./api/http-transport')).httpTransport(request),
-  clock: { now: () => Date.now() },
+  clock: { now: () => Date.now(), uptime: () => performance.now() },
   newId,
 });

@@ -94,13 +94,16 @@ class Simulation {
     return this.world.restore(this.backup);
   }
 
-  /** The network comes back, and members do only what the app asks of them: give the code, and press Retry. */
+  /** The network comes back, and members do only what the app asks of them: give the code, set clocks, and press Retry. */
   async calmDown() {
     for (const phone of this.phones) phone.dieAfter(Infinity);
     await this.network.heal();
     for (const phone of this.phones) {
       await phone.sync.now();
       if (phone.connection === 'needs-code') await phone.account.join(this.code, phone.name);
+    }
+    if (this.phones.some(({ state }) => state.clocks && state.clocks.wrong !== 'device')) {
+      for (const phone of this.phones) phone.skew = 0;
     }
     for (const phone of this.phones) if (phone.state.failures.length > 0) await phone.edits.retryFailed();
     await syncAll(this.phones);

@@ -9,10 +9,13 @@ type Row<Item> = {
       ? 0 | 1
       : Item[Name];
 };
-export type RowOf<K extends Kind> = Row<Records[K]>;
+export type RowOf<K extends Kind> = Row<Omit<Records[K], 'authorProof'>>;
 
 const FIELDS = Object.fromEntries(
-  Object.entries(KINDS).map(([kind, { fields }]) => [kind, Object.entries<Field>(fields)]),
+  Object.entries(KINDS).map(([kind, { fields }]) => [
+    kind,
+    Object.entries<Field>(fields).filter(([, field]) => !field.derived),
+  ]),
 ) as Record<Kind, [string, Field][]>;
 
 export function toRow<K extends Kind>(kind: K, record: Records[K]): RowOf<K> {

@@ -38,6 +38,8 @@ export class EntryBatch {
     private readonly change: FamilyChange,
     callerId: string,
     private readonly signer: Signer,
+    /** How slow this server's clock is known to be. */
+    private readonly clockLag: number,
   ) {
     this.authors = new Authors(change, signer, callerId);
   }
@@ -65,7 +67,7 @@ export class EntryBatch {
     }
     const isNewTime = !upload.deleted && !this.hasLostItsDog(upload) && upload.occurredAt !== row?.occurredAt;
     const isRevival = !upload.deleted && row?.deleted === 1;
-    if ((isNewTime || isRevival) && upload.occurredAt > now + MAX_CLOCK_LEAD) {
+    if ((isNewTime || isRevival) && upload.occurredAt > now + this.clockLag + MAX_CLOCK_LEAD) {
       return refused(id, 'future_time', "The entry's time is in the future. Check this device's clock");
     }
     const stored = row && fromRow('entry', row);

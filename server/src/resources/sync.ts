@@ -88,7 +88,8 @@ async function readPage(context: Context, trx: Queries, caller: Caller, since: n
 
 export function syncRoutes(app: FastifyInstance, context: Context): void {
   app.get('/sync', async ({ query, caller }): Promise<Page> => {
-    const { since = BEFORE_EVERYTHING } = parse(syncQuery, query);
-    return context.database.read((trx) => readPage(context, trx, caller, since));
+    const { since = BEFORE_EVERYTHING, deviceTime } = parse(syncQuery, query);
+    const wrongClock = deviceTime === undefined ? undefined : context.phoneClocks.compare(caller, deviceTime);
+    return { ...(await context.database.read((trx) => readPage(context, trx, caller, since))), wrongClock };
   });
 }

@@ -7,6 +7,7 @@ import Fence from 'lucide-react-native/icons/fence';
 import Footprints from 'lucide-react-native/icons/footprints';
 import GlassWater from 'lucide-react-native/icons/glass-water';
 import Moon from 'lucide-react-native/icons/moon';
+import PawPrint from 'lucide-react-native/icons/paw-print';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { memo, type ReactNode } from 'react';
@@ -56,9 +57,10 @@ interface EntryIconProps {
 export const EntryIcon = memo(function EntryIcon({
   type,
   outcome = 'none',
-  color = OUTCOME_INKS[outcome],
+  color = OUTCOME_INKS[outcome] ?? 'quiet',
   size = sizes.icon,
 }: EntryIconProps): ReactNode {
-  const Glyph = ENTRY_ICONS[type];
+  // A later version may have more types and outcomes.
+  const Glyph = ENTRY_ICONS[type] ?? PawPrint;
   return <Glyph aria-hidden size={size} color={useColors()[color]} />;
 });

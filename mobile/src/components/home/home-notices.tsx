@@ -4,12 +4,15 @@ import { LateRingNotice } from '@/components/reminders/late-ring-notice';
 import { PermissionNotice } from '@/components/reminders/permission-notice';
 import { SyncNotices } from './sync-notices';
 import { OvernightTip } from './tips';
+import { ClockNotice, UpdateNotice } from './version-and-clock-notices';
 
 /** Everything that Home may have to say. It sits below the buttons, so that nothing here can move them. */
 export function HomeNotices(): ReactNode {
   return (
     <NoticeSlot>
+      <UpdateNotice />
       <SyncNotices />
+      <ClockNotice />
       <LateRingNotice />
       <PermissionNotice />
       <OvernightTip />

@@ -1,13 +1,19 @@
 /** The server's calls, typed and checked by the schemas in core. */
 import * as access from '@potty/core/access-api';
 import * as schemas from '@potty/core/api';
-import type { Dog, Family, Member, Spot } from '@potty/core/records';
-import { toWire } from '@potty/core/wire';
+import { describeKind } from '@potty/core/kinds';
+import { replySchema } from '@potty/core/record-schemas';
+import type { Family, Member } from '@potty/core/records';
+import { iso, toWire } from '@potty/core/wire';
 import * as z from 'zod';
+import type { RosterVersion } from '../log/change';
+import { UpdateNeededError } from '../update-needed';
 import { ApiError, NoAddressError, UnreachableError } from './errors';
+import { syncPage, type SyncPage } from './sync-page';
 import type { ApiRequest, Transport } from './transport';
 
-const toText = (time: number): string => z.encode(schemas.instant, time);
+/** No proxy or hotel Wi-Fi answers so. */
+const fromOwnServer = z.object({ serverId: z.string() });
 
 export class ApiClient {
   constructor(
@@ -60,34 +66,26 @@ export class ApiClient {
     return (await this.call(access.ticketReply, 'POST', '/hub/ticket', {})).ticket;
   }
 
-  saveDog(familyId: string, dog: Dog): Promise<Dog> {
-    const path = `/families/${familyId}/dogs/${dog.id}`;
-    return this.putThenDelete(schemas.dogReply, path, toWire('dog', dog), dog.deletedAt !== null);
-  }
-
-  saveSpot(familyId: string, spot: Spot): Promise<Spot> {
-    const path = `/families/${familyId}/spots/${spot.id}`;
-    return this.putThenDelete(schemas.spotReply, path, toWire('spot', spot), spot.deletedAt !== null);
-  }
-
-  saveEntries(uploads: readonly schemas.EntryUpload[]): Promise<schemas.BatchReply> {
-    const entries = uploads.map((entry) => toWire('entry', entry));
-    return this.call(schemas.batchReply, 'POST', '/entries/batch', { entries });
-  }
-
-  changesSince(cursor: number | null): Promise<schemas.SyncReply> {
-    return this.call(schemas.syncReply, 'GET', cursor === null ? '/sync' : `/sync?since=${toText(cursor)}`);
-  }
-
   /** A record that was added and deleted offline must still reach the server: entries may refer to it. */
-  private async putThenDelete<Reply>(
-    reply: z.ZodType<Reply>,
-    path: string,
-    body: unknown,
-    deleted: boolean,
-  ): Promise<Reply> {
-    const saved = await this.call(reply, 'PUT', path, body);
-    return deleted ? this.call(reply, 'DELETE', path) : saved;
+  async saveRecord(familyId: string, { kind, record }: RosterVersion): Promise<RosterVersion> {
+    const [reply, path] = [replySchema(kind), `/families/${familyId}/${describeKind(kind).plural}/${record.id}`];
+    const saved = await this.call(reply, 'PUT', path, toWire(kind, record));
+    return {
+      kind,
+      record: record.deletedAt === null ? saved : await this.call(reply, 'DELETE', path),
+    } as RosterVersion;
+  }
+
+  /** With `sentAt`, the server saves nothing unless that is its time too. */
+  saveEntries(uploads: readonly schemas.EntryUpload[], sentAt?: number): Promise<schemas.BatchReply> {
+    const entries = uploads.map((entry) => toWire('entry', entry));
+    return this.call(schemas.batchReply, 'POST', '/entries/batch', { entries, sentAt: sentAt && iso(sentAt) });
+  }
+
+  changesSince(cursor: number | null, deviceTime: number | null = null): Promise<SyncPage> {
+    const times = Object.entries({ since: cursor, deviceTime });
+    const query = times.flatMap(([name, time]) => (time === null ? [] : [`${name}=${iso(time)}`]));
+    return this.call(syncPage, 'GET', `/sync?${query.join('&')}`);
   }
 
   private async call<Reply>(
@@ -102,10 +100,12 @@ export class ApiClient {
     if (response.status < 300) {
       const parsed = reply.safeParse(response.body);
       if (parsed.success) return parsed.data;
-      throw new UnreachableError(parsed.error);
+      if (!fromOwnServer.safeParse(response.body).success) throw new UnreachableError(parsed.error);
+      throw new UpdateNeededError("This version can't read the server's answers.", parsed.error);
     }
     const { data: error } = schemas.errorReply.safeParse(response.body);
     if (!error || (response.status === 401 && !error.serverId)) throw new UnreachableError();
+    if (error.code === 'update_needed') throw new UpdateNeededError('The server no longer works with this version.');
     throw new ApiError(response.status, error, Number(response.retryAfter) || 0);
   }
 }

@@ -1,31 +1,44 @@
-import { compareDogVersions, compareEntryVersions, compareSpotVersions } from '@potty/core/conflict';
-import type { Dog, Entry, Spot } from '@potty/core/records';
+import type { Kind, Records } from '@potty/core/kinds';
+import { merge } from '@potty/core/merge';
+import type { Entry } from '@potty/core/records';
 
 export type UnsentEntry = Entry & { serial: number | null };
 
+/** The kinds that a family has few of, and that entries refer to. At run time, also any kind from a later version. */
+export type RosterKind = Exclude<Kind, 'entry'>;
+export type RosterVersion = { [K in RosterKind]: { kind: K; record: Records[K] } }[RosterKind];
+
 /** One version of a record. */
-export type Version =
-  { kind: 'entry'; record: UnsentEntry } | { kind: 'dog'; record: Dog } | { kind: 'spot'; record: Spot };
+export type Version = { kind: 'entry'; record: UnsentEntry } | RosterVersion;
+export type ServerVersion = { kind: 'entry'; record: Records['entry'] } | RosterVersion;
 
 /** A version that the server has not acknowledged. */
 export type Change = Version & {
   /** The reason for each refusal so far. */
   refusals?: string[];
-  /** The server had this before it was restored from a backup, and may still have it. */
+  /** The server had this before it went back in time, and may still have it. */
   putBack?: true;
 };
+export type EntryChange = Change & { kind: 'entry' };
+export type RosterChange = Change & RosterVersion;
 
 const REFUSALS_UNTIL_FAILED = 3;
+
+export function keyOf({ kind, record }: { kind: string; record: { id: string } }): string {
+  return `${kind}/${record.id}`;
+}
 
 /** Why the phone gave up on a change; null while it keeps trying. */
 export function failureOf(change: Change): string | null {
   return change.refusals?.[REFUSALS_UNTIL_FAILED - 1] ?? null;
 }
 
-/** For two versions of one record: positive when `a` wins, 0 when they are the same. */
-export function compareVersions(a: Version, b: Version): number {
-  if (a.kind === 'entry' && b.kind === 'entry') return compareEntryVersions(a.record, b.record);
-  if (a.kind === 'dog' && b.kind === 'dog') return compareDogVersions(a.record, b.record);
-  if (a.kind === 'spot' && b.kind === 'spot') return compareSpotVersions(a.record, b.record);
-  throw new Error(`The id ${a.record.id} names both a ${a.kind} and a ${b.kind}`);
+export function withRecord(change: Change, record: Version['record']): Change {
+  return record === change.record ? change : ({ ...change, record } as Change);
+}
+
+/** Two changes to one record as one. An edit gives what the server refused a fresh start. */
+export function mergeChanges(earlier: Change, later: Change): Change {
+  const record = merge(later.kind, earlier.record, later.record);
+  return { ...withRecord(later, record), putBack: earlier.putBack && later.putBack };
 }

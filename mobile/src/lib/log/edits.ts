@@ -1,13 +1,14 @@
 /** Changes to entries, dogs and spots. All work offline. Text arrives already checked by `@potty/core/fields`. */
-import { nextUpdatedAt } from '@potty/core/conflict';
 import { FUTURE_TIME_MESSAGE } from '@potty/core/entry-time';
 import { findEntryProblem, fitToType, needsSpot } from '@potty/core/entry-rules';
+import { revise } from '@potty/core/merge';
 import { NOT_SURE_WHO, type Dog, type EntryFacts, type Spot } from '@potty/core/records';
 import { distinctSpots, spotKey } from '@potty/core/spots';
-import type { StoredLog, Household } from './stored-log';
+import type { Household } from './household';
 import type { Log } from './log';
 import { findEntry } from './reads';
 import type { LoggedEntry } from './snapshot';
+import type { StoredLog } from './stored-log';
 
 export type DogDetails = Pick<Dog, 'name' | 'birthDate' | 'color' | 'houseTrained' | 'archived' | 'routine'>;
 
@@ -22,13 +23,13 @@ export function reviseEntry(
   changes: Partial<EntryFacts & { deleted: boolean }>,
   now: number,
 ): void {
-  const record = { ...entry, ...changes, updatedAt: nextUpdatedAt(entry, now) };
+  const edited = { ...entry, ...changes };
   // Another member may have changed the fields that these changes leave alone.
-  Object.assign(record, fitToType(record));
+  const record = revise('entry', entry, { ...changes, ...fitToType(edited) }, now);
   if (needsSpot(record) && !record.spotId) throw new Error('Choose where the accident happened.');
   const problem = findEntryProblem(record);
-  if (problem) throw new Error(`${problem.message}.`);
-  if (record.deleted) record.note = null;
+  // Two members' edits, each in order, may have added up to one already.
+  if (problem && !findEntryProblem(entry)) throw new Error(`${problem.message}.`);
   storedLog.outbox.add({ kind: 'entry', record });
 }
 
@@ -54,7 +55,7 @@ export function spotNamed(storedLog: StoredLog, name: string, newId: () => strin
 export function deleteSpotsNamed(storedLog: StoredLog, name: string, now: number): void {
   for (const spot of storedLog.spots()) {
     if (spot.deletedAt !== null || spotKey(spot.name) !== spotKey(name)) continue;
-    storedLog.outbox.add({ kind: 'spot', record: { ...spot, updatedAt: nextUpdatedAt(spot, now), deletedAt: now } });
+    storedLog.outbox.add({ kind: 'spot', record: { ...spot, deletedAt: now } });
   }
 }
 
@@ -133,17 +134,14 @@ export class Edits {
 
   /** Makes everything that the server refused pending again. An entry may have failed only because its dog did. */
   retryFailed(): Promise<void> {
-    return this.log.change(({ outbox }) => {
-      for (const { record, refusals } of outbox.latest()) {
-        if (refusals) outbox.rewrite(record.id, (change) => ({ ...change, refusals: undefined }));
-      }
-    });
+    return this.log.change(({ outbox }) =>
+      outbox.rewriteAll((change) => (change.refusals ? { ...change, refusals: undefined } : change)),
+    );
   }
 
   private reviseDog(id: string, changes: Partial<Dog>): Promise<void> {
     return this.log.change((storedLog) => {
-      const dog = liveDog(storedLog, id);
-      const record = { ...dog, ...changes, updatedAt: nextUpdatedAt(dog, this.log.now()) };
+      const record = revise('dog', liveDog(storedLog, id), changes, this.log.now());
       storedLog.outbox.add({ kind: 'dog', record });
     });
   }

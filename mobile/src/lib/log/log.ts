@@ -1,18 +1,17 @@
+import { correctionOf } from '@potty/core/clocks';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Identity } from '../identity/identity';
 import { StaleStorageError, type Storage } from '../storage/storage';
-import { failureOf } from './change';
-import { StoredLog } from './stored-log';
+import { CorrectedClock, type Clock } from './corrected-clock';
 import { countEntries, findEntry, readEntries, type EntryCounts, type EntryQuery, type EntryRange } from './reads';
 import { readRecent } from './recent';
 import { UNREAD_SNAPSHOT, type LoggedEntry, type LogSnapshot, type Preferences } from './snapshot';
+import { StoredLog } from './stored-log';
+import { SyncableLog } from './syncable-log';
 
 export { SaveError } from '../storage/storage';
-
-export interface Clock {
-  now(): number;
-}
+export type { Clock };
 
 /** The phone's copy of the family's log. Screens, reminders and sync all go through it, one at a time. */
 export class Log {
@@ -20,12 +19,15 @@ export class Log {
   private storedLog: StoredLog | null = null;
   private queue: Promise<unknown> = Promise.resolve();
   private readonly changeListeners = new Set<() => void>();
+  private readonly clock: CorrectedClock;
+  private readonly publishedRevisions = new WeakMap<StoredLog, string>();
 
   constructor(
     private readonly storage: Storage,
     private readonly identity: Identity,
-    private readonly clock: Clock,
+    clock: Clock,
   ) {
+    this.clock = new CorrectedClock(clock, () => this.forgetCorrection());
     storage.onOutsideWrite?.(() => this.reload());
   }
 
@@ -34,9 +36,9 @@ export class Log {
     await this.inspect(() => undefined);
   }
 
-  /** The device's time, corrected by the server's when the two are more than a minute apart. */
+  /** The device's time, corrected by the server's while it is known to be wrong. */
   now(): number {
-    return this.clock.now() + this.store.getState().clockOffset;
+    return this.clock.now();
   }
 
   /** Live entries of live dogs, newest first. */
@@ -66,22 +68,21 @@ export class Log {
     this.store.setState({ damage: 'none' });
   }
 
-  /** Forgets the token and the log. The marker makes the next launch finish the job if this one cannot. */
+  /** Forgets the token and the log. */
   erase(): Promise<void> {
-    return this.reopenAfter(async () => {
-      await this.storage.open();
-      await this.storage.write([['erasing', '1']]);
-    });
+    return this.reopenAfter(() => StoredLog.open(this.storage, this.identity, { erase: true }));
   }
 
   /** A change made by the member, which sync should upload. */
   async change<Result>(work: (storedLog: StoredLog) => Result | Promise<Result>): Promise<Result> {
-    const result = await this.transact((storedLog) => {
-      storedLog.entriesChanged = true;
-      return work(storedLog);
-    });
+    const result = await this.transact(work);
     for (const listener of this.changeListeners) listener();
     return result;
+  }
+
+  /** A transaction for sync. */
+  forSync<Result>(work: (log: SyncableLog) => Result | Promise<Result>): Promise<Result> {
+    return this.transact((storedLog) => work(new SyncableLog(storedLog)));
   }
 
   onChange(listener: () => void): () => void {
@@ -111,7 +112,7 @@ export class Log {
     );
   }
 
-  private reopenAfter(work: () => Promise<void>): Promise<void> {
+  private reopenAfter(work: () => Promise<unknown>): Promise<void> {
     return this.enqueue(async () => {
       this.storedLog = null;
       await work();
@@ -147,11 +148,17 @@ export class Log {
     this.reopenAfter(async () => undefined).catch(() => undefined);
   }
 
+  /** If this cannot be saved, the next sync does it. */
+  private forgetCorrection(): void {
+    this.forSync((log) => log.updateHousehold({ clocks: null })).catch(() => undefined);
+  }
+
   private async publish(storedLog: StoredLog): Promise<void> {
     const previous = this.store.getState();
-    const { states, recent } = storedLog.entriesChanged ? await readRecent(storedLog) : previous;
-    const { household, preferences, damage, entriesChanged } = storedLog;
-    const failures = storedLog.outbox.latest().map(failureOf);
+    const entriesChanged = this.publishedRevisions.get(storedLog) !== storedLog.entriesRevision();
+    const { states, recent } = entriesChanged ? await readRecent(storedLog) : previous;
+    const { household, cursor, preferences, damage, outbox } = storedLog;
+    const clocks = household?.clocks ?? null;
     const next: LogSnapshot = {
       ready: true,
       membership: household && {
@@ -161,20 +168,25 @@ export class Log {
         family: household.family,
       },
       hasSynced: household?.hasSynced ?? false,
+      firstSyncDone: cursor?.hasMore === false,
+      caughtUpAt: cursor?.caughtUpAt ?? null,
       members: [...(household?.members ?? [])].sort((a, b) => a.joinedAt - b.joinedAt),
-      dogs: storedLog.liveDogs().filter((dog) => !dog.archived),
+      dogs: storedLog.dogsOnHome(),
       archivedDogs: storedLog.liveDogs().filter((dog) => dog.archived),
       spots: storedLog.spots(),
       states,
       recent,
       preferences,
-      waiting: failures.filter((failure) => failure === null).length,
-      failures: failures.filter((failure) => failure !== null),
+      waiting: outbox.unsent.countWaiting(),
+      hasPending: outbox.unsent.hasPending(),
+      failures: outbox.unsent.failures(),
       entriesVersion: previous.entriesVersion + Number(entriesChanged),
-      clockOffset: household?.clockOffset ?? 0,
+      clockOffset: correctionOf(clocks),
+      clocks: clocks && { serverLead: clocks.serverLead, wrong: clocks.wrong },
       damage: damage === 'none' ? previous.damage : damage,
     };
-    storedLog.entriesChanged = false;
+    this.publishedRevisions.set(storedLog, storedLog.entriesRevision());
+    this.clock.follow(clocks);
     storedLog.damage = 'none';
     this.store.setState(replaceEqualDeep(previous, next), true);
   }

@@ -1,10 +1,11 @@
 /** Questions about entries. Each reads only the chunks that could change its answer. */
 import { newestFirst } from '@potty/core/order';
-import { ENTRY_TYPES, type EntryType } from '@potty/core/records';
-import type { StoredLog } from './stored-log';
-import { chunkNumber, tallyEntry, type DogTally, type ChunkSummary } from './chunk';
+import type { EntryType, Outcome } from '@potty/core/records';
+import { chunkNumber } from './chunk';
+import { tallyEntry, type ChunkSummary, type DogTally } from './chunk-summary';
+import { scanEntries, scanSynced, scanUnsent } from './scan-entries';
 import type { LoggedEntry } from './snapshot';
-import { scanEntries } from './scan-entries';
+import type { StoredLog } from './stored-log';
 
 export interface EntryRange {
   /** Included. */
@@ -16,12 +17,17 @@ export interface EntryRange {
 
 export interface EntryQuery extends EntryRange {
   types?: readonly EntryType[];
+  outcome?: Outcome;
+  /** Also the markers of deleted entries. */
+  withDeleted?: boolean;
   /** At most this many, the newest. */
   limit?: number;
 }
 
 export interface EntryCounts {
   entries: number;
+  /** Pees and poops outside. */
+  outside: number;
   /** By spot id. */
   accidents: Record<string, number>;
 }
@@ -31,20 +37,21 @@ const CHUNKS_PER_READ = 8;
 
 function filtersFor(
   storedLog: StoredLog,
-  { from = -Infinity, to = Infinity, dogId, types = ENTRY_TYPES }: EntryQuery,
+  { from = -Infinity, to = Infinity, dogId, types, outcome, withDeleted = false }: EntryQuery,
 ): { dogIds: string[]; mayMatch: (summary: ChunkSummary) => boolean; matches: (entry: LoggedEntry) => boolean } {
   const dogIds = [...storedLog.liveDogIds()].filter((id) => !dogId || id === dogId);
+  const hasAny = (tally?: DogTally): boolean =>
+    Boolean(tally && (!types || types.some((type) => tally.types[type])) && (!outcome || tally.outcomes[outcome]));
   return {
     dogIds,
     mayMatch: ({ oldest, newest, dogs }) =>
-      newest >= from &&
-      oldest < to &&
-      dogIds.some((id) => types.some((type) => dogs[id]?.types[ENTRY_TYPES.indexOf(type)])),
+      newest >= from && oldest < to && (withDeleted || dogIds.some((id) => hasAny(dogs[id]))),
     matches: (entry) =>
-      !entry.deleted &&
+      (withDeleted || !entry.deleted) &&
       entry.occurredAt >= from &&
       entry.occurredAt < to &&
-      types.includes(entry.type) &&
+      (!types || types.includes(entry.type)) &&
+      (!outcome || entry.outcome === outcome) &&
       dogIds.includes(entry.dogId),
   };
 }
@@ -61,7 +68,7 @@ export async function readEntries(storedLog: StoredLog, query: EntryQuery): Prom
   };
   await scanEntries(
     storedLog.synced,
-    storedLog.outbox.entries(),
+    storedLog.outbox.unsent.entries,
     (summary) => summary.newest >= cutoff() && mayMatch(summary),
     (entry) => matches(entry) && found.push(entry),
     query.limit === undefined ? CHUNKS_PER_READ : 1,
@@ -69,33 +76,38 @@ export async function readEntries(storedLog: StoredLog, query: EntryQuery): Prom
   return found.sort(newestFirst).slice(0, limit);
 }
 
-export async function countEntries(storedLog: StoredLog, range: EntryRange): Promise<EntryCounts> {
-  const { dogIds, mayMatch, matches } = filtersFor(storedLog, range);
-  const { from = -Infinity, to = Infinity } = range;
-  const unsent = [...storedLog.outbox.entries().values()];
-  const edited = new Set(unsent.flatMap(({ serial }) => (serial === null ? [] : [chunkNumber(serial)])));
-  // An entry without a serial is in a chunk too, if the app died while saving its acknowledgement.
-  const mayHoldUnsent = ({ piece: chunk, oldest, newest }: ChunkSummary): boolean =>
-    edited.has(chunk) ||
-    unsent.some(({ serial, occurredAt }) => serial === null && occurredAt >= oldest && occurredAt <= newest);
+export async function countEntries(
+  storedLog: StoredLog,
+  { from = -Infinity, to = Infinity, dogId }: EntryRange,
+): Promise<EntryCounts> {
+  const { dogIds, mayMatch, matches } = filtersFor(storedLog, { from, to, dogId });
+  const unsent = storedLog.outbox.unsent.entries;
   const counted: Record<string, DogTally> = {};
   const tallies = [counted];
+  const take = (entry: LoggedEntry): void => void (matches(entry) && tallyEntry(counted, entry));
+  const edited = new Set<number>();
+  scanUnsent(
+    unsent,
+    () => true,
+    (entry) => {
+      take(entry);
+      if (entry.serial !== null) edited.add(chunkNumber(entry.serial));
+    },
+  );
+  // An entry without a serial is in a chunk too, if the app died while saving its acknowledgement.
+  const mayHoldUnsent = ({ number, oldest, newest }: ChunkSummary): boolean =>
+    edited.has(number) || unsent.newestFirst().some((other) => other.newest >= oldest && other.oldest <= newest);
   const needsReading = (summary: ChunkSummary): boolean => {
     if (summary.oldest < from || summary.newest >= to || mayHoldUnsent(summary)) return mayMatch(summary);
     tallies.push(summary.dogs);
     return false;
   };
-  await scanEntries(
-    storedLog.synced,
-    storedLog.outbox.entries(),
-    needsReading,
-    (entry) => matches(entry) && tallyEntry(counted, entry),
-    CHUNKS_PER_READ,
-  );
+  await scanSynced(storedLog.synced, unsent, needsReading, take, CHUNKS_PER_READ);
 
-  const counts: EntryCounts = { entries: 0, accidents: {} };
-  for (const { types, spots } of tallies.flatMap((dogs) => dogIds.flatMap((id) => dogs[id] ?? []))) {
-    for (const count of types) counts.entries += count;
+  const counts: EntryCounts = { entries: 0, outside: 0, accidents: {} };
+  for (const { types, outcomes, spots } of tallies.flatMap((dogs) => dogIds.flatMap((id) => dogs[id] ?? []))) {
+    for (const count of Object.values(types)) counts.entries += count;
+    counts.outside += outcomes.outside ?? 0;
     for (const [id, count] of Object.entries(spots)) counts.accidents[id] = (counts.accidents[id] ?? 0) + count;
   }
   return counts;
@@ -107,10 +119,10 @@ export async function findEntry(
   id: string,
   notBefore = -Infinity,
 ): Promise<LoggedEntry | undefined> {
-  let found: LoggedEntry | undefined;
-  await scanEntries(
+  let found = storedLog.outbox.unsent.entries.get(id);
+  await scanSynced(
     storedLog.synced,
-    storedLog.outbox.entries(),
+    null,
     (summary) => !found && summary.newest >= notBefore,
     (entry) => entry.id === id && (found = entry),
   );

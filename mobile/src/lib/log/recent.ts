@@ -3,11 +3,11 @@ import { addToState, type DogState, type StateKey } from '@potty/core/dog-state'
 import { latestTaps } from '@potty/core/entry-rows';
 import { FEED_LENGTH } from '@potty/core/limits';
 import { newestFirst } from '@potty/core/order';
-import { ENTRY_TYPES, NOT_SURE_WHO } from '@potty/core/records';
+import { NOT_SURE_WHO } from '@potty/core/records';
 import type { StoredLog } from './stored-log';
-import type { ChunkSummary, DogTally } from './chunk';
+import type { ChunkSummary } from './chunk-summary';
 import type { LoggedEntry, LogSnapshot } from './snapshot';
-import { scanEntries } from './scan-entries';
+import { scanEntries, scanSynced, scanUnsent } from './scan-entries';
 
 interface DogRecent {
   state: Partial<Record<StateKey, LoggedEntry>>;
@@ -18,12 +18,6 @@ interface DogRecent {
 
 function mayBeat(known: LoggedEntry | undefined, time: number): boolean {
   return !known || known.occurredAt <= time;
-}
-
-/** Every potty that has no spot was outside. */
-function wentOutside({ types, spots }: DogTally): boolean {
-  const potties = (types[ENTRY_TYPES.indexOf('pee')] ?? 0) + (types[ENTRY_TYPES.indexOf('poop')] ?? 0);
-  return potties > Object.values(spots).reduce((sum, count) => sum + count, 0);
 }
 
 class Recent {
@@ -37,8 +31,8 @@ class Recent {
     for (const [id, { state, last }] of this.dogs) {
       const tally = tallies[id];
       if (!tally) continue;
-      if (mayBeat(last, newest) || (mayBeat(state.outside, newest) && wentOutside(tally))) return true;
-      if (ENTRY_TYPES.some((type, position) => tally.types[position] && mayBeat(state[type], newest))) return true;
+      if (mayBeat(last, newest) || (mayBeat(state.outside, newest) && tally.outcomes.outside)) return true;
+      for (const type in tally.types) if (mayBeat(state[type as StateKey], newest)) return true;
     }
     return false;
   };
@@ -63,21 +57,24 @@ async function syncedLeaders({ synced }: StoredLog, dogIds: readonly string[]): 
   const known = knownLeaders.get(synced.newestFirst());
   if (known?.dogIds === dogIds.join()) return known.leaders;
   const { dogs, couldChange, add } = new Recent(dogIds);
-  await scanEntries(synced, new Map(), couldChange, add);
+  await scanSynced(synced, null, couldChange, add);
   const leaders = [...new Set([...dogs.values()].flatMap(({ state, feed }) => [...feed, ...Object.values(state)]))];
   knownLeaders.set(synced.newestFirst(), { dogIds: dogIds.join(), leaders });
   return leaders;
 }
 
 export async function readRecent(storedLog: StoredLog): Promise<Pick<LogSnapshot, 'states' | 'recent'>> {
-  const onHome = storedLog.liveDogs().flatMap((dog) => (dog.archived ? [] : [dog.id]));
+  const onHome = storedLog.dogsOnHome().map((dog) => dog.id);
   const dogIds = [...onHome, NOT_SURE_WHO];
-  const unsent = storedLog.outbox.entries();
+  const unsent = storedLog.outbox.unsent.entries;
   const leaders = await syncedLeaders(storedLog, dogIds);
   const { dogs, couldChange, add } = new Recent(dogIds);
   // A leader that was edited or deleted may have to give way to any older entry.
   if (leaders.some(({ id }) => unsent.has(id))) await scanEntries(storedLog.synced, unsent, couldChange, add);
-  else [...unsent.values(), ...leaders].forEach(add);
+  else {
+    leaders.forEach(add);
+    scanUnsent(unsent, couldChange, add);
+  }
   return {
     states: Object.fromEntries(onHome.map((id) => [id, dogs.get(id)?.state ?? {}])),
     recent: [...dogs.values()].flatMap(({ feed }) => feed).sort(newestFirst),
@@ -94,7 +91,7 @@ export async function readStatesAt(
   const { dogs, couldChange, add } = new Recent(dogIds);
   await scanEntries(
     storedLog.synced,
-    storedLog.outbox.entries(),
+    storedLog.outbox.unsent.entries,
     (summary) => summary.oldest <= time && couldChange(summary),
     (entry) => entry.occurredAt <= time && !without.includes(entry.id) && add(entry),
   );

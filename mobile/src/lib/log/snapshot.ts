@@ -1,3 +1,4 @@
+import type { ClockDifference } from '@potty/core/clocks';
 import type { DogState } from '@potty/core/dog-state';
 import type { Dog, Entry, Family, Member, Spot } from '@potty/core/records';
 import type { ReminderSettings, Snooze } from '@potty/core/reminder-settings';
@@ -51,6 +52,10 @@ export interface LogSnapshot {
   membership: Membership | null;
   /** Whether a first page has arrived since joining. Until then, having no dogs means nothing. */
   hasSynced: boolean;
+  /** False while pages of the family's log are still to come. */
+  firstSyncDone: boolean;
+  /** When the phone last had all that the server had, to within a few minutes. */
+  caughtUpAt: number | null;
   /** In order of joining, with former members: their entries keep their name. */
   members: Member[];
   /** The dogs on Home, oldest record first. */
@@ -64,14 +69,18 @@ export interface LogSnapshot {
   /** Each dog's last `FEED_LENGTH` entries, newest first. */
   recent: LoggedEntry[];
   preferences: Preferences;
-  /** How many records have not reached the server, and are still being tried. */
+  /** How many of the member's taps and edits have not reached the server, as a person would count them. */
   waiting: number;
+  /** Whether sync has anything to send, such as a tap that was undone. */
+  hasPending: boolean;
   /** The reason for each record that the server has refused for good. */
   failures: string[];
   /** Changes whenever `log.read` might give another answer. */
   entriesVersion: number;
-  /** What to add to the device's clock to get the server's time. */
+  /** What to add to the device's clock while it is known to be wrong. */
   clockOffset: number;
+  /** Null while the device's clock agrees with the server's. */
+  clocks: ClockDifference | null;
   /** What was found unreadable in storage. */
   damage: 'none' | 'recoverable' | 'unsent';
 }
@@ -80,6 +89,8 @@ export const UNREAD_SNAPSHOT: LogSnapshot = {
   ready: false,
   membership: null,
   hasSynced: false,
+  firstSyncDone: false,
+  caughtUpAt: null,
   members: [],
   dogs: [],
   archivedDogs: [],
@@ -88,8 +99,10 @@ export const UNREAD_SNAPSHOT: LogSnapshot = {
   recent: [],
   preferences: NO_PREFERENCES,
   waiting: 0,
+  hasPending: false,
   failures: [],
   entriesVersion: 0,
   clockOffset: 0,
+  clocks: null,
   damage: 'none',
 };

@@ -1,32 +1,24 @@
+import type { Records } from '@potty/core/kinds';
 import { compareText } from '@potty/core/order';
-import { NOT_SURE_WHO, type Dog, type Member, type Spot } from '@potty/core/records';
+import { NOT_SURE_WHO, type Dog, type Spot } from '@potty/core/records';
 import type { Identity } from '../identity/identity';
 import { SaveError, StaleStorageError, type Storage, type StorageWrite } from '../storage/storage';
-import { SyncedEntries, INDEX_KEY } from './synced-entries';
+import { UpdateNeededError } from '../update-needed';
+import type { RosterKind } from './change';
+import { readCursor, readHousehold, replaceById, type Cursor, type Household } from './household';
 import { Outbox, OUTBOX_KEY } from './outbox';
-import { NO_PREFERENCES, type LogSnapshot, type Membership, type Preferences } from './snapshot';
+import { NO_PREFERENCES, type LogSnapshot, type Preferences } from './snapshot';
 import { numbersUnder, parseStored } from './stored-value';
+import { INDEX_KEY, SyncedEntries } from './synced-entries';
 
-const FORMAT_VERSION = 1;
-
-/** The family as the server last described it. */
-export interface Household extends Membership {
-  hasSynced: boolean;
-  clockOffset: number;
-  members: Member[];
-  dogs: Dog[];
-  spots: Spot[];
-}
+const FORMAT_VERSION = 2;
 
 /** The stored log, read into memory. Changes stay in memory until `save`. */
 export class StoredLog {
   household: Household | null = null;
-  /** The `since` of the next sync. */
-  cursor: number | null = null;
+  cursor: Cursor | null = null;
   preferences: Preferences = NO_PREFERENCES;
   damage: LogSnapshot['damage'] = 'none';
-  /** Set by whoever changes what a read of entries would return. */
-  entriesChanged = true;
   readonly outbox = new Outbox();
   readonly synced: SyncedEntries;
   private readonly written = new Map<string, unknown>();
@@ -41,14 +33,9 @@ export class StoredLog {
     });
   }
 
-  static async open(storage: Storage, identity: Identity): Promise<StoredLog> {
+  /** With `erase`, it first forgets the token and the log. */
+  static async open(storage: Storage, identity: Identity, { erase = false } = {}): Promise<StoredLog> {
     const keys = await storage.open();
-    if (keys.includes('erasing')) {
-      await identity.forget();
-      const others = keys.filter((key) => key !== 'erasing');
-      await storage.write([...others, 'erasing'].map((key) => [key, null]));
-      return StoredLog.open(storage, identity);
-    }
     const indexKeys = keys.filter((key) => key.startsWith(INDEX_KEY));
     const outboxNumbers = numbersUnder(OUTBOX_KEY, keys);
     const wanted = ['format', 'household', 'cursor', 'preferences', ...indexKeys];
@@ -56,18 +43,24 @@ export class StoredLog {
     const texts = new Map((await storage.read(wanted)).map((text, position) => [wanted[position], text]));
 
     if (Number(texts.get('format')) > FORMAT_VERSION) {
-      throw new Error('This log was saved by a newer version of the app. Update the app to open it.');
+      throw new UpdateNeededError('This log was saved by a newer version.');
+    }
+    if (erase || keys.includes('erasing')) {
+      // The marker makes the next launch finish the job if this one cannot.
+      if (erase) await storage.write([['erasing', '1']]);
+      await identity.forget();
+      const others = keys.filter((key) => key !== 'erasing');
+      await storage.write([...others, 'erasing'].map((key) => [key, null]));
+      return StoredLog.open(storage, identity);
     }
     const storedLog = new StoredLog(storage);
-    const value = <Value>(key: string, hasShape: (parsed: Value) => unknown): Value | null =>
-      storedLog.parse(key, texts.get(key), hasShape);
-    value('format', Number.isInteger);
-    storedLog.household = value<Household>('household', ({ family, memberId, members, dogs, spots }) =>
-      [{ id: memberId }, family, ...members, ...dogs, ...spots].every((record) => record.id),
-    );
-    storedLog.cursor = value<number>('cursor', Number.isFinite);
+    const value = <Stored, Value>(key: string, read: (stored: Stored) => Value | false): Value | null =>
+      storedLog.parse(key, texts.get(key), read);
+    value('format', (format: number) => Number.isInteger(format) && format);
+    storedLog.household = value('household', readHousehold);
+    storedLog.cursor = value('cursor', readCursor);
     storedLog.preferences =
-      value<Preferences>('preferences', (all) => all.reminders && all.snoozes && all.dismissed) ?? NO_PREFERENCES;
+      value('preferences', (all: Preferences) => Boolean(all.reminders && all.dismissed) && all) ?? NO_PREFERENCES;
     for (const number of outboxNumbers) {
       const text = texts.get(OUTBOX_KEY + number) ?? '[]';
       if (storedLog.outbox.open(number, text)) continue;
@@ -83,8 +76,7 @@ export class StoredLog {
 
   /** Every dog, deleted ones too, with this phone's unsent changes applied. */
   dogs(): Dog[] {
-    const unsent = this.outbox.latest().flatMap((change) => (change.kind === 'dog' ? [change.record] : []));
-    return replaceById(this.household?.dogs ?? [], unsent);
+    return this.roster('dog');
   }
 
   /** Oldest record first. */
@@ -94,14 +86,23 @@ export class StoredLog {
       .sort((a, b) => a.createdAt - b.createdAt || compareText(a.id, b.id));
   }
 
+  dogsOnHome(): Dog[] {
+    return this.liveDogs().filter((dog) => !dog.archived);
+  }
+
   /** Whose entries can be read. */
   liveDogIds(): Set<string> {
     return new Set([...this.liveDogs().map((dog) => dog.id), NOT_SURE_WHO]);
   }
 
   spots(): Spot[] {
-    const unsent = this.outbox.latest().flatMap((change) => (change.kind === 'spot' ? [change.record] : []));
-    return replaceById(this.household?.spots ?? [], unsent);
+    return this.roster('spot');
+  }
+
+  /** Differs whenever a read of entries might give another answer. */
+  entriesRevision(): string {
+    const dogs = this.liveDogs().map(({ id, archived }) => [id, Boolean(archived)]);
+    return [this.synced.revision, this.outbox.unsent.entries.revision, dogs].join();
   }
 
   /**
@@ -111,8 +112,8 @@ export class StoredLog {
    */
   async save(): Promise<boolean> {
     const writes = [
-      ...this.repairs.splice(0),
       ...this.ifChanged('format', this.household && FORMAT_VERSION),
+      ...this.repairs.splice(0),
       ...this.ifChanged('household', this.household),
       ...this.synced.takeWrites(),
       ...this.ifChanged('cursor', this.cursor),
@@ -126,18 +127,26 @@ export class StoredLog {
     return true;
   }
 
+  private roster<K extends RosterKind>(kind: K): Records[K][] {
+    const unsent = this.outbox.unsent.rosterChanges().filter((change) => change.kind === kind);
+    return replaceById<Records[K]>(
+      this.household?.roster[kind] ?? [],
+      unsent.map(({ record }) => record as Records[K]),
+    );
+  }
+
   private ifChanged(key: string, value: unknown): StorageWrite[] {
     if (this.written.get(key) === value) return [];
     this.written.set(key, value);
     return [[key, value === null ? null : JSON.stringify(value)]];
   }
 
-  private parse<Value>(
+  private parse<Stored, Value>(
     key: string,
     text: string | null | undefined,
-    hasShape: (parsed: Value) => unknown,
+    read: (stored: Stored) => Value | false,
   ): Value | null {
-    const value = typeof text === 'string' ? parseStored(text, hasShape) : null;
+    const value = typeof text === 'string' ? parseStored(text, read) : null;
     if (value === undefined) this.report('recoverable');
     this.written.set(key, value);
     return value ?? null;
@@ -146,8 +155,4 @@ export class StoredLog {
   private report(damage: 'recoverable' | 'unsent'): void {
     if (this.damage !== 'unsent') this.damage = damage;
   }
-}
-
-export function replaceById<Item extends { id: string }>(items: readonly Item[], newer: readonly Item[]): Item[] {
-  return [...new Map([...items, ...newer].map((item) => [item.id, item])).values()];
 }

@@ -1,8 +1,11 @@
-/** Reads JSON from storage. Undefined means that it is damaged: not JSON, or not of the expected shape. */
-export function parseStored<Value>(text: string, hasShape: (value: Value) => unknown): Value | undefined {
+/** Reads JSON from storage. Undefined means that it is damaged: it is not JSON, or `read` threw or turned it down. */
+export function parseStored<Stored, Value>(
+  text: string,
+  read: (stored: Stored) => Value | false | undefined,
+): Value | undefined {
   try {
-    const value = JSON.parse(text) as Value;
-    return hasShape(value) ? value : undefined;
+    const value = read(JSON.parse(text) as Stored);
+    return value === false ? undefined : value;
   } catch {
     return undefined;
   }

@@ -1,8 +1,11 @@
-import type { EntryReply } from '@potty/core/api';
-import { compareEntryVersions } from '@potty/core/conflict';
+import { isBehind } from '@potty/core/merge';
+import type { Entry } from '@potty/core/records';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Storage, StorageWrite } from '../storage/storage';
-import { decodeChunk, encodeChunk, chunkNumber, summarize, type Chunk, type ChunkSummary } from './chunk';
-import { numbersUnder, parseStored } from './stored-value';
+import { chunkNumber, decodeChunk, encodeChunk, type Chunk } from './chunk';
+import { decodeSummaries, encodeSummaries, sortNewestFirst, summarize, type ChunkSummary } from './chunk-summary';
+import type { LoggedEntry } from './snapshot';
+import { numbersUnder } from './stored-value';
 
 const CHUNK_KEY = 'entries/';
 export const INDEX_KEY = 'index/';
@@ -14,6 +17,8 @@ function pageOf(chunk: number): number {
 
 /** The server's version of every entry, in chunks that are read only when their summary says they matter. */
 export class SyncedEntries {
+  /** Rises with every change. */
+  revision = 0;
   private readonly summaries = new Map<number, ChunkSummary>();
   private readonly loaded = new Map<number, Chunk>();
   private readonly changed = new Set<number>();
@@ -26,10 +31,7 @@ export class SyncedEntries {
   ) {}
 
   async open(keys: readonly string[], indexPages: readonly string[]): Promise<void> {
-    const isPage = (page: ChunkSummary[]): boolean => page.every((summary) => Object.keys(summary.dogs));
-    for (const text of indexPages) {
-      for (const summary of parseStored(text, isPage) ?? []) this.summaries.set(summary.piece, summary);
-    }
+    for (const summary of indexPages.flatMap(decodeSummaries)) this.summaries.set(summary.number, summary);
     const stored = new Set(numbersUnder(CHUNK_KEY, keys));
     const unindexed = [...stored].filter((number) => !this.summaries.has(number));
     await this.load(unindexed);
@@ -39,7 +41,7 @@ export class SyncedEntries {
 
   /** The same list until any entry changes. */
   newestFirst(): readonly ChunkSummary[] {
-    return (this.sorted ??= [...this.summaries.values()].sort((a, b) => b.newest - a.newest));
+    return (this.sorted ??= sortNewestFirst(this.summaries.values()));
   }
 
   async load(numbers: readonly number[]): Promise<Chunk[]> {
@@ -54,23 +56,23 @@ export class SyncedEntries {
     return numbers.map((number) => this.chunk(number));
   }
 
-  /** Returns whether anything changed. An older version, from a reply that another tab overtook, is ignored. */
-  async save(entries: readonly EntryReply[]): Promise<boolean> {
+  /** An older version, from a reply that another tab overtook, is ignored. */
+  async save(entries: readonly (Entry & { serial: number })[]): Promise<void> {
     await this.load([...new Set(entries.map((entry) => chunkNumber(entry.serial)))]);
     const touched = new Set<number>();
-    for (const { familyId, ...entry } of entries) {
+    for (const entry of entries) {
       const number = chunkNumber(entry.serial);
       const known = this.chunk(number).get(entry.id);
-      if (known && compareEntryVersions(known, entry) >= 0) continue;
-      this.chunk(number).set(entry.id, { ...entry, syncState: 'synced', syncError: null });
+      const synced = replaceEqualDeep<LoggedEntry>(known, { syncState: 'synced', syncError: null, ...entry });
+      if (known && (synced === known || isBehind('entry', synced, known))) continue;
+      this.chunk(number).set(entry.id, synced);
       touched.add(number);
     }
     for (const number of touched) this.touch(number);
-    return touched.size > 0;
   }
 
   async removeDog(dogId: string): Promise<void> {
-    const numbers = this.newestFirst().flatMap((summary) => (summary.dogs[dogId] ? [summary.piece] : []));
+    const numbers = this.newestFirst().flatMap((summary) => (summary.dogs[dogId] ? [summary.number] : []));
     for (const chunk of await this.load(numbers)) {
       for (const entry of chunk.values()) if (entry.dogId === dogId) chunk.delete(entry.id);
     }
@@ -89,8 +91,8 @@ export class SyncedEntries {
     const numbers = [...this.changed];
     this.changed.clear();
     const pages = [...new Set(numbers.map(pageOf))].map((page): StorageWrite => {
-      const summaries = [...this.summaries.values()].filter((summary) => pageOf(summary.piece) === page);
-      return [INDEX_KEY + page, summaries.length > 0 ? JSON.stringify(summaries) : null];
+      const summaries = [...this.summaries.values()].filter((summary) => pageOf(summary.number) === page);
+      return [INDEX_KEY + page, summaries.length > 0 ? encodeSummaries(summaries) : null];
     });
     const chunks = numbers.map((number): StorageWrite => {
       const chunk = this.chunk(number);
@@ -111,6 +113,7 @@ export class SyncedEntries {
     else this.summaries.delete(number);
     this.changed.add(number);
     this.sorted = null;
+    this.revision++;
   }
 
   private lose(number: number, cause: 'damage' | 'interruption'): void {

@@ -3,20 +3,15 @@ import type { MembershipReply } from '@potty/core/api';
 import type { ApiClient } from '../api/api-client';
 import { ApiError, UnreachableError } from '../api/errors';
 import type { Identity } from '../identity/identity';
-import { replaceById } from '../log/stored-log';
-import { householdOf } from '../log/edits';
-import type { Clock, Log } from '../log/log';
+import { replaceById } from '../log/household';
+import type { Log } from '../log/log';
 import type { Membership } from '../log/snapshot';
-import { updateHousehold } from './merge';
-import { prepareToPutBack } from './put-back';
-import { learnServerClock } from './server-clock';
 import type { OpenApi, Sync } from './sync';
 
 interface Parts {
   log: Log;
   sync: Sync;
   identity: Identity;
-  clock: Clock;
   openApi: OpenApi;
   newId: () => string;
 }
@@ -59,16 +54,14 @@ export class Account {
 
   async rename(displayName: string): Promise<void> {
     const member = await (await this.api()).renameMember(this.membership().memberId, displayName);
-    await this.parts.log.transact((storedLog) =>
-      updateHousehold(storedLog, { members: replaceById(householdOf(storedLog).members, [member]) }),
+    await this.parts.log.forSync((log) =>
+      log.updateHousehold({ members: replaceById(log.household?.members ?? [], [member]) }),
     );
   }
 
   async regenerateCode(): Promise<void> {
     const { code } = await (await this.api()).regenerateCode(this.membership().family.id);
-    await this.parts.log.transact((storedLog) =>
-      updateHousehold(storedLog, { family: { ...householdOf(storedLog).family, code } }),
-    );
+    await this.parts.log.forSync((log) => log.updateHousehold({ family: { ...this.membership().family, code } }));
   }
 
   /** For the creator. It also changes the code. */
@@ -107,27 +100,12 @@ export class Account {
   }
 
   private async enter(call: MembershipCall): Promise<void> {
-    const { log, sync, clock } = this.parts;
+    const { log, sync } = this.parts;
     await log.open();
-    const sentAt = clock.now();
-    const { family, member, serverId, epoch, serverTime } = await this.withToken(call);
-    const receivedAt = clock.now();
-    await log.transact(async (storedLog) => {
-      const previous = storedLog.household;
-      if (previous?.memberId === member.id) return;
-      await prepareToPutBack(storedLog);
-      storedLog.household = {
-        serverId,
-        epoch,
-        family,
-        memberId: member.id,
-        members: replaceById(previous?.members ?? [], [member]),
-        dogs: [],
-        spots: [],
-        hasSynced: previous?.hasSynced ?? false,
-        clockOffset: previous?.clockOffset ?? 0,
-      };
-      await learnServerClock(storedLog, { sentAt, receivedAt, serverTime });
+    const { family, member, serverId, epoch } = await this.withToken(call);
+    await log.forSync(async (syncable) => {
+      if (syncable.household?.memberId === member.id) return;
+      await syncable.enter({ serverId, epoch, family, memberId: member.id, members: [member] });
     });
     sync.report('online');
     // The first page is enough for Home. The rest of a long history, or a retry, follows in the background.
@@ -144,7 +122,7 @@ export class Account {
     const { log, identity, newId } = this.parts;
     if (!(await identity.read())) {
       // No epoch knows the new token, so a 401 for it asks for the code and cannot erase a log that is here.
-      await log.transact((storedLog) => void (storedLog.household && updateHousehold(storedLog, { epoch: '' })));
+      await log.forSync((syncable) => void (syncable.household && syncable.updateHousehold({ epoch: '' })));
       // Stored before it is used, so that a lost reply cannot strand a membership.
       await identity.write(newId());
     }

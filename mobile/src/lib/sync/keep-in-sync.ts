@@ -34,7 +34,7 @@ export function keepInSync({ log, sync, account, openApi }: Phone, queryClient: 
         retryAfter(error instanceof ApiError ? error.retryAfterSeconds : 0);
         throw error;
       }
-      if (log.store.getState().waiting > 0 && sync.store.getState().connection === 'online') retryAfter();
+      if (log.store.getState().hasPending && sync.store.getState().connection === 'online') retryAfter();
       else [failures, retryWait] = [0, null];
       return true;
     },

@@ -1,7 +1,8 @@
+import { clockDifferenceText } from '@potty/core/clocks';
 import { DAY, HOUR, MINUTE, SECOND } from '@potty/core/time';
 import { expect, test } from 'vitest';
 import { expectInStep } from '../../../test/agreement';
-import { syncAll } from '../../../test/test-phones';
+import { DOG, syncAll, TestPhone } from '../../../test/test-phones';
 import { holdReply, startFamily, typesOn } from '../../../test/test-world';
 
 test.each([
@@ -78,16 +79,120 @@ test('an Undo from a clock far ahead holds when the upload before it arrives lat
   const { sam, lee } = await startFamily();
   sam.skew = HOUR;
   const receipt = await sam.tap('meal', { at: sam.clock.now() - 2 * HOUR });
-  let deliverLate;
+  const late = [];
   sam.intercept = (request, deliver) => {
     if (request.method !== 'POST') return deliver();
-    [sam.intercept, deliverLate] = [null, deliver];
+    // The first try is turned away for its clock.
+    if (late.push(deliver) === 1) return deliver();
+    sam.intercept = null;
     throw new Error('Timed out');
   };
   await expect(sam.sync.now()).rejects.toThrow();
   await sam.taps.undo(receipt);
   await sam.sync.now();
-  await deliverLate();
+  for (const deliver of late) await deliver();
   await syncAll([sam, lee]);
   expect([await sam.log.read(), await lee.log.read()]).toEqual([[], []]);
+});
+
+test('after a cold start a tap is the first request', async () => {
+  const { world, sam, lee } = await startFamily();
+  world.advance(600);
+  await sam.restart();
+  await sam.tap('pee_outside');
+  sam.network = 'lose-reply';
+  await expect(sam.sync.now()).rejects.toThrow();
+  await lee.sync.now();
+  expect(await typesOn(lee)).toEqual(['pee']);
+});
+
+/** The phones keep the true time. */
+function setServerClock({ world, phones }, by) {
+  world.time += by;
+  for (const phone of phones) phone.skew -= by;
+}
+
+test.each([
+  [-8 * HOUR, "The server's clock is 8 h slow."],
+  [8 * HOUR, "The server's clock is 8 h fast."],
+])('a server whose clock is %i ms off shifts no tap, holds up nothing, and is named', async (error, words) => {
+  const family = await startFamily();
+  const { world, phones, sam, lee } = family;
+  const meal = await sam.tap('meal');
+  await syncAll(phones);
+  setServerClock(family, error);
+  const times = [];
+  for (const action of ['water', 'walk', 'pee_outside']) {
+    world.advance(10);
+    times.unshift(sam.clock.now());
+    await sam.tap(action);
+    await (action === 'water' ? sam.sync.now() : syncAll(phones));
+  }
+  await sam.taps.undo(meal);
+  await syncAll(phones);
+  expect((await lee.log.read()).map(({ occurredAt }) => occurredAt)).toEqual(times);
+  for (const { state } of phones) expect(clockDifferenceText(state.clocks)).toContain(words);
+
+  setServerClock(family, -error);
+  await syncAll(phones);
+  expect([sam.state.clocks, sam.state.recent[0].occurredAt]).toEqual([null, times[0]]);
+  await expectInStep(sam);
+});
+
+test.each(['server', 'phone'])(
+  'a lone phone ahead of the server holds its tap until the %s is put right',
+  async (wrong) => {
+    const { world } = await startFamily();
+    const ana = Object.assign(new TestPhone(world), { skew: 8 * HOUR });
+    await ana.account.create('Ana');
+    await ana.edits.addDog(DOG);
+    expect((await ana.tap('meal')).at).toBe(ana.clock.now());
+    await syncAll([ana, ana]);
+    expect(ana.state).toMatchObject({ waiting: 1, failures: [] });
+    expect(clockDifferenceText(ana.state.clocks)).toContain("The server's clock is 8 h behind this phone's.");
+
+    if (wrong === 'server') world.time += ana.skew;
+    ana.skew = 0;
+    const tappedAt = world.time;
+    world.advance(30);
+    await ana.sync.now();
+    expect(await ana.log.read()).toMatchObject([{ occurredAt: tappedAt, syncState: 'synced' }]);
+  },
+);
+
+async function correctedPhone(skew) {
+  const family = await startFamily();
+  family.sam.skew = skew;
+  await family.sam.sync.now();
+  expect(family.sam.state.clockOffset).toBe(-skew);
+  return family;
+}
+
+test.each([
+  [3 * HOUR, 600, false],
+  [-3 * HOUR, 600, false],
+  [3 * HOUR, 10, true],
+])(
+  'a clock %i ms off and put right offline after %i min stamps the next tap right (restarted: %s)',
+  async (skew, minutes, restarts) => {
+    const { world, sam } = await correctedPhone(skew);
+    world.advance(minutes);
+    sam.skew = 0;
+    if (restarts) await sam.restart();
+    expect((await sam.tap('meal')).at).toBe(world.time);
+    await sam.log.open();
+    await sam.restart();
+    expect(sam.state.clockOffset).toBe(0);
+  },
+);
+
+test('a slow clock put right while the app was closed has its taps mended by the next sync', async () => {
+  const { world, sam } = await correctedPhone(-3 * HOUR);
+  sam.skew = 0;
+  await sam.restart();
+  const tappedAt = world.time;
+  await sam.tap('meal');
+  world.advance(30);
+  await sam.sync.now();
+  expect(await sam.log.read()).toMatchObject([{ occurredAt: tappedAt, syncState: 'synced' }]);
 });

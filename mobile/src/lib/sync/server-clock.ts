@@ -1,9 +1,7 @@
-import { MAX_CLOCK_LEAD } from '@potty/core/limits';
-import { MINUTE, SECOND } from '@potty/core/time';
-import type { StoredLog } from '../log/stored-log';
-import { householdOf, reviseEntry } from '../log/edits';
-import { readEntries } from '../log/reads';
-import { updateHousehold } from './merge';
+import { CLOCK_TOLERANCE, correctionOf, type WrongClock } from '@potty/core/clocks';
+import { SECOND } from '@potty/core/time';
+import type { Household } from '../log/household';
+import type { SyncableLog } from '../log/syncable-log';
 
 /** A slower round trip says too little about when the server read its clock. */
 const PRECISION = 10 * SECOND;
@@ -13,39 +11,31 @@ export interface ClockSample {
   sentAt: number;
   receivedAt: number;
   serverTime: number;
+  /** What the family's other phones say, if the two differ. */
+  wrongClock?: WrongClock;
 }
 
-export async function learnServerClock(
-  storedLog: StoredLog,
-  { sentAt, receivedAt, serverTime }: ClockSample,
-): Promise<void> {
-  if (Math.abs(receivedAt - sentAt) > PRECISION) return;
-  const measured = Math.round(serverTime - (sentAt + receivedAt) / 2);
-  const clockOffset = Math.abs(measured) > MINUTE ? measured : 0;
-  const shift = clockOffset - householdOf(storedLog).clockOffset;
-  if (Math.abs(shift) > PRECISION) updateHousehold(storedLog, { clockOffset });
-  await bringBackFromFuture(storedLog, serverTime, shift < -PRECISION ? shift : 0);
-}
-
-/**
- * Nothing tells when the clock went wrong, so only unsent entries that are plainly in the future are moved. They keep
- * their order, also against the member's entries that stay: an end moved before its start would reopen a nap.
- */
-async function bringBackFromFuture(storedLog: StoredLog, serverTime: number, shift: number): Promise<void> {
-  const plainlyFuture = serverTime + (shift < 0 ? MINUTE : MAX_CLOCK_LEAD);
-  const future = [...storedLog.outbox.entries().values()].filter(
-    (entry) => !entry.deleted && entry.occurredAt > plainlyFuture,
-  );
-  if (future.length === 0) return;
-  const { memberId } = householdOf(storedLog);
-  const nearby = await readEntries(storedLog, { from: serverTime + shift });
-  const lastStaying = nearby.find((entry) => entry.loggedBy === memberId && !future.includes(entry))?.occurredAt ?? 0;
-  const times = [...new Set(future.map((entry) => entry.occurredAt))].sort((a, b) => a - b);
-  for (const entry of future) {
-    const place = times.indexOf(entry.occurredAt) + 1;
-    const corrected = Math.min(entry.occurredAt + shift, serverTime - times.length + place);
-    const occurredAt = Math.max(corrected, lastStaying + place);
-    if (occurredAt < entry.occurredAt) reviseEntry(storedLog, entry, { occurredAt }, serverTime);
+function compareClocks(known: Household['clocks'], sample: ClockSample): Household['clocks'] {
+  const { sentAt, receivedAt, serverTime, wrongClock = 'unknown' } = sample;
+  const serverLead = Math.round(serverTime - (sentAt + receivedAt) / 2);
+  if (Math.abs(serverLead) <= CLOCK_TOLERANCE) return null;
+  if (!known || Math.abs(serverLead - known.serverLead) > PRECISION) {
+    return { serverLead, wrong: wrongClock, checkedAt: receivedAt };
   }
-  storedLog.entriesChanged = true;
+  // A server that restarts forgets what the phones said.
+  const wrong = wrongClock === 'unknown' ? known.wrong : wrongClock;
+  const checkedAt = Math.abs(receivedAt - known.checkedAt) > CLOCK_TOLERANCE ? receivedAt : known.checkedAt;
+  return { ...known, wrong, checkedAt };
+}
+
+export async function learnServerClock(log: SyncableLog, sample: ClockSample): Promise<void> {
+  if (Math.abs(sample.receivedAt - sample.sentAt) > PRECISION) return;
+  const known = log.household?.clocks ?? null;
+  const clocks = compareClocks(known, sample);
+  log.updateHousehold({ clocks });
+  // No tap is moved on the word of a clock that may be the wrong one.
+  if (clocks && clocks.wrong !== 'device') return;
+  const wasUncorrected = known && known.wrong !== 'device';
+  const shift = wasUncorrected ? (clocks ?? known).serverLead : correctionOf(clocks) - correctionOf(known);
+  await log.bringBackFromFuture(sample.serverTime, Math.min(shift, 0));
 }

@@ -1,14 +1,14 @@
+import type { BatchReply } from '@potty/core/api';
 import type { Family } from '@potty/core/records';
 import type { ApiClient } from '../api/api-client';
 import { ApiError } from '../api/errors';
-import { compareVersions, type Change } from '../log/change';
-import type { StoredLog, Household } from '../log/stored-log';
+import type { Change, ServerVersion } from '../log/change';
+import type { Household } from '../log/household';
 import type { Clock, Log } from '../log/log';
-import { isSafeToSend, restampFutureChanges } from './future-stamps';
-import { mergePage, mergeRecords, updateHousehold } from './merge';
-import { prepareToPutBack } from './put-back';
+import type { SyncableLog } from '../log/syncable-log';
+import { DueChanges, type Due } from './due-changes';
 import { learnServerClock } from './server-clock';
-import { fillBatch, waitingChanges, type EntryChange } from './uploads';
+import { fillBatch } from './uploads';
 
 export interface Progress {
   done: number;
@@ -23,8 +23,7 @@ export class RunOvertakenError extends Error {}
 
 /** One pass that uploads what is waiting and fetches what is new, in turns, until neither has any more. */
 export class SyncRun {
-  /** Each version gets one try a run, so that it cannot hold up the others. */
-  private readonly refusedIds = new Set<string>();
+  private readonly dueChanges: DueChanges;
   private caughtUp = false;
   private fetched = 0;
 
@@ -33,112 +32,97 @@ export class SyncRun {
     private readonly clock: Clock,
     private readonly api: ApiClient,
     private readonly household: Household,
-    /** Kept from run to run, so that a tap soon after a sync goes up without asking the time first. */
-    private readonly lastHeard: { serverTime: number },
+    lastHeard: { serverTime: number },
     private readonly onProgress: (progress: Progress | null) => void,
-  ) {}
-
-  async run(): Promise<void> {
-    let changes = await this.dueChanges();
-    do {
-      await this.upload(changes);
-      await this.fetchPage();
-      changes = await this.dueChanges();
-    } while (!this.caughtUp || changes.length > 0);
+  ) {
+    this.dueChanges = new DueChanges(lastHeard);
   }
 
-  private dueChanges(): Promise<Change[]> {
-    return this.apply((storedLog) =>
-      waitingChanges(storedLog)
-        .filter((change) => isSafeToSend(change, this.lastHeard.serverTime))
-        .filter(
-          // Entries are put back only once the server has listed those that it still has.
-          ({ kind, record, putBack, refusals }) =>
-            !(refusals && this.refusedIds.has(record.id)) && (this.caughtUp || !putBack || kind !== 'entry'),
-        ),
-    );
+  async run(): Promise<void> {
+    let due = await this.nextDue();
+    do {
+      await this.upload(due);
+      await this.fetchPage();
+      due = await this.nextDue();
+    } while (!this.caughtUp || due.roster.length + due.entries.length > 0);
+  }
+
+  private nextDue(): Promise<Due> {
+    return this.apply((log) => this.dueChanges.next(log, this.caughtUp, this.log.now()));
   }
 
   /** Dogs and spots go first, because entries refer to them. */
-  private async upload(changes: readonly Change[]): Promise<void> {
-    const familyId = this.household.family.id;
-    for (const change of changes) {
-      if (change.kind === 'entry') continue;
+  private async upload(due: Due): Promise<void> {
+    for (const change of due.roster) {
       await this.unlessRefused([change], async () => {
-        const saved =
-          change.kind === 'dog'
-            ? { dogs: [await this.api.saveDog(familyId, change.record)] }
-            : { spots: [await this.api.saveSpot(familyId, change.record)] };
-        await this.apply(async (storedLog) => {
-          storedLog.outbox.settle(change);
-          await mergeRecords(storedLog, saved);
-        });
+        const stored = await this.api.saveRecord(this.household.family.id, change);
+        await this.apply((log) => log.acknowledge([change], [stored]));
       });
     }
-    const entries = changes.filter((change) => change.kind === 'entry');
-    if (entries.length > 0) await this.uploadBatch(entries);
+    if (due.entries.length > 0) await this.uploadBatch(due);
   }
 
-  private async uploadBatch(changes: readonly EntryChange[]): Promise<void> {
-    const { sent, uploads } = await this.apply((storedLog) =>
-      fillBatch(changes, storedLog.household ?? this.household),
-    );
+  private async uploadBatch({ entries, needsClockCheck }: Due): Promise<void> {
+    const { sent, uploads } = await this.apply((log) => fillBatch(entries, log.household ?? this.household));
     await this.unlessRefused(sent, () =>
       this.exchange(
-        () => this.api.saveEntries(uploads),
-        async (storedLog, { results }) => {
-          sent.forEach((change, position) => {
-            const result = results[position];
-            if (result && result.status !== 'refused') storedLog.outbox.settle(change);
-            else this.refuse(storedLog, change, result?.error?.message ?? 'The server did not answer for this entry');
-          });
-          await mergeRecords(storedLog, { entries: results.flatMap((result) => result.entry ?? []) });
-          storedLog.entriesChanged = true;
-        },
+        () => this.api.saveEntries(uploads, needsClockCheck ? this.log.now() : undefined),
+        (log, reply) => this.takeResults(log, sent, reply),
       ),
     );
   }
 
+  private takeResults(log: SyncableLog, sent: readonly Change[], { results }: BatchReply): Promise<void> {
+    const judged: Change[] = [];
+    sent.forEach((change, position) => {
+      const { status = 'refused', error } = results[position] ?? {};
+      if (status !== 'refused') judged.push(change);
+      // It may be the server's clock that is wrong, so the entry waits instead of failing.
+      else if (error?.code === 'future_time' && log.household?.clocks) this.dueChanges.skip(change);
+      else this.refuse(log, change, error?.message ?? 'The server did not answer for this entry');
+    });
+    const stored = results.flatMap(({ entry }): ServerVersion[] => (entry ? [{ kind: 'entry', record: entry }] : []));
+    return log.acknowledge(judged, stored);
+  }
+
   private async fetchPage(): Promise<void> {
-    const since = await this.apply((storedLog) => storedLog.cursor);
+    const since = await this.apply((log) => log.since);
+    const sentAt = this.clock.now();
     await this.exchange(
-      () => this.api.changesSince(since),
-      async (storedLog, page) => {
-        // Another tab got further meanwhile, or damage was found: ask again from where the log now stands.
+      async () => ({ ...(await this.api.changesSince(since, sentAt)), receivedAt: this.clock.now() }),
+      async (log, page) => {
+        // If another tab got further meanwhile, or damage was found, ask again from where the log now stands.
         this.caughtUp = false;
-        if (storedLog.cursor !== since) return;
-        await mergePage(storedLog, page);
-        this.caughtUp = !page.hasMore && storedLog.cursor !== null;
-        const total = this.fetched + page.total;
-        this.fetched = Math.min(total, this.fetched + page.entries.length);
-        this.onProgress(page.hasMore ? { done: this.fetched, total } : null);
+        if (log.since === since) {
+          await log.applyPage(page, this.log.now());
+          this.caughtUp = !page.hasMore && log.since !== null;
+          const total = this.fetched + page.total;
+          this.fetched = Math.min(total, this.fetched + page.entries.length);
+          this.onProgress(page.hasMore ? { done: this.fetched, total } : null);
+        }
+        await learnServerClock(log, { ...page, sentAt });
+        await this.dueChanges.hear(log, page.serverTime);
       },
     );
   }
 
-  /** Makes a call, and merges its reply only if it came from the database that this log mirrors. */
-  private async exchange<
-    Reply extends { serverId: string; epoch: string; serverTime: number; memberId?: string; family?: Family },
-  >(call: () => Promise<Reply>, merge: (storedLog: StoredLog, reply: Reply) => Promise<void>): Promise<void> {
-    const sentAt = this.clock.now();
+  /** Makes a call, and takes its reply only if it came from the database that this log mirrors. */
+  private async exchange<Reply extends { serverId: string; epoch: string; memberId?: string; family?: Family }>(
+    call: () => Promise<Reply>,
+    take: (log: SyncableLog, reply: Reply) => Promise<void>,
+  ): Promise<void> {
     const reply = await call();
-    const sample = { sentAt, receivedAt: this.clock.now(), serverTime: reply.serverTime };
     if (reply.serverId !== this.household.serverId) throw new OtherServerError();
     // The member is another when the phone joined again and never saw the reply.
     const { epoch, memberId = this.household.memberId, family = this.household.family } = reply;
     if (epoch !== this.household.epoch || memberId !== this.household.memberId) {
-      await this.apply(async (storedLog) => {
-        await prepareToPutBack(storedLog);
-        updateHousehold(storedLog, { epoch, memberId, family });
+      await this.apply(async (log) => {
+        await log.putBack();
+        log.updateHousehold({ epoch, memberId, family });
       });
       throw new RunOvertakenError();
     }
-    await this.apply(async (storedLog) => {
-      await merge(storedLog, reply);
-      await learnServerClock(storedLog, sample);
-      await restampFutureChanges(storedLog, reply.serverTime);
-    });
-    this.lastHeard.serverTime = reply.serverTime;
+    await this.apply((log) => take(log, reply));
   }
 
   private async unlessRefused(changes: readonly Change[], send: () => Promise<void>): Promise<void> {
@@ -146,23 +130,22 @@ export class SyncRun {
       await send();
     } catch (error) {
       if (!(error instanceof ApiError && error.isRefusal)) throw error;
-      await this.apply((storedLog) => changes.forEach((change) => this.refuse(storedLog, change, error.message)));
+      // Nothing is wrong with the entries. The page that follows tells the time.
+      if (error.reply.code === 'wrong_clock') return;
+      await this.apply((log) => changes.forEach((change) => this.refuse(log, change, error.message)));
     }
   }
 
-  private refuse(storedLog: StoredLog, sent: Change, reason: string): void {
-    this.refusedIds.add(sent.record.id);
-    storedLog.entriesChanged = true;
-    storedLog.outbox.rewrite(sent.record.id, (change) =>
-      compareVersions(change, sent) === 0 ? { ...change, refusals: [...(change.refusals ?? []), reason] } : change,
-    );
+  private refuse(log: SyncableLog, sent: Change, reason: string): void {
+    this.dueChanges.skip(sent);
+    log.refuse(sent, reason);
   }
 
-  private apply<Result>(work: (storedLog: StoredLog) => Result | Promise<Result>): Promise<Result> {
-    return this.log.transact((storedLog) => {
-      const { memberId, epoch } = storedLog.household ?? {};
+  private apply<Result>(work: (log: SyncableLog) => Result | Promise<Result>): Promise<Result> {
+    return this.log.forSync((log) => {
+      const { memberId, epoch } = log.household ?? {};
       if (memberId !== this.household.memberId || epoch !== this.household.epoch) throw new RunOvertakenError();
-      return work(storedLog);
+      return work(log);
     });
   }
 }

@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/api-client';
 import { ApiError } from '../api/errors';
-import type { Household } from '../log/stored-log';
+import type { Household } from '../log/household';
 import type { Clock, Log } from '../log/log';
 import { SaveError } from '../storage/storage';
+import { UpdateNeededError } from '../update-needed';
 import { OtherServerError, RunOvertakenError, SyncRun, type Progress } from './sync-run';
 
 export type Connection =
@@ -11,6 +12,8 @@ export type Connection =
   | 'offline'
   /** What the server sent could not be written to this phone's storage. */
   | 'storage-full'
+  /** The server or another tab is of a version that this one cannot work with. */
+  | 'update-needed'
   /** The server has another database than the one this phone joined. The log is kept. */
   | 'other-server'
   /** The server was restored from a backup that doesn't know this member. The log is kept. */
@@ -49,7 +52,7 @@ export class Sync {
   now(): Promise<void> {
     this.next ??= this.running.then(() => {
       this.next = null;
-      return this.runOnce();
+      return this.runOnce().catch((error: unknown) => this.fail(error));
     });
     this.running = this.next.catch(() => undefined);
     return this.next;
@@ -72,9 +75,17 @@ export class Sync {
       if (error instanceof RunOvertakenError || isOutdated) return this.runOnce();
       if (error instanceof OtherServerError) return this.report('other-server');
       if (error instanceof ApiError && error.status === 401) return this.turnedAway(household, error);
-      this.report(error instanceof SaveError ? 'storage-full' : 'offline');
       throw error;
     }
+  }
+
+  private fail(error: unknown): never {
+    if (error instanceof UpdateNeededError) this.report('update-needed');
+    else if (error instanceof SaveError) this.report('storage-full');
+    // Being asked to slow down, as a large import is, is not being offline.
+    else if (error instanceof ApiError && error.status === 429) this.report('online', this.store.getState().progress);
+    else this.report('offline');
+    throw error;
   }
 
   /** Only the family's own server, with its memory intact, can clear a phone. */

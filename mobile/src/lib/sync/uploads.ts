@@ -1,22 +1,18 @@
-/** Chooses what to upload next. */
+/** Packs entries for their upload. */
 import type { EntryUpload } from '@potty/core/api';
-import { MAX_BATCH_ENTRIES, MAX_BODY_BYTES } from '@potty/core/limits';
-import { failureOf, type Change, type UnsentEntry } from '../log/change';
-import type { StoredLog, Household } from '../log/stored-log';
+import { MAX_BODY_BYTES } from '@potty/core/limits';
+import type { EntryChange, UnsentEntry } from '../log/change';
+import type { Household } from '../log/household';
 
-/** Upper bounds: the bytes of an entry without its texts, and of one UTF-16 unit in JSON. */
-const ENTRY_BYTES = 2000;
+/** The most that one UTF-16 unit takes. Ids take a third of it, which leaves room for times to become text. */
 const BYTES_PER_UNIT = 3;
 
-export type EntryChange = Change & { kind: 'entry' };
-
-export function waitingChanges(storedLog: StoredLog): Change[] {
-  return storedLog.outbox.latest().filter((change) => failureOf(change) === null);
-}
-
-function toUpload({ serial, loggedBy, ...entry }: UnsentEntry, { memberId, members }: Household): EntryUpload {
+function toUpload(
+  { serial, loggedBy, authorProof, ...entry }: UnsentEntry,
+  { memberId, members }: Household,
+): EntryUpload {
   const author = loggedBy === memberId ? undefined : members.find((member) => member.id === loggedBy);
-  return { ...entry, firstLoggedBy: author && { id: author.id, displayName: author.displayName } };
+  return { ...entry, firstLoggedBy: author && { id: author.id, displayName: author.displayName, proof: authorProof } };
 }
 
 /** As many of the first `changes` as one request can carry. */
@@ -26,11 +22,10 @@ export function fillBatch(
 ): { sent: EntryChange[]; uploads: EntryUpload[] } {
   const uploads: EntryUpload[] = [];
   let bytes = 0;
-  for (const { record } of changes.slice(0, MAX_BATCH_ENTRIES)) {
+  for (const { record } of changes) {
     const upload = toUpload(record, household);
-    const units = (upload.note?.length ?? 0) + (upload.firstLoggedBy?.displayName.length ?? 0);
-    bytes += ENTRY_BYTES + units * BYTES_PER_UNIT;
-    if (bytes > MAX_BODY_BYTES) break;
+    bytes += JSON.stringify(upload).length * BYTES_PER_UNIT;
+    if (bytes > MAX_BODY_BYTES && uploads.length > 0) break;
     uploads.push(upload);
   }
   return { sent: changes.slice(0, uploads.length), uploads };
