@@ -66,7 +66,7 @@ test('Acceptance check 8: night pause', async ({ world }) => {
   const [sam] = (await familyAt(world, '21:00')).phones;
   await world.setTime(today('21:30:10'));
   await button(sam, 'Pee outside').click();
-  await expect(nextReminder(sam)).toContainText('Next reminder 06:30 · quiet until morning');
+  await expect(nextReminder(sam)).toContainText('Next reminder 06:30 tomorrow · after the night');
   await expectSilenceUntil(world, sam, tomorrow('03:00'));
   await sam.reload();
   await expect(nextReminder(sam)).toContainText('06:30');
@@ -104,10 +104,15 @@ test('"No luck" rings again in 15 minutes, and survives a reload', async ({ worl
   const [sam] = (await familyAt(world, '11:01', { entries: [{ type: 'pee', at: today('10:00') }] })).phones;
   await world.setTime(today('11:05:10'));
   await sam.getByRole('button', { name: /No luck/ }).click();
-  await expect(nextReminder(sam)).toContainText('Next reminder 11:20 · snoozed');
+  await expect(nextReminder(sam)).toContainText('Next reminder 11:20 · retry after no luck');
   await sam.reload();
   await expect(nextReminder(sam)).toContainText('11:20');
-  await expectRingAt(world, sam, today('11:20'), '11:20 Biscuit may need to go out. Last potty 10:00, by Sam.');
+  await expectRingAt(
+    world,
+    sam,
+    today('11:20'),
+    '11:20 Biscuit may need to go out. Last potty 10:00, by Sam. No luck 11:05, by Sam.',
+  );
 });
 
 test('clicking a reminder opens Home on its dog, from any screen', async ({ world }) => {

@@ -1,140 +1,143 @@
 /** Everything Home says about one dog, as data. `dog-status-text.ts` has the words. */
 import { lastPotty, latestOf } from './dog-state';
 import { MAX_CLOCK_LEAD } from './limits';
-import { daytimeBetween } from './night-window';
+import { afterOffDuty, ON_DUTY } from './off-duty';
+import { fellAsleepSince, openSessions, type OpenSession } from './open-sessions';
 import type { Entry } from './records';
-import {
-  openSessions,
-  planReminder,
-  reminderTimes,
-  startSnooze,
-  type OpenSession,
-  type ReminderInput,
-  type ReminderPlan,
-} from './reminder-plan';
-import { activeOffDuty, type ReminderSettings } from './reminder-settings';
-import { DAY, HOUR, MINUTE } from './time';
+import { allRings, comingRings, type Ring } from './reminder-plan';
+import { rulesAreOff } from './reminder-settings';
+import { dogTrips, isLeftAlone, lastOuting, type ReminderInput, type Trip } from './reminder-trips';
+import { MINUTE } from './time';
 
-const JUST_WOKE_FOR = 30 * MINUTE;
-const LONG_NAP = 3 * HOUR;
-const LONG_CRATE_BY_DAY = 4 * HOUR;
+const JUST_UP_FOR = 30 * MINUTE;
 
 export type DogStatusKind =
   | 'empty' // No potty logged yet, and nothing planned.
   | 'counting'
   | 'due'
   | 'justWoke'
-  | 'snoozed'
+  | 'justOut' // Of the crate.
+  | 'retrying'
   | 'napping'
+  | 'dueOnWaking'
   | 'crated'
   | 'night' // Quiet until morning, or until the overnight break.
   | 'offDuty'
   | 'off'
-  | 'awaitingMeal'; // Only the meal rule is on, and the last meal has been dealt with.
+  | 'houseTrained'
+  | 'waiting'; // For the potty or meal that starts the next reminder.
 
-export interface DogStatus {
+export interface DogStatus extends ReminderInput {
   kind: DogStatusKind;
-  now: number;
-  settings: ReminderSettings;
-  plan: ReminderPlan | null;
+  /** What will ring unless something is logged, and the first of those. */
+  rings: Ring[];
+  plan: Ring | null;
+  /** The latest ring that no potty or No luck has answered. */
+  lastRing: Ring | null;
   /** "Time to go out". A later reminder may still be planned. */
   due: boolean;
-  /** Whether to offer "No luck": the dog is due, and the snooze would ring when it says. */
-  canSnooze: boolean;
-  /** From 0 at the last potty to 1 at the reminder. Null with none planned. */
+  /** From 0 at the last outing to 1 at the reminder. Null with none planned. */
   progress: number | null;
   lastPotty: Entry | null;
   sessions: OpenSession[];
   /** A session open for so long that its end was probably forgotten. */
   longSession: OpenSession | null;
-  /** Null once it has passed. */
+  /** Null while on duty. */
   offDutyUntil: number | null;
 }
 
-function settledSince(instant: number, sessions: OpenSession[]): boolean {
-  return sessions.some(({ start }) => start.occurredAt >= instant);
-}
-
-/** When the dog woke or left the crate, if that was a moment ago and it has neither gone nor settled since. */
-function justWokeAt({ state, now }: ReminderInput, sessions: OpenSession[]): number | null {
-  const waking = latestOf(state.nap_end, state.crate_out, state.wake);
-  if (!waking || now - waking.occurredAt >= JUST_WOKE_FOR || settledSince(waking.occurredAt, sessions)) return null;
-  const potty = lastPotty(state);
+/** The waking or leaving the crate, if that was a moment ago and the dog has neither been out nor settled since. */
+function justUp({ state, now }: ReminderInput, sessions: OpenSession[]): Entry | null {
+  const up = latestOf(state.nap_end, state.crate_out, state.wake);
+  if (!up || now - up.occurredAt >= JUST_UP_FOR) return null;
+  if (sessions.some(({ start }) => start.occurredAt >= up.occurredAt)) return null;
+  const outing = lastOuting(state);
   // The end that a potty tap implies is stamped after the potty when the start came from a faster clock.
-  const slack = potty?.updatedAt === waking.updatedAt ? MAX_CLOCK_LEAD : 0;
-  return potty && potty.occurredAt + slack >= waking.occurredAt ? null : waking.occurredAt;
+  const slack = outing?.updatedAt === up.updatedAt ? MAX_CLOCK_LEAD : 0;
+  if (outing && outing.occurredAt + slack >= up.occurredAt) return null;
+  // Crate out also ends a nap, at the same instant.
+  return state.crate_out?.occurredAt === up.occurredAt ? state.crate_out : up;
 }
 
-/** Going off duty silences this phone but changes nothing for the dog, so it is left out here. */
-function isOverdue(input: ReminderInput, sessions: OpenSession[]): boolean {
-  const wentAt = lastPotty(input.state)?.occurredAt ?? -Infinity;
-  const pauses = sessions.filter((session) => session.pauses);
-  return reminderTimes({ ...input, settings: { ...input.settings, offDutyUntil: null } }).some(
-    ({ fireAt }) => fireAt <= input.now && fireAt > wentAt && !settledSince(fireAt, pauses),
-  );
+/** A pause holds back the rules' trips that come up in it, and those that the dog was taken out for before it. */
+function isHeldBack({ at, reason }: Trip, { start, kind }: OpenSession, outingAt: number): boolean {
+  if (reason === 'overnight' || reason === 'morning') return false;
+  return reason === 'retry' ? kind === 'nap' : at > start.occurredAt || at <= outingAt;
 }
 
-/** A meal puts the reminder later, but a dog that was already due has still not gone. */
-function wasDueAtMeal(input: ReminderInput, sessions: OpenSession[]): boolean {
-  const { meal, ...state } = input.state;
-  if (!meal || latestOf(meal, lastPotty(state)) !== meal) return false;
-  return isOverdue({ ...input, state, now: Math.min(meal.occurredAt, input.now) }, sessions);
+/** When each trip that is still owed came up. Off duty silences this phone, but changes nothing for the dog. */
+function owedTimes(input: ReminderInput, pauses: OpenSession[]): number[] {
+  const { meal, ...withoutMeal } = input.state;
+  const outing = lastOuting(withoutMeal);
+  const times = dogTrips(input, pauses)
+    .filter((trip) => trip.at <= input.now && !pauses.some((pause) => isHeldBack(trip, pause, outing?.occurredAt ?? 0)))
+    .map(({ at }) => at);
+  if (!meal || latestOf(meal, outing) !== meal) return times;
+  // A meal puts the reminder later, but a dog that was already due has still not gone.
+  return [...times, ...owedTimes({ ...input, state: withoutMeal, now: Math.min(meal.occurredAt, input.now) }, pauses)];
 }
 
-function isLong({ kind, start }: OpenSession, { settings, now }: ReminderInput): boolean {
-  const open = now - start.occurredAt;
-  if (kind === 'nap') return open > LONG_NAP;
-  // A night in the crate is normal, whether or not reminders pause for it.
-  return open > DAY || daytimeBetween(start.occurredAt, now, { ...settings, nightOn: true }) > LONG_CRATE_BY_DAY;
+type Facts = Omit<DogStatus, 'kind' | 'due'>;
+
+function needOf(facts: Facts): DogStatusKind | null {
+  const up = justUp(facts, facts.sessions);
+  if (up) return up.type === 'crate_out' ? 'justOut' : 'justWoke';
+  const pauses = facts.sessions.filter((session) => session.pauses);
+  const owedAt = Math.max(...owedTimes(facts, pauses), facts.lastRing?.fireAt ?? -Infinity);
+  if (owedAt === -Infinity) return null;
+  return fellAsleepSince(owedAt, pauses) ? 'dueOnWaking' : 'due';
 }
 
-function kindOf(input: ReminderInput, plan: ReminderPlan | null, sessions: OpenSession[]): DogStatusKind {
-  const { state, settings, now } = input;
-  const wokeAt = justWokeAt(input, sessions);
-  const snoozedAt = plan?.reason === 'snooze' && !plan.movedBy ? plan.from : null;
-
-  if (snoozedAt !== null && snoozedAt >= (wokeAt ?? -Infinity)) return 'snoozed';
-  if (wokeAt !== null) return 'justWoke';
-  if (isOverdue(input, sessions) || wasDueAtMeal(input, sessions)) return 'due';
+function kindOf(facts: Facts): DogStatusKind {
+  const { plan, sessions, settings, houseTrained, offDutyUntil } = facts;
+  if (isLeftAlone(facts)) return 'houseTrained';
+  const need = houseTrained ? null : needOf(facts);
+  if (need) return need;
+  if (plan?.reason === 'retry' && !plan.movedBy) return 'retrying';
   if (sessions.length > 0) return sessions.some(({ kind }) => kind === 'nap') ? 'napping' : 'crated';
-  if (!plan && !settings.hourlyOn && !settings.mealOn) return 'off';
-  if (activeOffDuty(settings, now) !== null && (!plan || plan.movedBy)) return 'offDuty';
+  if (!plan && rulesAreOff(settings)) return 'off';
+  if (plan ? plan.movedBy && offDutyUntil : offDutyUntil) return 'offDuty';
   if (plan) return plan.movedBy === 'night' || plan.reason === 'overnight' ? 'night' : 'counting';
-  return lastPotty(state) ? 'awaitingMeal' : 'empty';
+  return facts.lastPotty ? 'waiting' : 'empty';
 }
 
-function progressTo(plan: ReminderPlan, potty: Entry | null, now: number): number {
-  const from = Math.min(potty?.occurredAt ?? plan.from, now);
-  return (now - from) / (plan.fireAt - from);
+function progressTo({ fireAt, minutes }: Ring, { state, now }: ReminderInput): number {
+  const from = Math.min((lastOuting(state) ?? state.meal)?.occurredAt ?? fireAt - minutes * MINUTE, now);
+  return (now - from) / (fireAt - from);
 }
 
 export function dogStatus(input: ReminderInput): DogStatus {
-  const { state, settings, now } = input;
-  const plan = planReminder(input);
-  const sessions = openSessions(input);
-  const kind = kindOf(input, plan, sessions);
-  const due = kind === 'due' || kind === 'justWoke';
-  const potty = lastPotty(state) ?? null;
-  const offDutyUntil = activeOffDuty(settings, now);
-  return {
-    kind,
-    now,
-    settings,
+  const { state, settings, offDuty, now } = input;
+  const all = allRings(input);
+  const rings = all.filter(({ fireAt }) => fireAt > now);
+  const [plan = null] = rings;
+  const sessions = openSessions(state, settings);
+  const onDutyAt = afterOffDuty(now, offDuty);
+  const facts: Facts = {
+    ...input,
+    rings,
     plan,
-    due,
-    canSnooze: due && (offDutyUntil ?? now) <= startSnooze(state, now).until,
-    progress: plan && progressTo(plan, potty, now),
-    lastPotty: potty,
+    lastRing: all[all.length - rings.length - 1] ?? null,
+    progress: plan && progressTo(plan, input),
+    lastPotty: lastPotty(state) ?? null,
     sessions,
-    longSession: sessions.find((session) => isLong(session, input)) ?? null,
-    offDutyUntil,
+    longSession: sessions.find(({ longAt }) => longAt <= now && !isLeftAlone(input)) ?? null,
+    offDutyUntil: onDutyAt > now ? onDutyAt : null,
   };
+  const kind = kindOf(facts);
+  return { ...facts, kind, due: kind === 'due' || kind === 'justWoke' || kind === 'justOut' };
 }
 
-/** Due dogs first, then the soonest reminder; among equals, the longest since a potty. */
+/** When the dog next goes out, for whoever is in charge: this phone's off duty and repeats are left out. */
+export function nextBreakAt(input: ReminderInput): number | null {
+  const settings = { ...input.settings, ringAgain: false };
+  return comingRings({ ...input, settings, offDuty: ON_DUTY })[0]?.fireAt ?? null;
+}
+
+/** Due dogs first, then the soonest reminder; among equals, the longest since a potty. House-trained dogs come last. */
 export function mostUrgentFirst(a: DogStatus, b: DogStatus): number {
   const never = Number.MAX_SAFE_INTEGER;
   const needsAt = ({ due, plan }: DogStatus): number => (due ? 0 : (plan?.fireAt ?? never));
   const wentAt = (status: DogStatus): number => status.lastPotty?.occurredAt ?? never;
-  return needsAt(a) - needsAt(b) || wentAt(a) - wentAt(b);
+  return needsAt(a) - needsAt(b) || Number(a.houseTrained) - Number(b.houseTrained) || wentAt(a) - wentAt(b);
 }

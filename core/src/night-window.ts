@@ -1,7 +1,9 @@
 /** The night follows the phone's wall clock, so it keeps its hours through clock changes and travel. */
 import dayjs from 'dayjs';
 import type { ReminderSettings } from './reminder-settings';
-import { startOfDay } from './time';
+import { HOUR, startOfDay } from './time';
+
+const EARLIEST_BEDTIME = 2 * HOUR;
 
 export type NightSettings = Pick<ReminderSettings, 'nightOn' | 'nightStart' | 'nightEnd'>;
 
@@ -26,17 +28,29 @@ export function hasNight({ nightOn, nightStart, nightEnd }: NightSettings): bool
   return nightOn && nightStart !== nightEnd;
 }
 
-/** Every night that has a moment between `from` and `to`, both included, earliest first. */
-export function nightsBetween(from: number, to: number, settings: NightSettings): Night[] {
-  if (!hasNight(settings)) return [];
-  const endsNextDay = Number(settings.nightEnd < settings.nightStart);
-  const nights: Night[] = [];
+/** Every stretch from `opens` to `closes` that has a moment between `from` and `to`, both included, earliest first. */
+export function dailyWindows(from: number, to: number, opens: string, closes: string): Night[] {
+  const windows: Night[] = [];
   for (let day = -1; ; day++) {
-    const start = atTimeOfDay(from, settings.nightStart, day);
-    if (!(start <= to)) return nights;
-    const end = atTimeOfDay(from, settings.nightEnd, day + endsNextDay);
-    if (end > Math.max(from, start)) nights.push({ start, end });
+    const start = atTimeOfDay(from, opens, day);
+    if (!(start <= to)) return windows;
+    const end = atTimeOfDay(from, closes, day + Number(closes < opens));
+    if (end > Math.max(from, start)) windows.push({ start, end });
   }
+}
+
+export function nightsBetween(from: number, to: number, settings: NightSettings): Night[] {
+  return hasNight(settings) ? dailyWindows(from, to, settings.nightStart, settings.nightEnd) : [];
+}
+
+/** The first night that ends after the instant. */
+export function nextNight(instant: number, settings: NightSettings): Night | undefined {
+  return nightsBetween(instant, nextTimeOfDay(instant, settings.nightStart), settings)[0];
+}
+
+/** The night that is under way, or near enough for a dog to be put to bed. */
+export function nightAtBedtime(instant: number, settings: NightSettings): Night | undefined {
+  return nightsBetween(instant, instant + EARLIEST_BEDTIME, settings)[0];
 }
 
 /** The instant itself by day; at night, the end of that night. */

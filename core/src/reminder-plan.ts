@@ -1,125 +1,98 @@
-/** When one dog's single reminder rings on this phone, and why. docs/reminders.md has the rules with examples. */
-import { lastPotty, latestOf, openSession, type DogState, type SessionKind } from './dog-state';
-import { afterNight, nightsBetween } from './night-window';
-import type { Entry } from './records';
-import { SNOOZE_MINUTES, type ReminderSettings, type Snooze } from './reminder-settings';
-import { MINUTE } from './time';
+/** When a dog's reminder rings on this phone, and why. docs/reminders.md has the rules with examples. */
+import { afterNight, nextNight } from './night-window';
+import { afterOffDuty } from './off-duty';
+import { fellAsleepSince, openPauses, type OpenSession } from './open-sessions';
+import { REPEAT_MINUTES, rulesAreOff } from './reminder-settings';
+import { dogTrips, isLeftAlone, lastOuting, type ReminderInput, type Trip, type TripReason } from './reminder-trips';
+import { DAY, MINUTE } from './time';
 
-export interface ReminderInput {
-  state: DogState;
-  settings: ReminderSettings;
-  snooze?: Snooze | null;
-  /** The estimate's `reminderMinutes`, for a premium member. It counts only with "Use estimate" on. */
-  estimateMinutes?: number | null;
-  now: number;
-}
-
-export type ReminderReason = 'hourly' | 'estimate' | 'meal' | 'snooze' | 'overnight';
+/** Off duty and the night repeat weekly, so if they leave no gap in this long, they never will. */
+const LONGEST_WAIT = 8 * DAY;
 
 /** `night` is a ring that this member asked to be woken by. A check-in makes no sound. */
 export type RingKind = 'ordinary' | 'night' | 'checkIn';
 
-export interface ReminderPlan {
-  kind: RingKind;
+export interface Ring {
   fireAt: number;
-  reason: ReminderReason;
-  /** The potty, meal or snooze that it counts from, and for how many minutes. */
-  from: number;
+  kind: RingKind;
+  reason: TripReason | 'repeat' | 'checkIn';
+  /** The interval that it was counted by. */
   minutes: number;
   /** What makes it ring later than that. */
   movedBy: 'night' | 'offDuty' | null;
 }
 
-export interface OpenSession {
-  kind: SessionKind;
-  start: Entry;
-  /** Whether this phone pauses reminders for it. */
-  pauses: boolean;
+/** The first moment from `at` that is on duty and, once moved, not in the night either. Null if there is none. */
+function whenOnDuty(at: number, { settings, offDuty }: ReminderInput): number | null {
+  for (let time = at; time < Math.max(at, offDuty.until ?? at) + LONGEST_WAIT;) {
+    const back = afterOffDuty(time, offDuty);
+    if (back === time) return time;
+    time = afterNight(back, settings);
+  }
+  return null;
 }
 
-/** The crate comes first, since a nap in the crate ends before the crate does. */
-export function openSessions({ state, settings }: ReminderInput): OpenSession[] {
-  return (['crate', 'nap'] as const).flatMap((kind) => {
-    const start = openSession(state, kind);
-    return start ? [{ kind, start, pauses: kind === 'nap' ? settings.pauseNap : settings.pauseCrate }] : [];
+function ringFor({ at, reason, minutes, movedByNight, askedFor }: Trip, input: ReminderInput): Ring | null {
+  const { settings, offDuty } = input;
+  const fireAt = reason === 'overnight' ? afterOffDuty(at, offDuty) : whenOnDuty(at, input);
+  if (fireAt === null) return null;
+  const movedBy = fireAt > at ? 'offDuty' : movedByNight ? 'night' : null;
+  const endsTheNight = fireAt === at && (reason === 'overnight' || (movedByNight && settings.morningCall));
+  const wakes = endsTheNight || (askedFor && afterNight(fireAt, settings) > fireAt);
+  return { fireAt, kind: wakes ? 'night' : 'ordinary', reason, minutes, movedBy };
+}
+
+function ringsThrough({ askedFor, reason }: Trip, pause: OpenSession): boolean {
+  return askedFor && !(reason === 'retry' && pause.kind === 'nap');
+}
+
+/** A repeat obeys the same pauses as the ring that it repeats. */
+function repeatsOf(trip: Trip, { fireAt }: Ring, input: ReminderInput): Ring[] {
+  return REPEAT_MINUTES.flatMap((minutes) => {
+    const at = fireAt + minutes * MINUTE;
+    const ring = ringFor({ ...trip, at: trip.askedFor ? at : afterNight(at, input.settings) }, input);
+    return ring ? [{ ...ring, reason: 'repeat' }] : [];
   });
 }
 
-export function startSnooze(state: DogState, now: number): Snooze {
-  return { at: now, until: now + SNOOZE_MINUTES * MINUTE, lastPottyAt: lastPotty(state)?.occurredAt ?? 0 };
-}
-
-function countFrom(from: number, minutes: number, reason: ReminderReason): ReminderPlan {
-  return {
-    kind: reason === 'overnight' ? 'night' : 'ordinary',
-    fireAt: from + minutes * MINUTE,
-    reason,
-    from,
-    minutes,
-    movedBy: null,
-  };
-}
-
-function pastNight(plan: ReminderPlan, settings: ReminderSettings): ReminderPlan {
-  const fireAt = afterNight(plan.fireAt, settings);
-  return fireAt === plan.fireAt ? plan : { ...plan, fireAt, movedBy: 'night' };
-}
-
-function pastOffDuty(plan: ReminderPlan, settings: ReminderSettings): ReminderPlan {
-  const until = settings.offDutyUntil;
-  if (until === null || plan.fireAt >= until) return plan;
-  return pastNight({ ...plan, fireAt: until, movedBy: 'offDuty' }, settings);
-}
-
-/** The later of the potty and meal rules; with "meal first", the meal's time too when it is the earlier one. */
-function ruleTimes({ state, settings, estimateMinutes }: ReminderInput): ReminderPlan[] {
-  const potty = lastPotty(state);
-  const estimate = settings.useEstimate ? estimateMinutes : null;
-  const candidates: ReminderPlan[] = [];
-  if (settings.hourlyOn && potty) {
-    candidates.push(countFrom(potty.occurredAt, estimate ?? settings.hourlyMinutes, estimate ? 'estimate' : 'hourly'));
-  }
-  if (settings.mealOn && state.meal) candidates.push(countFrom(state.meal.occurredAt, settings.mealMinutes, 'meal'));
-
-  const mealGoesFirst = settings.mealFirst && latestOf(potty, state.meal) === state.meal;
-  return candidates
-    .map((candidate) => pastNight(candidate, settings))
-    .sort((a, b) => b.fireAt - a.fireAt)
-    .filter(({ reason }, index) => index === 0 || (mealGoesFirst && reason === 'meal'));
-}
-
-function snoozeTime({ state, snooze }: ReminderInput, pauses: OpenSession[]): ReminderPlan | null {
-  if (!snooze) return null;
-  const wentSince = (lastPotty(state)?.occurredAt ?? -Infinity) > (snooze.lastPottyAt ?? snooze.at);
-  if (wentSince || pauses.some(({ start }) => start.occurredAt > snooze.at)) return null;
-  return countFrom(snooze.at, (snooze.until - snooze.at) / MINUTE, 'snooze');
-}
-
-/** Once the night is over the rules take over, unless a pause from that night silences them. */
-function overnightTime({ state, settings }: ReminderInput, pauses: OpenSession[]): ReminderPlan | null {
-  const potty = lastPotty(state);
-  if (!potty || settings.overnightMinutes === null) return null;
-  const plan = countFrom(potty.occurredAt, settings.overnightMinutes, 'overnight');
-  const earliest = Math.min(plan.fireAt, ...pauses.map(({ start }) => start.occurredAt));
-  return nightsBetween(plan.from, plan.fireAt, settings).some(({ end }) => earliest < end) ? plan : null;
-}
-
 /**
- * Every time at which the log as it stands rings, past ones included, earliest first.
+ * Every time at which the log as it stands rings, past ones included, earliest first and at most one a minute.
  * Times move before any is dropped as past: otherwise opening the app at 23:00 would lose the 06:30 reminder.
  */
-export function reminderTimes(input: ReminderInput): ReminderPlan[] {
-  const pauses = openSessions(input).filter((session) => session.pauses);
-  const snooze = snoozeTime(input, pauses);
-  // A snooze takes the place of whatever the rules would ring until then.
-  const byRules = pauses.length > 0 ? [] : ruleTimes(input).filter(({ fireAt }) => !snooze || fireAt > snooze.fireAt);
-  return [snooze, ...byRules, overnightTime(input, pauses)]
-    .filter((plan) => plan !== null)
-    .filter(({ fireAt }) => fireAt > (lastPotty(input.state)?.occurredAt ?? 0))
-    .map((plan) => pastOffDuty(plan, input.settings))
-    .sort((a, b) => a.fireAt - b.fireAt);
+export function allRings(input: ReminderInput): Ring[] {
+  const { state, settings } = input;
+  const pauses = openPauses(state, settings);
+  const answeredAt = lastOuting(state)?.occurredAt ?? -Infinity;
+  const ringing = dogTrips(input, pauses)
+    .filter((trip) => trip.at > answeredAt && pauses.every((pause) => ringsThrough(trip, pause)))
+    .flatMap((trip) => {
+      const ring = ringFor(trip, input);
+      return ring ? [{ trip, ring }] : [];
+    })
+    .sort((a, b) => a.ring.fireAt - b.ring.fireAt);
+
+  const rings = ringing.flatMap(({ trip, ring }, index) => {
+    if (!settings.ringAgain || fellAsleepSince(ring.fireAt, pauses)) return [ring];
+    const nextAt = ringing[index + 1]?.ring.fireAt ?? Infinity;
+    return [ring, ...repeatsOf(trip, ring, input).filter(({ fireAt }) => fireAt < nextAt)];
+  });
+  const minutes = rings.map(({ fireAt }) => Math.floor(fireAt / MINUTE));
+  return rings.filter((_, index) => minutes[index] !== minutes[index - 1]);
 }
 
-export function planReminder(input: ReminderInput): ReminderPlan | null {
-  return reminderTimes(input).find(({ fireAt }) => fireAt > input.now) ?? null;
+export function comingRings(input: ReminderInput): Ring[] {
+  return allRings(input).filter(({ fireAt }) => fireAt > input.now);
+}
+
+/** The soundless question about a pause that has run long, past or to come. Null while a ring will do its job. */
+export function checkIn(input: ReminderInput): Ring | null {
+  const { state, settings } = input;
+  const pauses = openPauses(state, settings);
+  if (pauses.length === 0 || !settings.checkIn || rulesAreOff(settings) || isLeftAlone(input)) return null;
+  const fireAt = whenOnDuty(afterNight(Math.min(...pauses.map(({ longAt }) => longAt)), settings), input);
+  if (fireAt === null) return null;
+  // Tonight's rings don't count: they would leave a nap forgotten at noon to swallow the day.
+  const dayEnd = nextNight(fireAt, settings)?.start ?? Infinity;
+  if (comingRings(input).some((ring) => ring.fireAt < dayEnd)) return null;
+  return { fireAt, kind: 'checkIn', reason: 'checkIn', minutes: 0, movedBy: null };
 }

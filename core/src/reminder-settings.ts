@@ -1,18 +1,15 @@
-/** One phone's reminder choices for one dog. Times of day are `HH:MM` on the phone's wall clock. */
-export interface ReminderSettings {
+import type { Routine } from './records';
+
+/** One phone's reminder choices for one dog. Times of day are on the phone's wall clock. */
+export interface ReminderSettings extends Routine {
   hourlyOn: boolean;
-  hourlyMinutes: number;
   mealOn: boolean;
-  mealMinutes: number;
-  nightOn: boolean;
-  nightStart: string;
-  nightEnd: string;
-  pauseNap: boolean;
-  pauseCrate: boolean;
   useEstimate: boolean;
-  mealFirst: boolean;
   overnightMinutes: number | null;
-  offDutyUntil: number | null;
+  morningCall: boolean;
+  ringAgain: boolean;
+  checkIn: boolean;
+  evenIfHouseTrained: boolean;
 }
 
 export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
@@ -28,20 +25,19 @@ export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
   useEstimate: false,
   mealFirst: false,
   overnightMinutes: null,
-  offDutyUntil: null,
+  retryMinutes: 15,
+  morningCall: false,
+  ringAgain: false,
+  checkIn: true,
+  evenIfHouseTrained: false,
 };
 
-/** "No luck": asked for at `at`, rings at `until`. */
-export interface Snooze {
-  at: number;
-  until: number;
-  /** The last potty known when it was asked for. Any later one ends the snooze, also a backdated one. */
-  lastPottyAt?: number;
-  /** Names the press on a notification that asked for it, which the system may report twice. */
-  onceId?: string;
-}
+/** Stored by version 1, and no longer read. */
+export type Snooze = unknown;
 
-export const SNOOZE_MINUTES = 15;
+export const RETRY_MINUTES = [5, 10, 15, 20, 30] as const;
+/** With Ring again, how long after an unanswered ring it is repeated. */
+export const REPEAT_MINUTES = [10, 20] as const;
 export const OVERNIGHT_MINUTES = [120, 180, 240] as const;
 export const DEFAULT_OVERNIGHT_MINUTES = 180;
 
@@ -60,12 +56,6 @@ export function intervalForAge(months: number): number {
   return Math.min(4, Math.max(1, months)) * 60;
 }
 
-/** Null once the time has passed. */
-export function activeOffDuty({ offDutyUntil }: ReminderSettings, now: number): number | null {
-  return offDutyUntil !== null && offDutyUntil > now ? offDutyUntil : null;
-}
-
-/** Another dog's choices. Off duty stays as it is: it is about today, not about the dog. */
-export function copySettings(from: ReminderSettings, onto: ReminderSettings): ReminderSettings {
-  return { ...from, offDutyUntil: onto.offDutyUntil };
+export function rulesAreOff({ hourlyOn, mealOn }: ReminderSettings): boolean {
+  return !hourlyOn && !mealOn;
 }

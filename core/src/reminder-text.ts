@@ -1,49 +1,51 @@
-import { lastPotty, type DogState } from './dog-state';
-import type { Entry, Member } from './records';
-import type { ReminderPlan } from './reminder-plan';
-import { formatClock, startOfDay } from './time';
+/** What a notification says. */
+import { formatDayClock } from './day-clock';
+import { lastPotty, type DogState, type SessionKind } from './dog-state';
+import { listNames, type Names } from './names';
+import type { Entry } from './records';
+import type { Ring } from './reminder-plan';
+import { lastOuting } from './reminder-trips';
+import { startOfDay } from './time';
 
 export interface DogRing {
   dogId: string;
-  dogName: string;
   state: DogState;
-  ring: ReminderPlan;
+  ring: Ring;
+  /** What a check-in asks about. */
+  pause?: SessionKind;
 }
 
 export interface Reader {
-  members: readonly Pick<Member, 'id' | 'displayName'>[];
+  names: Pick<Names, 'dog' | 'member'>;
   hour12: boolean;
 }
 
-/** "Biscuit", "Biscuit and Juno", "Biscuit, Juno and Rex" */
-export function joinWords(words: readonly string[]): string {
-  return [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
-}
-
-/** As it should read at the moment the reminder rings, which may be the next day. */
-function when(instant: number, ringsAt: number, hour12: boolean): string {
-  const clock = formatClock(instant, hour12);
-  if (instant >= startOfDay(ringsAt)) return clock;
-  return instant >= startOfDay(ringsAt, -1) ? `${clock} yesterday` : 'over a day ago';
-}
-
 /** It names the last potty that this phone knows of, so that a member can tell when the phone is behind. */
-function background({ state, ring }: DogRing, { members, hour12 }: Reader): string[] {
-  const sentence = (what: string, entry: Entry, isSigned = true): string => {
-    const author = isSigned && members.find(({ id }) => id === entry.loggedBy);
-    return `${what} ${when(entry.occurredAt, ring.fireAt, hour12)}${author ? `, by ${author.displayName}` : ''}.`;
-  };
+function background({ state, ring }: DogRing, { names, hour12 }: Reader): string[] {
+  // As it should read at the moment the reminder rings, which may be the next day.
+  const when = ({ occurredAt }: Entry): string =>
+    occurredAt < startOfDay(ring.fireAt, -1) ? 'over a day ago' : formatDayClock(occurredAt, ring.fireAt, hour12);
+  const signed = (entry: Entry): string => `${when(entry)}, by ${names.member(entry.loggedBy)}`;
   const potty = lastPotty(state);
+  const outing = lastOuting(state);
   return [
-    ...(potty ? [sentence('Last potty', potty)] : []),
-    ...(ring.reason === 'meal' && state.meal ? [sentence('Last meal', state.meal, false)] : []),
-  ];
+    potty && `Last potty ${signed(potty)}.`,
+    outing?.type === 'no_luck' && `No luck ${signed(outing)}.`,
+    ring.reason === 'meal' && state.meal && `Last meal ${when(state.meal)}.`,
+  ].filter((sentence) => typeof sentence === 'string');
+}
+
+function checkInQuestion(dogs: readonly DogRing[], who: string): string {
+  const allIn = (kind: SessionKind): boolean => dogs.every(({ pause }) => pause === kind);
+  const doing = allIn('nap') ? 'napping' : allIn('crate') ? 'in the crate' : 'resting';
+  return `${dogs.length > 1 ? 'Are' : 'Is'} ${who} still ${doing}?`;
 }
 
 /** Names every dog, and adds what is true of them all. */
 export function reminderWords(dogs: readonly DogRing[], reader: Reader): { title: string; text: string } {
-  const names = joinWords(dogs.map(({ dogName }) => dogName));
+  const who = listNames(dogs.map(({ dogId }) => reader.names.dog(dogId)));
+  if (dogs[0]?.ring.kind === 'checkIn') return { title: 'Reminders are paused', text: checkInQuestion(dogs, who) };
   const [first = [], ...others] = dogs.map((dog) => background(dog, reader));
   const shared = first.filter((sentence) => others.every((other) => other.includes(sentence)));
-  return { title: 'Potty break', text: [`${names} may need to go out.`, ...shared].join(' ') };
+  return { title: 'Potty break', text: [`${who} may need to go out.`, ...shared].join(' ') };
 }

@@ -1,6 +1,7 @@
 import { dogState } from './dog-state-of';
 import { isPotty, type Entry, type EntryType } from '../src/records';
-import { startSnooze, type ReminderInput } from '../src/reminder-plan';
+import type { WeeklyOffDuty } from '../src/off-duty';
+import type { ReminderInput } from '../src/reminder-trips';
 import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from '../src/reminder-settings';
 
 export function moveToZone(zone = 'America/New_York') {
@@ -43,24 +44,27 @@ export interface Scene {
   now: string;
   zone?: string;
   settings?: Partial<ReminderSettings>;
-  snoozedAt?: string;
+  /** Whose phone it is. Lee logs every entry. */
+  phone?: 'lee' | 'sam';
+  skipped?: boolean;
+  houseTrained?: boolean;
   offDutyUntil?: string;
+  weekly?: WeeklyOffDuty;
   estimateMinutes?: number | null;
 }
 
-export function scene({ log, now, zone, settings, snoozedAt, offDutyUntil, estimateMinutes }: Scene): ReminderInput {
-  moveToZone(zone);
-  const all = entries(log);
-  const knownAt = (time: number) =>
-    dogState(
-      all.filter(({ occurredAt }) => occurredAt <= time),
-      'biscuit',
-    );
+export function scene(given: Scene): ReminderInput {
+  const { phone = 'lee', houseTrained = false, weekly = null, offDutyUntil } = given;
+  moveToZone(given.zone);
+  const state = dogState(entries(given.log), 'biscuit');
   return {
-    state: dogState(all, 'biscuit'),
-    settings: { ...DEFAULT_REMINDER_SETTINGS, offDutyUntil: offDutyUntil ? at(offDutyUntil) : null, ...settings },
-    snooze: snoozedAt ? startSnooze(knownAt(at(snoozedAt)), at(snoozedAt)) : null,
-    estimateMinutes,
-    now: at(now),
+    state,
+    houseTrained,
+    settings: { ...DEFAULT_REMINDER_SETTINGS, ...given.settings },
+    offDuty: { until: offDutyUntil ? at(offDutyUntil) : null, weekly },
+    memberId: phone,
+    skippedId: given.skipped ? state.no_luck!.id : null,
+    estimateMinutes: given.estimateMinutes,
+    now: at(given.now),
   };
 }

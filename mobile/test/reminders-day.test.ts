@@ -1,6 +1,7 @@
 import { MINUTE } from '@potty/core/time';
 import { expect, test } from 'vitest';
 import { at, moveToZone } from '../../core/test/reminder-scene';
+import { changeOffDuty } from '../src/lib/reminders/preferences';
 import { RemindingPhone } from './reminding-phone';
 import { syncAll, TestWorld } from './test-phones';
 
@@ -17,7 +18,7 @@ test('a whole day and night for two members rings exactly these reminders', asyn
     ['06:35', () => sam.tap('both_outside')],
     ['06:40', () => sam.tap('meal')],
     ['07:40', () => lee.tap('pee_outside')],
-    ['08:00', () => leeRings.set({ offDutyUntil: at('17:00') })],
+    ['08:00', () => changeOffDuty(lee.log, { until: at('17:00') })],
     ['08:05', () => sam.tap('nap_start')],
     ['10:00', () => sam.tap('pee_outside')], // Ends the nap too.
     ['11:02', () => press(samRings, 'no_luck')],
@@ -59,7 +60,7 @@ test('a whole day and night for two members rings exactly these reminders', asyn
   expect(heard(samRings)).toEqual([
     '07:35 Last potty 06:35, by Sam.',
     '11:00 Last potty 10:00, by Sam.',
-    '11:17 Last potty 10:00, by Sam.',
+    '11:17 Last potty 10:00, by Sam. No luck 11:02, by Sam.',
     '12:40 Last potty 11:20, by Sam. Last meal 12:10.',
     '13:45 Last potty 12:45, by Sam.',
     '18:05 Last potty 17:05, by Lee.',

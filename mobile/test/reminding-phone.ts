@@ -55,9 +55,11 @@ export class RemindingPhone {
     return (await this.scheduler.pending()).map(describe);
   }
 
-  /** "Biscuit 11:00" for each pending reminder. */
+  /** "Biscuit 11:00" for each pending reminder that will make a sound. */
   async times() {
-    return (await this.pending()).map((reminder) => reminder.replace(/^(\S+) (.*?) may .*/, '$2 $1'));
+    return (await this.pending())
+      .filter((reminder) => !reminder.endsWith('?'))
+      .map((reminder) => reminder.replace(/^(\S+) (.*?) may .*/, '$2 $1'));
   }
 
   async onScreen() {

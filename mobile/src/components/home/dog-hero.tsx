@@ -13,7 +13,7 @@ export function DogHero({ dogId, name, status }: { dogId: string; name: string; 
   const text = dogStatusText(status, uses12HourClock());
   const { lines } = useHeroSize();
   return (
-    <HeroFrame due={status.due} silent={status.kind === 'off' || status.kind === 'offDuty'} dogId={dogId}>
+    <HeroFrame due={status.due} silent={['off', 'offDuty', 'houseTrained'].includes(status.kind)} dogId={dogId}>
       <View style={styles.besideBell}>
         <DogLine
           dog={name}

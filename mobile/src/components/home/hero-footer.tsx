@@ -1,36 +1,13 @@
-import { SESSIONS } from '@potty/core/dog-state';
-import type { DogStatus } from '@potty/core/dog-status';
-import { SNOOZE_LABEL, type DogStatusText } from '@potty/core/dog-status-text';
 import type { EntryType } from '@potty/core/records';
 import { formatDuration, HOUR } from '@potty/core/time';
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EntryIcon } from '@/components/controls/entry-icon';
-import { Tappable } from '@/components/controls/tappable';
 import { Text } from '@/components/controls/text';
 import { useLog } from '@/lib/hooks/use-log';
-import { cancelSnooze, snooze } from '@/lib/reminders/snooze';
 import { radius, space, themedStyles, type TextVariant } from '@/theme';
-import { HERO_TEXT_SCALE, useHeroSize } from './hero-frame';
-import { reportFailure } from './home-actions';
-import { showSheet } from './home-state';
-
-interface HeroFooterProps {
-  dogId: string;
-  status: DogStatus;
-  text: DogStatusText;
-}
-
-function HeroButton({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
-  return (
-    <Tappable onPress={onPress} style={useStyles().button}>
-      <Text variant="captionStrong" maxFontSizeMultiplier={HERO_TEXT_SCALE}>
-        {label}
-      </Text>
-    </Tappable>
-  );
-}
+import { hasHeroActions, HeroActions, type HeroFooterProps } from './hero-actions';
+import { useHeroSize } from './hero-frame';
 
 /** Three of these share a line, and after so many hours the minutes no longer matter. */
 function roughDuration(elapsed: number): string {
@@ -83,38 +60,14 @@ const ProgressBar = memo(function ProgressBar({ percent }: { percent: number }):
 /** The hero's last rows: a question or an action when there is one, and otherwise the running times. */
 export function HeroFooter({ dogId, status, text }: HeroFooterProps): ReactNode {
   const styles = useStyles();
-  const { longSession, progress, now } = status;
-
-  if (longSession) {
-    // It probably ended a while ago, so the button asks when. The question opens the start, to fix or delete it.
-    const action = SESSIONS[longSession.kind].end;
-    return (
-      <View style={styles.actions}>
-        <Tappable onPress={() => router.push(`/entry/${longSession.start.id}`)} style={styles.question}>
-          <Text variant="captionStrong" color="attention" maxFontSizeMultiplier={HERO_TEXT_SCALE}>
-            {text.question}
-          </Text>
-        </Tappable>
-        <HeroButton
-          label={longSession.kind === 'nap' ? 'End nap' : 'End it'}
-          onPress={() => showSheet({ kind: 'backdate', draft: { action, dogIds: [dogId], at: now } })}
-        />
-      </View>
-    );
-  }
-  if (status.canSnooze || status.kind === 'snoozed') {
-    const [label, change] = status.canSnooze ? [SNOOZE_LABEL, snooze] : ['Cancel snooze', cancelSnooze];
-    return (
-      <View style={styles.actions}>
-        <HeroButton label={label} onPress={() => void change(dogId).catch(reportFailure)} />
-      </View>
-    );
-  }
+  const { progress, now } = status;
+  const words = text.tonight ?? text.session;
+  if (hasHeroActions(status)) return <HeroActions dogId={dogId} status={status} text={text} />;
   return (
     <View style={styles.running}>
-      {text.session ? (
-        <Text variant="captionStrong" color="accent" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {text.session}
+      {words ? (
+        <Text variant="captionStrong" color="accent" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+          {words}
         </Text>
       ) : (
         progress !== null && <ProgressBar percent={Math.round(progress * 100)} />
@@ -125,17 +78,6 @@ export function HeroFooter({ dogId, status, text }: HeroFooterProps): ReactNode 
 }
 
 const useStyles = themedStyles((colors) => ({
-  actions: { marginTop: 'auto', flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  question: { flex: 1, justifyContent: 'center' },
-  button: {
-    flexShrink: 1,
-    justifyContent: 'center',
-    paddingHorizontal: space.lg,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
   running: { marginTop: 'auto', gap: space.sm, paddingBottom: 2 },
   track: {
     height: 8,

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { NoticeSlot } from '@/components/controls/notice-slot';
 import { LateRingNotice } from '@/components/reminders/late-ring-notice';
 import { PermissionNotice } from '@/components/reminders/permission-notice';
+import { ReminderOffer } from './reminder-offer';
+import { RoutineNotice } from './routine-notice';
 import { SyncNotices } from './sync-notices';
-import { OvernightTip } from './tips';
 import { ClockNotice, UpdateNotice } from './version-and-clock-notices';
 
 /** Everything that Home may have to say. It sits below the buttons, so that nothing here can move them. */
@@ -15,7 +16,8 @@ export function HomeNotices(): ReactNode {
       <ClockNotice />
       <LateRingNotice />
       <PermissionNotice />
-      <OvernightTip />
+      <ReminderOffer />
+      <RoutineNotice />
     </NoticeSlot>
   );
 }

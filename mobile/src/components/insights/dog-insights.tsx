@@ -23,6 +23,7 @@ const PERIODS = [7, 30].map((value) => ({ value, label: `${value} days` }));
 /** The premium part, for one dog: at first the one that Home shows. */
 export function DogInsights(): ReactNode {
   const [chosenId, setDogId] = useDogFilter();
+  const dogs = useLog((snapshot) => snapshot.dogs);
   const preferences = useLog((snapshot) => snapshot.preferences);
   const [homeId] = useShownDogIds();
   const dogId = chosenId ?? homeId;
@@ -43,7 +44,7 @@ export function DogInsights(): ReactNode {
           <DogChoice label="Dog for the estimate and trends" value={dogId} onChange={setDogId} />
           <EstimateCard
             name={names.dog(data.dogId)}
-            estimate={estimatePotty(data.potties, settingsOf(preferences, data.dogId), now)}
+            estimate={estimatePotty(data.potties, settingsOf({ dogs, preferences }, data.dogId), now)}
             now={now}
           />
           <SectionLabel>{names.dog(data.dogId)}'s trends</SectionLabel>

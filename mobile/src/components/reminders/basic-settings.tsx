@@ -1,15 +1,13 @@
 import { hasNight } from '@potty/core/night-window';
 import type { Dog } from '@potty/core/records';
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
 import { RowGroup } from '@/components/controls/card';
 import { Notice } from '@/components/controls/notice';
 import { SectionLabel } from '@/components/controls/section-label';
-import { TimeField } from '@/components/controls/time-field';
-import { space } from '@/theme';
 import { AgeSuggestion } from './age-suggestion';
 import { IntervalField } from './interval-field';
 import { NamedSetting } from './setting';
+import { TimeRange } from './time-range';
 import type { SettingsEditor } from './use-settings-editor';
 
 /** The two rules and the three pauses. */
@@ -44,22 +42,14 @@ export function BasicSettings({ editor, dog }: { editor: SettingsEditor; dog: Do
           label="Pause at night"
           detail="A reminder waits until the night ends"
         >
-          <View style={styles.times}>
-            <View style={styles.time}>
-              <TimeField
-                label="Night starts"
-                value={settings.nightStart}
-                onChange={(nightStart) => void change({ nightStart })}
-              />
-            </View>
-            <View style={styles.time}>
-              <TimeField
-                label="Night ends"
-                value={settings.nightEnd}
-                onChange={(nightEnd) => void change({ nightEnd })}
-              />
-            </View>
-          </View>
+          <TimeRange
+            from={{
+              label: 'Night starts',
+              value: settings.nightStart,
+              onChange: (nightStart) => void change({ nightStart }),
+            }}
+            to={{ label: 'Night ends', value: settings.nightEnd, onChange: (nightEnd) => void change({ nightEnd }) }}
+          />
           {!hasNight(settings) && <Notice tone="attention">With equal times there is no night pause.</Notice>}
         </NamedSetting>
         <NamedSetting editor={editor} name="pauseNap" label="Pause during naps" />
@@ -68,8 +58,3 @@ export function BasicSettings({ editor, dog }: { editor: SettingsEditor; dog: Do
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  times: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  time: { flexGrow: 1, flexBasis: 110 * PixelRatio.getFontScale() },
-});

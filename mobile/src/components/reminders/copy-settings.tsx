@@ -1,32 +1,35 @@
 import type { Dog } from '@potty/core/records';
-import { copySettings } from '@potty/core/reminder-settings';
+import type { ReminderSettings } from '@potty/core/reminder-settings';
 import { useState, type ReactNode } from 'react';
 import { Chip } from '@/components/controls/chip';
 import { ChipRow } from '@/components/controls/choice-chips';
 import { Notice } from '@/components/controls/notice';
 import { SectionLabel } from '@/components/controls/section-label';
-import { useLog } from '@/lib/hooks/use-log';
 import { useNames } from '@/lib/hooks/use-names';
-import { settingsOf } from '@/lib/reminders/preferences';
+import { replaceChoices, settingsOf } from '@/lib/reminders/preferences';
+import { phone } from '@/lib/this-phone';
 import type { SettingsEditor } from './use-settings-editor';
 
-export function CopySettings({
-  editor: { settings, change },
-  others,
-}: {
+interface CopySettingsProps {
   editor: SettingsEditor;
+  dogId: string;
   others: Dog[];
-}): ReactNode {
-  const preferences = useLog((snapshot) => snapshot.preferences);
+}
+
+export function CopySettings({ editor: { settings, change, attempt }, dogId, others }: CopySettingsProps): ReactNode {
   const names = useNames();
-  const [copied, setCopied] = useState<{ fromId: string; before: SettingsEditor['settings'] } | null>(null);
+  const [copied, setCopied] = useState<{ fromId: string; before?: Partial<ReminderSettings> } | null>(null);
 
   async function copy(fromId: string): Promise<void> {
-    if (await change(copySettings(settingsOf(preferences, fromId), settings))) setCopied({ fromId, before: settings });
+    const snapshot = phone.log.store.getState();
+    const before = snapshot.preferences.reminders[dogId];
+    const isSaved = await change({ ...settingsOf(snapshot, fromId), evenIfHouseTrained: settings.evenIfHouseTrained });
+    // Undo goes back to before the first copy.
+    if (isSaved) setCopied((earlier) => ({ before, ...earlier, fromId }));
   }
 
-  async function undo(before: SettingsEditor['settings']): Promise<void> {
-    if (await change(copySettings(before, settings))) setCopied(null);
+  async function undo(before?: Partial<ReminderSettings>): Promise<void> {
+    if (await attempt(replaceChoices(phone.log, dogId, before))) setCopied(null);
   }
 
   return (

@@ -1,7 +1,7 @@
 import { MIN_ESTIMATE_GAPS, type Estimate } from '@potty/core/estimate';
 import { formatDuration, MINUTE } from '@potty/core/time';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { usePremium } from '@/lib/billing/premium';
 import { reminderStore } from '@/lib/reminders/reminder-store';
@@ -26,15 +26,27 @@ export function EstimateSetting({
   const premium = usePremium();
   const estimate = useStore(reminderStore, ({ estimates }) => estimates[dogId]);
   const detail = !settings.hourlyOn ? 'Needs “After a potty break”' : estimate ? describe(estimate) : OFFER;
+
+  // The tap that led to the Paywall takes effect once the member has subscribed.
+  const isWanted = useRef(false);
+  useEffect(() => {
+    if (!premium || !isWanted.current) return;
+    isWanted.current = false;
+    void change({ useEstimate: true });
+  }, [premium, change]);
+
+  function offerPremium(): void {
+    isWanted.current = true;
+    router.push('/paywall');
+  }
+
   return (
     <Setting
       label="Use estimate"
       detail={premium ? detail : `Premium · ${OFFER}`}
       disabled={premium && !settings.hourlyOn}
       value={premium && settings.useEstimate}
-      onChange={(useEstimate) =>
-        premium ? void change({ useEstimate }) : router.push({ pathname: '/paywall', params: { next: '/reminders' } })
-      }
+      onChange={(useEstimate) => (premium ? void change({ useEstimate }) : offerPremium())}
     />
   );
 }

@@ -1,25 +1,17 @@
-import { hasNight } from '@potty/core/night-window';
-import { DEFAULT_OVERNIGHT_MINUTES, OVERNIGHT_MINUTES } from '@potty/core/reminder-settings';
-import { formatDuration, MINUTE } from '@potty/core/time';
+import { REPEAT_MINUTES, RETRY_MINUTES } from '@potty/core/reminder-settings';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { RowGroup } from '@/components/controls/card';
 import { ChoiceChips } from '@/components/controls/choice-chips';
+import { ListRow } from '@/components/controls/list-row';
 import { SectionLabel } from '@/components/controls/section-label';
 import { EstimateSetting } from './estimate-setting';
-import { OffDutySetting } from './off-duty-setting';
-import { NamedSetting, Setting } from './setting';
+import { NamedSetting, SettingDetails } from './setting';
 import type { SettingsEditor } from './use-settings-editor';
 
-const OVERNIGHT_CHOICES = OVERNIGHT_MINUTES.map((value) => ({ value, label: formatDuration(value * MINUTE) }));
+const RETRY_CHOICES = RETRY_MINUTES.map((value) => ({ value, label: String(value) }));
 
-interface ExtraSettingsProps {
-  editor: SettingsEditor;
-  dogId: string;
-  now: number;
-}
-
-/** The choices that are off until a member asks for them. */
-export function ExtraSettings({ editor, dogId, now }: ExtraSettingsProps): ReactNode {
+export function ExtraSettings({ editor, dogId }: { editor: SettingsEditor; dogId: string }): ReactNode {
   const { settings, change } = editor;
   return (
     <>
@@ -27,30 +19,34 @@ export function ExtraSettings({ editor, dogId, now }: ExtraSettingsProps): React
       <RowGroup>
         <NamedSetting
           editor={editor}
+          name="ringAgain"
+          label="Ring again"
+          detail={`Repeat an unanswered reminder twice, ${REPEAT_MINUTES[0]} minutes apart`}
+        />
+        <NamedSetting
+          editor={editor}
           name="mealFirst"
           label="Meal first"
           detail={settings.mealOn ? 'Ring after a meal even when that is the earlier time' : 'Needs “After a meal”'}
           disabled={!settings.mealOn}
         />
-        <Setting
-          label="Overnight break"
-          detail={
-            hasNight(settings)
-              ? 'Ring at night this long after the last potty, even in a nap or the crate'
-              : 'Needs the night pause'
-          }
-          disabled={!hasNight(settings)}
-          value={hasNight(settings) && settings.overnightMinutes !== null}
-          onChange={(on) => void change({ overnightMinutes: on ? DEFAULT_OVERNIGHT_MINUTES : null })}
-        >
-          <ChoiceChips<number | null>
-            label="Overnight break after"
-            options={OVERNIGHT_CHOICES}
-            value={settings.overnightMinutes}
-            onChange={(overnightMinutes) => void change({ overnightMinutes })}
-          />
-        </Setting>
-        <OffDutySetting editor={editor} now={now} />
+        <NamedSetting
+          editor={editor}
+          name="checkIn"
+          label="Check-in"
+          detail="Ask, without a sound, when a nap or crate time runs long"
+        />
+        <View>
+          <ListRow title="Retry" detail="Minutes from No luck to the next try" />
+          <SettingDetails>
+            <ChoiceChips<number>
+              label="Minutes until the retry"
+              options={RETRY_CHOICES}
+              value={settings.retryMinutes}
+              onChange={(retryMinutes) => void change({ retryMinutes })}
+            />
+          </SettingDetails>
+        </View>
         <EstimateSetting editor={editor} dogId={dogId} />
       </RowGroup>
     </>

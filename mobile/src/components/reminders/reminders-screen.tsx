@@ -6,6 +6,7 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AfterPaint } from '@/components/controls/after-paint';
+import { RowGroup } from '@/components/controls/card';
 import { EmptyState } from '@/components/controls/empty-state';
 import { ErrorNotice } from '@/components/controls/error-notice';
 import { Screen } from '@/components/controls/screen';
@@ -19,9 +20,13 @@ import { space, themedStyles } from '@/theme';
 import { BasicSettings } from './basic-settings';
 import { CopySettings } from './copy-settings';
 import { ExtraSettings } from './extra-settings';
+import { OffDutySettings } from './off-duty-settings';
 import { PermissionNotice } from './permission-notice';
 import { ReminderPreview } from './reminder-preview';
+import { NamedSetting } from './setting';
+import { ShareRoutine } from './share-routine';
 import { useSettingsEditor } from './use-settings-editor';
+import { WakeSettings } from './wake-settings';
 
 interface DogRemindersProps {
   dog: Dog;
@@ -54,14 +59,29 @@ function DogReminders({ dog, dogs, status, onChoose }: DogRemindersProps): React
           These settings apply on this phone only.
         </Text>
         <PermissionNotice />
+        {dog.houseTrained && (
+          <RowGroup>
+            <NamedSetting
+              editor={editor}
+              name="evenIfHouseTrained"
+              label="Remind me anyway"
+              detail={`${names.dog(dog.id)} is house-trained`}
+            />
+          </RowGroup>
+        )}
         {/* Half-typed text and a copy's Undo belong to one dog. */}
-        <BasicSettings key={dog.id} editor={editor} dog={dog} />
-        <AfterPaint>
+        {status.kind !== 'houseTrained' && (
           <Fragment key={dog.id}>
-            <ExtraSettings editor={editor} dogId={dog.id} now={status.now} />
-            {others.length > 0 && <CopySettings editor={editor} others={others} />}
+            <BasicSettings editor={editor} dog={dog} />
+            <AfterPaint>
+              <WakeSettings editor={editor} />
+              <ExtraSettings editor={editor} dogId={dog.id} />
+              <OffDutySettings editor={editor} now={status.now} />
+              <ShareRoutine editor={editor} dog={dog} />
+              {others.length > 0 && <CopySettings editor={editor} dogId={dog.id} others={others} />}
+            </AfterPaint>
           </Fragment>
-        </AfterPaint>
+        )}
       </View>
     </ScrollView>
   );

@@ -10,12 +10,16 @@ type SwitchName = {
 }[keyof ReminderSettings];
 type RowProps = ComponentProps<typeof SwitchRow> & { children?: ReactNode };
 
+export function SettingDetails({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.details}>{children}</View>;
+}
+
 /** A switch, with its details below it while it is on. */
 export function Setting({ children, ...row }: RowProps): ReactNode {
   return (
     <View>
       <SwitchRow {...row} />
-      {row.value && children ? <View style={styles.details}>{children}</View> : null}
+      {row.value && children ? <SettingDetails>{children}</SettingDetails> : null}
     </View>
   );
 }

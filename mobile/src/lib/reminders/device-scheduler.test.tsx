@@ -186,12 +186,12 @@ test.each(['pee', 'poop'])('the %s button logs once, though it is reported twice
   expect(router.navigate.mock.calls.length > 0).toBe(!isAndroid);
 });
 
-test('the snooze button rings again in 15 minutes and logs nothing', async () => {
+test('the No luck button logs it, and rings again in 15 minutes', async () => {
   await pee();
   report(deliver(biscuit, 'no_luck'));
   await settle();
   expect([system.shown.size, ringsAt(biscuit)]).toEqual([0, at('11:15')]);
-  expect((await phone.log.count()).entries).toBe(1);
+  expect(await phone.log.read({ from: at('10:30') })).toMatchObject([{ type: 'no_luck', outcome: 'none' }]);
 });
 
 test('the background task is registered, and syncs and replans even with the server out of reach', async () => {

@@ -4,7 +4,7 @@ import { afterPaint } from '../after-paint';
 import { at, moveToZone } from '../../../../core/test/reminder-scene';
 import { RemindingPhone } from '../../../test/reminding-phone';
 import { syncAll, TestPhone, TestWorld } from '../../../test/test-phones';
-import { removeSnooze, saveSnooze } from './preferences';
+import { skipRetry } from './preferences';
 
 let world, sam, lee, samRings, leeRings;
 
@@ -51,11 +51,12 @@ describe('the reminder follows', () => {
     expect(await samRings.times()).toEqual(['Biscuit (2) 11:00']);
   });
 
-  test('a snooze and its cancelling', async () => {
+  test('No luck and Skip retry', async () => {
     await sam.tap('pee_outside');
-    await saveSnooze(sam.log, sam.dogId());
-    expect(await samRings.times()).toEqual(['Biscuit 10:15', 'Biscuit 11:00']);
-    await removeSnooze(sam.log, sam.dogId());
+    world.advance(1);
+    const { entries } = await sam.tap('no_luck');
+    expect(await samRings.times()).toEqual(['Biscuit 10:16', 'Biscuit 11:00']);
+    await skipRetry(sam.log, sam.dogId(), entries[0].id);
     expect(await samRings.times()).toEqual(['Biscuit 11:00']);
   });
 
@@ -114,7 +115,7 @@ describe('a delivered reminder', () => {
     expect(await lee.log.read({ types: ['poop'] })).toMatchObject([{ outcome: 'outside', occurredAt: at('11:02') }]);
   });
 
-  test('snoozes once from its button', async () => {
+  test('logs No luck once from its button', async () => {
     samRings.scheduler.respond(sam.dogId(), 'no_luck');
     expect(await samRings.onScreen()).toEqual([]);
     world.advance(5);

@@ -1,16 +1,15 @@
 /** The one place that schedules, cancels and dismisses reminders. */
 import { estimatePotty, estimateSince, type Estimate } from '@potty/core/estimate';
-import { namesOf } from '@potty/core/names';
-import { reminderTimes } from '@potty/core/reminder-plan';
 import { SECOND } from '@potty/core/time';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 import { afterPaint } from '../after-paint';
 import type { Log } from '../log/log';
-import { reminderInput, settingsOf } from './preferences';
+import { plannedReminders, stillUnanswered } from './planned-reminders';
+import { settingsOf, statusesOf } from './preferences';
 import type { ReminderState } from './reminder-store';
 import type { Reminder, ReminderScheduler } from './scheduler';
-import { newestPerDog, shareRings, withinLimit } from './shared-rings';
+import { newestPerDog, withinLimit } from './shared-rings';
 import { noticeTimeZone } from './time-zone';
 
 /** Setting a reminder again this close to its time could ring it twice. */
@@ -77,7 +76,7 @@ export class Reconciler {
   }
 
   private async runOnce(renew: boolean): Promise<void> {
-    const { log, scheduler } = this.parts;
+    const { log, scheduler, store, uses12HourClock } = this.parts;
     noticeTimeZone();
     // A log that cannot be read throws here, rather than looking empty and cancelling everything.
     await log.open();
@@ -89,8 +88,12 @@ export class Reconciler {
     ]);
     this.publish({ permission });
 
-    const planned = this.planned();
-    const now = log.now() - log.store.getState().clockOffset;
+    const snapshot = log.store.getState();
+    const { clockOffset } = snapshot;
+    const now = log.now() - clockOffset;
+    const statuses = statusesOf(snapshot, store.getState().estimates, now + clockOffset);
+    const planned = plannedReminders(snapshot, statuses, uses12HourClock());
+    const staying = stillUnanswered(delivered, planned, statuses, clockOffset);
     const held = new Map(pending.map((reminder) => [reminder.id, reminder]));
     // One whose time has come stays for as long as the system has not rung it. Of lost ones, the last is enough.
     const latest = newestPerDog(planned.filter(({ fireAt }) => fireAt <= now));
@@ -109,7 +112,7 @@ export class Reconciler {
       if (renew || replaceEqualDeep(before, next) !== before) await scheduler.schedule(next);
     };
     const results = await Promise.allSettled([
-      ...missingFrom(planned, delivered).map(({ id }) => scheduler.dismiss(id)),
+      ...missingFrom(staying, delivered).map(({ id }) => scheduler.dismiss(id)),
       // Cancelling comes first, to make room within the system's limit.
       ...missingFrom(wanted, pending).map(({ id }) => scheduler.cancel(id)),
       ...wanted.map(hand),
@@ -119,25 +122,13 @@ export class Reconciler {
     if (failure) throw failure.reason;
   }
 
-  /** Past ones included. */
-  private planned(): Reminder[] {
-    const { log, store, uses12HourClock } = this.parts;
-    const snapshot = log.store.getState();
-    const names = namesOf(snapshot);
-    const rings = snapshot.dogs.flatMap(({ id: dogId }) => {
-      const input = reminderInput(snapshot, store.getState().estimates, dogId, log.now());
-      return reminderTimes(input).map((ring) => ({ dogId, dogName: names.dog(dogId), state: input.state, ring }));
-    });
-    return shareRings(rings, { members: snapshot.members, hour12: uses12HourClock() }, snapshot.clockOffset);
-  }
-
   /** Time alone changes no estimate: one that shrank as old days dropped out could skip a reminder. */
   private async refreshEstimates(): Promise<void> {
     const { log, isPremium } = this.parts;
     const premium = await isPremium();
     const { dogs, preferences, entriesVersion } = log.store.getState();
     const asking = dogs
-      .map(({ id }) => ({ dogId: id, settings: settingsOf(preferences, id) }))
+      .map(({ id }) => ({ dogId: id, settings: settingsOf({ dogs, preferences }, id) }))
       .filter(({ settings }) => premium && settings.useEstimate);
     const question = JSON.stringify([asking, entriesVersion, new Date(log.now()).getTimezoneOffset()]);
     if (question === this.estimatedFor) return;

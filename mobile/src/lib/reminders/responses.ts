@@ -1,7 +1,6 @@
 import { lastPotty } from '@potty/core/dog-state';
 import type { LogSnapshot } from '../log/snapshot';
 import type { Phone } from '../phone';
-import { saveSnooze } from './preferences';
 import {
   REMINDER_BUTTONS,
   type Reminder,
@@ -35,8 +34,7 @@ export async function applyResponse(
   const dogIds = dogsMeantBy(reminder, snapshot);
   if (action !== 'open' && snapshot.membership && dogIds.length > 0) {
     const onceId = onceIdOf(reminder, action, snapshot.membership.memberId);
-    if (action !== 'no_luck') await taps.tap({ action, dogIds, onceId });
-    else for (const dogId of dogIds) await saveSnooze(log, dogId, onceId);
+    await taps.tap({ action, dogIds, onceId });
   }
   // Android leaves it on screen after a button. If saving failed it stays there, to be pressed again.
   await scheduler.dismiss(reminder.id);
