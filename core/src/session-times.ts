@@ -41,7 +41,7 @@ export function checkChosenTime({ action, at, until }: Tap, { name, atStart, atE
   if (until === undefined) {
     const turn = lastTurn(atEnd, kind);
     if (!turn || turn.occurredAt <= at) return;
-    throw new EndNeeded(`${name} has a later ${entryLabel(turn)}. When did this ${SESSION_NAMES[kind]} end?`);
+    throw new EndNeeded(`${name} has a later ${entryLabel(turn)}, so it must have ended.`);
   }
   if (until <= at) throw new Error('The end must come after the start.');
   if ((atEnd[SESSIONS[kind].start]?.occurredAt ?? at) > at) {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import { Field, type FieldProps } from './field';
@@ -11,11 +11,20 @@ interface DateTimeFieldProps extends FieldProps {
   onChange: (instant: number) => void;
   /** Its day is the last on offer. No picker limits the time, so the form checks it. */
   max?: number;
+  /** The instant that a time means while the date is untouched. Afterwards a time keeps the day that was picked. */
+  placeTime?: (time: string) => number;
 }
 
 /** Two pickers, named "Date" and "Time": Android has none that does both. */
-export function DateTimeField({ value, onChange, max, ...field }: DateTimeFieldProps): ReactNode {
+export function DateTimeField({ value, onChange, max, placeTime, ...field }: DateTimeFieldProps): ReactNode {
   const invalid = Boolean(field.error);
+  const [hasPickedDay, setHasPickedDay] = useState(false);
+  const pickDay = (day: string): void => {
+    setHasPickedDay(true);
+    onChange(withDay(value, day));
+  };
+  const pickTime = (time: string): void =>
+    onChange(placeTime && !hasPickedDay && time !== timeOf(value) ? placeTime(time) : withTime(value, time));
   return (
     <Field {...field}>
       <View style={styles.row}>
@@ -24,19 +33,13 @@ export function DateTimeField({ value, onChange, max, ...field }: DateTimeFieldP
             mode="date"
             label="Date"
             value={dayOf(value)}
-            onChange={(day) => onChange(withDay(value, day))}
+            onChange={pickDay}
             max={max === undefined ? undefined : dayOf(max)}
             invalid={invalid}
           />
         </View>
         <View style={styles.part}>
-          <Picker
-            mode="time"
-            label="Time"
-            value={timeOf(value)}
-            onChange={(time) => onChange(withTime(value, time))}
-            invalid={invalid}
-          />
+          <Picker mode="time" label="Time" value={timeOf(value)} onChange={pickTime} invalid={invalid} />
         </View>
       </View>
     </Field>

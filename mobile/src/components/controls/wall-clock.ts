@@ -1,5 +1,5 @@
 /** Between instants and the pickers' texts: a day is `YYYY-MM-DD` and a time is `HH:mm`, on the phone's clock. */
-import { formatClock, MINUTE } from '@potty/core/time';
+import { formatClock, HOUR, MINUTE, startOfDay } from '@potty/core/time';
 import dayjs from 'dayjs';
 
 export function dayOf(instant: number): string {
@@ -28,4 +28,19 @@ export function withTime(instant: number, time: string): number {
   // Moving by the difference stays within the same pass of the hour that repeats when clocks go back.
   const moved = (Math.floor(instant / MINUTE) + minutesOf(time) - minutesOf(timeOf(instant))) * MINUTE;
   return timeOf(moved) === time ? moved : dayjs(`${dayOf(instant)}T${time}`).valueOf();
+}
+
+/** When the clock last showed `time`: at 00:10, 23:50 is yesterday. */
+export function latestOccurrence(time: string, now: number): number {
+  const today = withTime(now, time);
+  // An hour earlier it showed the same only if the clocks have just gone back.
+  const passed = [today, today - HOUR].find((instant) => instant <= now && timeOf(instant) === time);
+  return passed ?? withTime(startOfDay(now) - MINUTE, time);
+}
+
+/** What `time` means as a correction of `saved`: on the same day, unless its latest occurrence is nearer. */
+export function correctedTime(saved: number, time: string, now: number): number {
+  const sameDay = withTime(saved, time);
+  const latest = latestOccurrence(time, now);
+  return Math.abs(latest - saved) < Math.abs(sameDay - saved) ? latest : sameDay;
 }

@@ -1,7 +1,7 @@
 import { isAccident, type TapAction } from '@potty/core/taps';
 import { haptics } from '@/lib/haptics';
 import { showDogs, shownDogIds } from '@/lib/log/shown-dogs';
-import type { TapReceipt, TapRequest } from '@/lib/log/taps';
+import type { TapChanges, TapReceipt, TapRequest } from '@/lib/log/taps';
 import { phone } from '@/lib/this-phone';
 import { showSheet, showToast, type Draft } from './home-state';
 import { likelyDogs } from './likely-dogs';
@@ -21,8 +21,13 @@ function draftOf(action: TapAction): Draft {
   return { action, dogIds: shownDogIds(phone.log.store.getState()), at: phone.log.now() };
 }
 
+/** For a sheet, which stays open and gives the reason when this rejects. */
+export function trySave(request: TapRequest): Promise<void> {
+  return phone.taps.tap(request).then(reportSaved);
+}
+
 export function save(request: TapRequest): void {
-  phone.taps.tap(request).then(reportSaved, reportFailure);
+  trySave(request).catch(reportFailure);
 }
 
 export function press(action: TapAction): void {
@@ -41,8 +46,8 @@ export function undo(receipt: TapReceipt): void {
   phone.taps.undo(receipt).then(() => showToast({ kind: 'undone', receipt }), reportFailure);
 }
 
-export function correct(receipt: TapReceipt, changes: Partial<Pick<TapRequest, 'at' | 'dogIds'>>): void {
-  phone.taps.replay(receipt, changes).then(reportSaved, reportFailure);
+export function correct(receipt: TapReceipt, changes: TapChanges): Promise<void> {
+  return phone.taps.replay(receipt, changes).then(reportSaved);
 }
 
 export function selectDogs(dogIds: readonly string[]): void {

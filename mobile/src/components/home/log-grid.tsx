@@ -1,16 +1,21 @@
 import type { EntryType } from '@potty/core/records';
 import type { SessionKind } from '@potty/core/dog-state';
 import { sessionAction, tapLabel, type TapAction } from '@potty/core/taps';
-import { memo, type ReactNode } from 'react';
-import { PixelRatio, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { PixelRatio, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EntryIcon } from '@/components/controls/entry-icon';
 import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
 import { TouchZone } from '@/components/controls/touch-guard';
 import { useLog } from '@/lib/hooks/use-log';
 import { shownDogIds } from '@/lib/log/shown-dogs';
-import { radius, space, themedStyles } from '@/theme';
+import { radius, size, space, themedStyles } from '@/theme';
+import { useHeroSize } from './hero-frame';
 import { hold, press } from './home-actions';
+import { useToastReach } from './toast';
+
+const FULL_HEIGHT = 280;
 
 const LOOKS = {
   outside: { icon: 'accentOnMain', iconSize: 26, ink: 'onMain', variant: 'smallStrong' },
@@ -71,11 +76,18 @@ function SessionButton({ kind }: { kind: SessionKind }): ReactNode {
   );
 }
 
-export const LogGrid = memo(function LogGrid(): ReactNode {
+/** On a short phone the buttons give up height, so that the toast covers none. It depends on the phone alone. */
+function useGridHeight(): number {
+  const above = useSafeAreaInsets().top + size.target + useHeroSize().height + 3 * space.sm;
+  return Math.min(FULL_HEIGHT, useWindowDimensions().height - above - useToastReach());
+}
+
+export function LogGrid(): ReactNode {
   const styles = useStyles();
+  const minHeight = useGridHeight();
   return (
-    <View testID="log-grid" style={styles.grid}>
-      <View style={styles.row}>
+    <View testID="log-grid" style={[styles.grid, { minHeight }]}>
+      <View style={[styles.row, styles.firstRow]}>
         <LogButton action="pee_outside" look="outside" icon="pee" />
         <LogButton action="poop_outside" look="outside" icon="poop" />
         <LogButton action="both_outside" look="outside" icon="pee" secondIcon="poop" />
@@ -96,7 +108,7 @@ export const LogGrid = memo(function LogGrid(): ReactNode {
       </View>
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => {
   const outlined = { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card };
@@ -104,7 +116,8 @@ const useStyles = themedStyles((colors) => {
   const accidentInset = PixelRatio.getFontScale() > 1 ? space.sm : 0;
   return {
     grid: { gap: space.sm },
-    row: { flexDirection: 'row', gap: space.sm },
+    row: { flexGrow: 1, flexDirection: 'row', gap: space.sm },
+    firstRow: { flexGrow: 3 },
     button: {
       flex: 1,
       alignItems: 'center',
@@ -113,10 +126,10 @@ const useStyles = themedStyles((colors) => {
       padding: space.xs,
       borderRadius: radius.card,
     },
-    outside: { minHeight: 86, gap: 6, backgroundColor: colors.main },
-    accident: { ...outlined, minHeight: 54, flexDirection: 'row', gap: 6, paddingHorizontal: accidentInset },
-    routine: { ...outlined, minHeight: 58 },
-    running: { ...outlined, minHeight: 58, borderColor: colors.accentEdge, backgroundColor: colors.accentTint },
+    outside: { gap: 6, backgroundColor: colors.main },
+    accident: { ...outlined, flexDirection: 'row', gap: 6, paddingHorizontal: accidentInset },
+    routine: outlined,
+    running: { ...outlined, borderColor: colors.accentEdge, backgroundColor: colors.accentTint },
     icons: { flexDirection: 'row' },
     label: { flexShrink: 1 },
   };

@@ -1,6 +1,8 @@
+import { dogsLabel, endedLabel } from '@potty/core/entry-rows';
+import { whenLabel } from '@potty/core/entry-time';
 import type { Names } from '@potty/core/names';
 import { tapLabel } from '@potty/core/taps';
-import { formatAgo, formatClock, MINUTE } from '@potty/core/time';
+import { formatAgo, MINUTE } from '@potty/core/time';
 import type { TapReceipt } from '@/lib/log/taps';
 
 export interface ReceiptText {
@@ -10,26 +12,21 @@ export interface ReceiptText {
   note: string;
 }
 
-function listDogs(ids: readonly string[], names: Names): string {
-  return ids.length > 2 ? `${ids.length} dogs` : ids.map(names.dog).join(', ');
+function echoText({ echo, dogIds, savedAt }: TapReceipt, names: Names): string | undefined {
+  if (!echo) return undefined;
+  const what = dogIds.length > 1 ? `this for ${names.dog(echo.dogId)}` : 'this';
+  return `${names.member(echo.loggedBy)} logged ${what} ${formatAgo(savedAt - echo.occurredAt)}`;
 }
 
-function endedSessions({ entries }: TapReceipt): string | false {
-  const ended = (type: string): boolean => entries.some((entry) => entry.implied && entry.type === type);
-  const sessions = [ended('nap_end') && 'nap', ended('crate_out') && 'crate time'].filter(Boolean);
-  return sessions.length > 0 && `Also ended ${sessions.join(' and ')}`;
-}
-
-export function receiptText(receipt: TapReceipt, names: Names, now: number, hour12: boolean): ReceiptText {
-  const { action, dogIds, skippedDogIds, spotName, entries, echo } = receipt;
-  const occurredAt = entries.at(-1)?.occurredAt ?? now;
+export function receiptText(receipt: TapReceipt, names: Names, hour12: boolean): ReceiptText {
+  const { action, at, savedAt, dogIds, skippedDogIds, spotName, entries } = receipt;
   const endsSession = action === 'nap_end' || action === 'crate_out';
   const notes = [
-    echo && `${names.member(echo.loggedBy)} logged this ${formatAgo(now - echo.occurredAt)}`,
+    echoText(receipt, names),
+    savedAt - at >= MINUTE && whenLabel(receipt, savedAt, hour12),
     spotName,
-    now - occurredAt >= MINUTE && `At ${formatClock(occurredAt, hour12)}`,
-    endedSessions(receipt),
-    skippedDogIds.length > 0 && !endsSession && `Skipped ${listDogs(skippedDogIds, names)}, resting`,
+    endedLabel(entries.filter(({ implied }) => implied)),
+    skippedDogIds.length > 0 && !endsSession && `Skipped ${dogsLabel(skippedDogIds, names)}, resting`,
   ];
-  return { dogs: listDogs(dogIds, names), event: tapLabel(action), note: notes.filter(Boolean).join(' · ') };
+  return { dogs: dogsLabel(dogIds, names), event: tapLabel(action), note: notes.filter(Boolean).join(' · ') };
 }

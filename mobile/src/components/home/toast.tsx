@@ -1,6 +1,6 @@
 import { SECOND } from '@potty/core/time';
-import { memo, useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
 import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
 import { TouchZone } from '@/components/controls/touch-guard';
@@ -9,7 +9,6 @@ import { useTabBarClearance } from '@/components/controls/tab-bar-metrics';
 import { uses12HourClock } from '@/lib/clock-style';
 import { useNames } from '@/lib/hooks/use-names';
 import type { TapReceipt } from '@/lib/log/taps';
-import { phone } from '@/lib/this-phone';
 import { radius, space, themedStyles, type ColorName } from '@/theme';
 import { DogLine } from './dog-line';
 import { undo } from './home-actions';
@@ -19,6 +18,18 @@ import { receiptText } from './receipt-text';
 /** An error stays until it is dismissed: it is the only sign that a tap was not saved. */
 const SHOWN_FOR = { saved: 5 * SECOND, undone: 2 * SECOND, error: null };
 const TEXT_SCALE = 1.2;
+/** A line of words and two of note, and the bar's edges. */
+const TALLEST = { text: 54, edges: 6 };
+
+function useToastBottom(): number {
+  return useTabBarClearance() - space.xs;
+}
+
+/** From the bottom of the screen to the top of the tallest toast. */
+export function useToastReach(): number {
+  const scale = Math.min(useWindowDimensions().fontScale, TEXT_SCALE);
+  return useToastBottom() + TALLEST.edges + TALLEST.text * scale;
+}
 
 interface ToastButtonProps {
   label: string;
@@ -41,22 +52,22 @@ function withReceipt(act: (receipt: TapReceipt) => void): void {
   if (toast?.kind === 'saved') act(toast.receipt);
 }
 
-const SavedButtons = memo(function SavedButtons(): ReactNode {
+function SavedButtons(): ReactNode {
   return (
     <>
       <ToastButton label="Earlier" onPress={() => withReceipt((receipt) => showSheet({ kind: 'correct', receipt }))} />
       <ToastButton label="Undo" onPress={() => withReceipt(undo)} />
     </>
   );
-});
+}
 
 /** Stays mounted while hidden, so that a tap only has to fill in the words. */
 export function Toast(): ReactNode {
   const styles = useStyles();
   const toast = useHomeState((state) => state.toast);
   const names = useNames();
-  const bottom = useTabBarClearance();
-  const text = toast && toast.kind !== 'error' && receiptText(toast.receipt, names, phone.log.now(), uses12HourClock());
+  const bottom = useToastBottom();
+  const text = toast && toast.kind !== 'error' && receiptText(toast.receipt, names, uses12HourClock());
   const note = text && (toast.kind === 'undone' ? 'Undone' : text.note);
   const spoken = text ? `${text.dogs}, ${text.event}. ${note}` : toast?.kind === 'error' && toast.message;
 
@@ -118,6 +129,6 @@ const useStyles = themedStyles((colors) => ({
   },
   hidden: { display: 'none' },
   error: { borderColor: colors.dangerEdge, backgroundColor: colors.dangerTint },
-  words: { flex: 1, paddingVertical: space.xs },
+  words: { flex: 1, paddingVertical: 2 },
   button: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.sm },
 }));

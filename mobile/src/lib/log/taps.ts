@@ -24,6 +24,7 @@ import {
   dogName,
   findRow,
   idsOf,
+  liveDogIds,
   liveRow,
   writeRow,
   type RowAddress,
@@ -51,6 +52,7 @@ export interface TapRequest {
 }
 
 export interface TapReceipt extends Tap {
+  savedAt: number;
   /** The dogs that it was logged for. */
   dogIds: string[];
   skippedDogIds: string[];
@@ -70,7 +72,7 @@ function addressOf({ entries }: TapReceipt): RowAddress {
 
 /** Throws the reason why the chosen time cannot be saved. */
 async function checkTime(
-  { storedLog, now }: Writing,
+  { storedLog, now }: Omit<Writing, 'newId'>,
   tap: Tap,
   dogIds: readonly string[],
   without: readonly string[] = [],
@@ -94,10 +96,9 @@ async function writeTap(writing: Writing, request: TapRequest): Promise<TapRecei
   const { storedLog, newId, now } = writing;
   const { action, at, until, spotName, skipOthers } = request;
   if (isAccident(action) && spotName === undefined) throw new Error('Choose where the accident happened.');
-  for (const id of request.dogIds) dogName(storedLog, id);
-  const states =
-    at === undefined ? (await readRecent(storedLog)).states : await readStatesAt(storedLog, request.dogIds, at);
-  const offered = request.dogIds.map((id) => ({ id, state: states[id] ?? {} }));
+  const liveIds = liveDogIds(storedLog, request.dogIds);
+  const states = at === undefined ? (await readRecent(storedLog)).states : await readStatesAt(storedLog, liveIds, at);
+  const offered = liveIds.map((id) => ({ id, state: states[id] ?? {} }));
   const dogs = skipOthers ? dogsForTap(action, offered) : offered;
   const dogIds = dogs.map((dog) => dog.id);
   if (at !== undefined) await checkTime(writing, { action, at, until }, dogIds);
@@ -111,8 +112,9 @@ async function writeTap(writing: Writing, request: TapRequest): Promise<TapRecei
   const ids = planned.map((entry) => (entry === planned.at(-1) && request.onceId) || newId());
   return {
     ...tap,
+    savedAt: now,
     dogIds,
-    skippedDogIds: request.dogIds.filter((id) => !dogIds.includes(id)),
+    skippedDogIds: liveIds.filter((id) => !dogIds.includes(id)),
     spotName: spot?.name,
     addedSpot: storedLog.spots().length > spotCount,
     entries: addEntries(writing, planned, ids, ids.at(-1)),
@@ -120,27 +122,34 @@ async function writeTap(writing: Writing, request: TapRequest): Promise<TapRecei
   };
 }
 
+/** What `changes` repeats of the receipt is no change: another member may have edited it since. */
 async function moveTap(writing: Writing, receipt: TapReceipt, changes: TapChanges): Promise<TapReceipt> {
-  const row = await liveRow(writing.storedLog, addressOf(receipt));
-  const { at = row.lead.occurredAt, until, dogIds = row.dogIds } = changes;
-  const tap = { action: receipt.action, at, until };
+  const { storedLog, now } = writing;
+  const row = await liveRow(storedLog, addressOf(receipt));
+  const { otherEnd } = row;
+  const at = changes.at === undefined || changes.at === receipt.at ? row.lead.occurredAt : changes.at;
+  const dogIds =
+    !changes.dogIds || changes.dogIds === receipt.dogIds ? row.dogIds : liveDogIds(storedLog, changes.dogIds);
+  const tap = { action: receipt.action, at, until: changes.until ?? otherEnd?.lead.occurredAt };
   // A time that nobody chose may lie just ahead of this clock.
-  await checkTime({ ...writing, now: changes.at ? writing.now : Math.max(at, writing.now) }, tap, dogIds, idsOf(row));
+  await checkTime({ storedLog, now: Math.max(row.lead.occurredAt, now) }, tap, dogIds, idsOf(row));
   const entries = await writeRow(writing, row, { dogIds, occurredAt: at });
-  const ends = dogIds.flatMap((id) => planTap(tap, { id, state: {} })).filter(({ occurredAt }) => occurredAt === until);
-  entries.push(
-    ...addEntries(
-      writing,
-      ends,
-      ends.map(() => writing.newId()),
-      row.lead.tapId,
-    ),
-  );
-  return { ...receipt, ...tap, dogIds: [...dogIds], skippedDogIds: [], entries, echo: undefined };
+  const planned = dogIds.flatMap((id) => planTap(tap, { id, state: {} }));
+  const newEnds = planned.filter(({ occurredAt }) => occurredAt === tap.until);
+  const ends = otherEnd
+    ? await writeRow(writing, otherEnd, { dogIds, occurredAt: tap.until })
+    : addEntries(
+        writing,
+        newEnds,
+        newEnds.map(() => writing.newId()),
+        row.lead.tapId,
+      );
+  const moved = { ...tap, savedAt: now, dogIds, skippedDogIds: [], entries: [...entries, ...ends], echo: undefined };
+  return { ...receipt, ...moved };
 }
 
 export class Taps {
-  private readonly lastTapAt = new Map<string, number>();
+  private readonly lastTaps = new Map<string, { now: number; at: number }>();
 
   constructor(
     private readonly log: Log,
@@ -150,9 +159,11 @@ export class Taps {
   /** Resolves once the tap is in storage; with null when it was a slip of the finger or a repeat of `onceId`. */
   async tap(request: TapRequest): Promise<TapReceipt | null> {
     const now = this.log.now();
-    const button = `${buttonOf(request.action)} ${request.dogIds.join()} ${request.at}`;
-    if (Math.abs(now - (this.lastTapAt.get(button) ?? -Infinity)) <= SLIP_WINDOW) return null;
-    this.lastTapAt.set(button, now);
+    const button = `${buttonOf(request.action)} ${request.dogIds.join()}`;
+    const last = this.lastTaps.get(button);
+    const times = { now, at: request.at ?? now };
+    if (last && Math.max(Math.abs(now - last.now), Math.abs(times.at - last.at)) <= SLIP_WINDOW) return null;
+    this.lastTaps.set(button, times);
     try {
       return await this.log.change(async (storedLog) => {
         // Read here, not above: before the log has been opened, the clock's correction is unknown.
@@ -161,9 +172,18 @@ export class Taps {
         return writeTap({ storedLog, newId: this.newId, now: at }, request);
       });
     } catch (error) {
-      this.lastTapAt.delete(button);
+      this.lastTaps.delete(button);
       throw error;
     }
+  }
+
+  /** Rejects as `tap` would for that time, and saves nothing. */
+  async check({ dogIds, ...tap }: Tap & Pick<TapRequest, 'dogIds'>): Promise<void> {
+    // An error thrown inside the log would make it read its storage again.
+    const refusal = await this.log.inspect((storedLog) =>
+      checkTime({ storedLog, now: this.log.now() }, tap, dogIds).catch((error: Error) => error),
+    );
+    if (refusal) throw refusal;
   }
 
   undo(receipt: TapReceipt): Promise<void> {

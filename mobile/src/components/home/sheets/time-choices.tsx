@@ -1,38 +1,44 @@
-import { FUTURE_TIME_MESSAGE, oldTimeWarning } from '@potty/core/entry-time';
+import type { SessionKind } from '@potty/core/dog-state';
+import { RESTING_WORDS } from '@potty/core/session-times';
 import { MINUTE } from '@potty/core/time';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
-import { DateTimeField } from '@/components/controls/date-time-field';
-import { Notice } from '@/components/controls/notice';
+import { useMinute } from '@/lib/hooks/use-now';
 import { phone } from '@/lib/this-phone';
+import { ChosenTimeField } from './chosen-time-field';
 import { Tile, Tiles } from './tiles';
 
 const MINUTES_AGO = [5, 10, 15, 30, 60];
+const MINUTES_LONG = [15, 30, 45, 60, 90, 120];
 
-interface TimeChoicesProps {
-  /** Where the exact time starts. */
+interface ExactTimeProps {
   start: number;
-  offersNow?: boolean;
+  /** For an end: the start of its nap or crate time. */
+  after?: number;
   disabled?: boolean;
+  onChoose: (time: number) => void;
+}
+
+function ExactTime({ start, after, disabled, onChoose }: ExactTimeProps): ReactNode {
+  const [time, setTime] = useState(start);
+  const isFuture = time >= useMinute() + MINUTE;
+  return (
+    <>
+      <ChosenTimeField label="Exact time" value={time} after={after} onChange={setTime} />
+      <Button label="Save" disabled={disabled || isFuture} onPress={() => onChoose(time)} />
+    </>
+  );
+}
+
+interface TimeChoicesProps extends Omit<ExactTimeProps, 'after' | 'onChoose'> {
+  offersNow?: boolean;
   /** Undefined means now. */
   onChoose: (time: number | undefined) => void;
 }
 
 export function TimeChoices({ start, offersNow, disabled, onChoose }: TimeChoicesProps): ReactNode {
-  const [exact, setExact] = useState<number | null>(null);
-  const now = phone.log.now();
-
-  if (exact !== null) {
-    const warning = oldTimeWarning(exact, now);
-    const error = exact > now ? FUTURE_TIME_MESSAGE : undefined;
-    return (
-      <>
-        <DateTimeField label="Exact time" value={exact} max={now} onChange={setExact} error={error} />
-        {warning && <Notice tone="attention">{warning}</Notice>}
-        <Button label="Save" disabled={disabled || Boolean(error)} onPress={() => onChoose(exact)} />
-      </>
-    );
-  }
+  const [isExact, setIsExact] = useState(false);
+  if (isExact) return <ExactTime start={start} disabled={disabled} onChoose={onChoose} />;
   return (
     <>
       {offersNow && <Button label="Now" disabled={disabled} onPress={() => onChoose(undefined)} />}
@@ -45,7 +51,35 @@ export function TimeChoices({ start, offersNow, disabled, onChoose }: TimeChoice
             onPress={() => onChoose(phone.log.now() - minutes * MINUTE)}
           />
         ))}
-        <Tile label="Exact time" disabled={disabled} onPress={() => setExact(start)} />
+        <Tile label="Exact time" disabled={disabled} onPress={() => setIsExact(true)} />
+      </Tiles>
+    </>
+  );
+}
+
+interface EndChoicesProps {
+  kind: SessionKind;
+  start: number;
+  mayGoOn: boolean;
+  /** Undefined means that it is still going. */
+  onChoose: (end: number | undefined) => void;
+}
+
+/** For a nap or crate time that began at an earlier time. */
+export function EndChoices({ kind, start, mayGoOn, onChoose }: EndChoicesProps): ReactNode {
+  const [isExact, setIsExact] = useState(false);
+  const elapsed = useMinute() - start;
+  if (isExact) return <ExactTime start={start} after={start} onChoose={onChoose} />;
+  const lengths = MINUTES_LONG.map((minutes) => minutes * MINUTE).filter((length) => length < elapsed);
+  return (
+    <>
+      {mayGoOn && <Button label={`Still ${RESTING_WORDS[kind]}`} onPress={() => onChoose(undefined)} />}
+      <Tiles>
+        {lengths.map((length) => (
+          <Tile key={length} label={`After ${length / MINUTE} min`} onPress={() => onChoose(start + length)} />
+        ))}
+        {mayGoOn && <Tile label="Just now" onPress={() => onChoose(phone.log.now())} />}
+        <Tile label="Exact time" onPress={() => setIsExact(true)} />
       </Tiles>
     </>
   );
