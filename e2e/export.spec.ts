@@ -30,7 +30,7 @@ test('Acceptance check 10: premium lock', async ({ world }) => {
   const { name, text } = await download(sam, 'CSV');
   expect(name).toMatch(/\.csv$/);
   expect(text.split('\r\n')).toEqual([
-    '\uFEFFdate,time,dog,type,outcome,spot,note,logged_by,occurred_at,id',
+    '\uFEFFdate,time,dog,type,outcome,spot,note,logged_by,occurred_at,id,tap_id',
     expect.stringContaining(',Biscuit,pee,outside,,,Sam,'),
   ]);
   await button(sam, 'Back').click();
@@ -58,12 +58,15 @@ test('with two dogs every row names its dog, and accents, commas, lines and form
   ]);
 });
 
-test('JSON holds the whole of the chosen local days, and a backwards range is refused', async ({ world }) => {
+test('JSON holds the whole of the chosen local days, and a backwards or empty range is refused', async ({ world }) => {
   const times = ['06-07T23:59', '06-08T00:00', '06-09T23:59', '06-10T00:00'];
   const sam = await openExport(
     world,
     times.map((time) => ({ type: 'water', at: `2026-${time}+02:00`, note: `=${time}` })),
   );
+  await field(sam, 'To').fill('2026-06-06');
+  await expect(sam.getByText('Nothing was logged on these days')).toBeVisible();
+  await expect(button(sam, 'Export CSV')).toBeDisabled();
   await field(sam, 'From').fill('2026-06-08');
   await field(sam, 'To').fill('2026-06-07');
   await expect(sam.getByRole('alert')).toHaveText("The last day can't be before the first");

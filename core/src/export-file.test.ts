@@ -1,16 +1,17 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { at, entry, moveToZone } from '../test/reminder-scene';
-import { exportFile, instantsOf } from './export-file';
+import { exportFile, exportRows, instantsOf } from './export-file';
 import { HOUR } from './time';
 
 const names = { dog: () => '@Biscuit', spot: () => 'Kitchen', member: () => 'Zoë' };
 const range = { firstDay: '2026-11-01', lastDay: '2026-11-01' };
-const csvRows = (log) => Papa.parse(exportFile('csv', range, log, names).text, { header: true }).data;
+const textOf = (format, log) => exportFile(format, range, [exportRows(format, log, names)]).parts.join('');
+const csvRows = (log) => Papa.parse(textOf('csv', log), { header: true }).data;
 
 test('a range with no entries still has the header, after a byte order mark', () => {
-  expect(exportFile('csv', range, [], names).text.trimEnd()).toBe(
-    '\uFEFFdate,time,dog,type,outcome,spot,note,logged_by,occurred_at,id',
+  expect(exportFile('csv', range, []).parts.join('').trimEnd()).toBe(
+    '\uFEFFdate,time,dog,type,outcome,spot,note,logged_by,occurred_at,id,tap_id',
   );
 });
 
@@ -19,9 +20,20 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nmore'])(
   (note) => {
     const log = [entry('meal', 0, { note })];
     expect(csvRows(log)).toMatchObject([{ note: `'${note}`, dog: "'@Biscuit" }]);
-    expect(JSON.parse(exportFile('json', range, log, names).text)).toMatchObject([{ note, outcome: null, spot: null }]);
+    expect(JSON.parse(textOf('json', log))).toMatchObject([{ note, outcome: null, spot: null }]);
   },
 );
+
+test.each([';', '\t'])('a note stays text where %j separates cells', (delimiter) => {
+  const note = ['a', '=1+1', 'b'].join(delimiter);
+  const [, cells] = Papa.parse(textOf('csv', [entry('meal', 0, { note })]), { delimiter }).data;
+  expect(cells[1]).toBe("'=1+1");
+});
+
+test("an imported entry has its file's author or none, and never the member who imported it", () => {
+  const log = ['Gran', null].map((author, time) => entry('meal', time, { imported: { author } }));
+  expect(csvRows(log).map((row) => row.logged_by)).toEqual(['Gran', '']);
+});
 
 test('the day clocks go back has 25 hours, and the offset tells its two 01:06s apart', () => {
   moveToZone('America/Chicago');

@@ -1,6 +1,7 @@
 /** The premium export. `docs/export.md` describes both formats. */
 import dayjs from 'dayjs';
 import Papa from 'papaparse';
+import { guardFormulas } from './formula-guard';
 import type { Names } from './names';
 import { oldestFirst } from './order';
 import type { Entry } from './records';
@@ -19,24 +20,46 @@ export interface ExportFile {
   mimeType: string;
   /** Apple's name for the type. */
   uti: string;
-  text: string;
+  /** Its text, in parts small enough to write without holding up the screen. */
+  parts: string[];
 }
 
-const COLUMNS = ['date', 'time', 'dog', 'type', 'outcome', 'spot', 'note', 'logged_by', 'occurred_at', 'id'] as const;
-type Row = Record<(typeof COLUMNS)[number], string | null>;
+export const COLUMNS = [
+  'date',
+  'time',
+  'dog',
+  'type',
+  'outcome',
+  'spot',
+  'note',
+  'logged_by',
+  'occurred_at',
+  'id',
+  'tap_id',
+] as const;
+export type Column = (typeof COLUMNS)[number];
+type Row = Record<Column, string | null>;
 
 /** Without it, Excel reads UTF-8 as the system's code page and garbles accents. */
 const BYTE_ORDER_MARK = '\uFEFF';
-/** Papa Parse's own pattern misses a formula that is followed by a line break. */
-const FORMULA = /^[=+\-@\t\r]/;
 
 const FORMATS = {
   csv: {
     mimeType: 'text/csv',
     uti: 'public.comma-separated-values-text',
-    write: (data: Row[]) => BYTE_ORDER_MARK + Papa.unparse({ fields: [...COLUMNS], data }, { escapeFormulae: FORMULA }),
+    opening: `${BYTE_ORDER_MARK}${COLUMNS.join()}\r\n`,
+    between: '\r\n',
+    closing: '',
+    write: (rows: Row[]) => Papa.unparse(rows.map((row) => COLUMNS.map((column) => guardFormulas(row[column] ?? '')))),
   },
-  json: { mimeType: 'application/json', uti: 'public.json', write: (rows: Row[]) => JSON.stringify(rows, null, 2) },
+  json: {
+    mimeType: 'application/json',
+    uti: 'public.json',
+    opening: '[\n',
+    between: ',\n',
+    closing: '\n]',
+    write: (rows: Row[]) => JSON.stringify(rows, null, 2).slice('[\n'.length, -'\n]'.length),
+  },
 };
 
 /** `from` is included and `to` is not. */
@@ -63,15 +86,21 @@ function rowOf(entry: Entry, names: Names): Row {
     outcome: entry.outcome === 'none' ? null : entry.outcome,
     spot: entry.spotId && names.spot(entry.spotId),
     note: entry.note,
-    logged_by: names.member(entry.loggedBy),
+    logged_by: entry.imported ? entry.imported.author : names.member(entry.loggedBy),
     occurred_at: localTime,
     id: entry.id,
+    tap_id: entry.tapId ?? null,
   };
 }
 
-/** Takes the entries of `range`, in any order. */
-export function exportFile(format: ExportFormat, range: DayRange, entries: readonly Entry[], names: Names): ExportFile {
-  const { write, ...type } = FORMATS[format];
-  const rows = [...entries].sort(oldestFirst).map((entry) => rowOf(entry, names));
-  return { ...type, name: `potty-log-${range.firstDay}-to-${range.lastDay}.${format}`, text: write(rows) };
+/** The rows for one stretch of time. Takes its entries, at least one, in any order. */
+export function exportRows(format: ExportFormat, entries: readonly Entry[], names: Names): string {
+  return FORMATS[format].write([...entries].sort(oldestFirst).map((entry) => rowOf(entry, names)));
+}
+
+/** Takes the `exportRows` of each stretch of `range`, oldest first. */
+export function exportFile(format: ExportFormat, range: DayRange, stretches: readonly string[]): ExportFile {
+  const { mimeType, uti, opening, between, closing } = FORMATS[format];
+  const parts = [opening, ...stretches.map((rows, index) => (index > 0 ? between + rows : rows)), closing];
+  return { name: `potty-log-${range.firstDay}-to-${range.lastDay}.${format}`, mimeType, uti, parts };
 }

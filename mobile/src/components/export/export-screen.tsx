@@ -1,7 +1,7 @@
-import { type DayRange, exportFile, type ExportFormat, instantsOf } from '@potty/core/export-file';
+import { type DayRange, type ExportFormat, instantsOf } from '@potty/core/export-file';
 import { countEntries } from '@potty/core/labels';
+import { stageOf } from '@potty/core/pace';
 import { periodStart } from '@potty/core/trends';
-import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/controls/button';
@@ -9,14 +9,17 @@ import { type Choice, ChoiceChips } from '@/components/controls/choice-chips';
 import { DateField } from '@/components/controls/date-field';
 import { ErrorNotice } from '@/components/controls/error-notice';
 import { Field } from '@/components/controls/field';
+import { LogGapNotice } from '@/components/controls/log-gap-notice';
 import { Notice } from '@/components/controls/notice';
+import { ProgressBar } from '@/components/controls/progress-bar';
 import { Screen } from '@/components/controls/screen';
 import { dayOf } from '@/components/controls/wall-clock';
 import { goBack } from '@/lib/go-back';
 import { PremiumOnly } from '@/components/premium/premium-only';
 import { useLogQuery } from '@/lib/hooks/use-log-query';
-import { useNames } from '@/lib/hooks/use-names';
+import { useLongJob } from '@/lib/hooks/use-long-job';
 import { useMinute } from '@/lib/hooks/use-now';
+import { exportLog } from '@/lib/log/export-log';
 import { shareFile } from '@/lib/sharing/share-file';
 import { phone } from '@/lib/this-phone';
 
@@ -36,9 +39,9 @@ function ExportForm(): ReactNode {
   const backwards = range.lastDay < range.firstDay;
   const instants = instantsOf(range);
   const { data: counts, error } = useLogQuery(['export', instants], (log) => log.count(instants));
-  const names = useNames();
-  const exporting = useMutation({
-    mutationFn: async () => shareFile(exportFile(format, range, await phone.log.read(instants), names)),
+  const exporting = useLongJob(async (_, pace) => {
+    const file = await exportLog(phone.log, format, range, stageOf(pace, 0, 0.9));
+    await shareFile(file, stageOf(pace, 0.9, 1));
   });
 
   return (
@@ -66,14 +69,16 @@ function ExportForm(): ReactNode {
             : 'Nothing was logged on these days. Choose other dates.'}
         </Notice>
       )}
+      <LogGapNotice />
       <ErrorNotice error={exporting.error ?? error} />
       <Button
         icon={Download}
         label={`Export ${format.toUpperCase()}`}
-        disabled={backwards}
+        disabled={backwards || counts?.entries === 0}
         busy={exporting.isPending}
         onPress={() => exporting.mutate()}
       />
+      {exporting.isPending && <ProgressBar label="Writing the file" progress={exporting.progress} />}
     </Screen>
   );
 }

@@ -25,7 +25,9 @@ test("Share today hands the day's text to the share sheet", async () => {
   renderApp('/history');
   await screen.findByTestId('history-row', {}, SLOW);
   fireEvent.press(screen.getByText('Share today'));
-  const message = expect.stringMatching(/^Biscuit – .*\n\d\d:\d\d Pee – outside \(Sam\): Très bien$/);
+  const message = expect.stringMatching(
+    /^Biscuit – .*\n\d\d:\d\d Pee – outside \(Sam\): Très bien\nNext break: \d\d:\d\d/,
+  );
   await waitFor(() => expect(share).toHaveBeenCalledWith({ message }), SLOW);
 });
 
@@ -43,8 +45,9 @@ test('Export shares a CSV file from the cache, and shows why when the sheet fail
 });
 
 test('an export removes the one before it', async () => {
-  const json = { mimeType: 'application/json', uti: 'public.json', text: '[]' };
-  await shareFile({ ...json, name: 'first.json' });
-  await shareFile({ ...json, name: 'second.json' });
+  const json = { mimeType: 'application/json', uti: 'public.json', parts: ['[', ']'] };
+  await shareFile({ ...json, name: 'first.json' }, async () => {});
+  await shareFile({ ...json, name: 'second.json' }, async () => {});
   expect(shareAsync.mock.calls.slice(-2).map(([uri]) => new File(uri).exists)).toEqual([false, true]);
 });
+
