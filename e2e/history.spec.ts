@@ -41,6 +41,29 @@ test('rows are grouped by day, say who, where and which dog, and can be filtered
   await expect(rows(sam)).toHaveText([/Pee outside/]);
 });
 
+test('each day has its totals, accidents have a filter, and a date can be jumped to', async ({ world }) => {
+  const entries = [
+    ...TWO_DOGS.entries,
+    { type: 'pee', at: '2026-05-01T23:59Z', spot: 'Bedroom' },
+    { type: 'meal', at: '2026-05-02T00:00Z' },
+  ];
+  const { sam } = await openHistory(world, { ...TWO_DOGS, entries });
+  await expect(sam.getByTestId('day-totals')).toHaveText([
+    '1 outside · 1 accident · 1 meal',
+    '1 entry',
+    '1 meal',
+    '1 accident',
+  ]);
+  await chip(sam, 'Accident').click();
+  await expect(rows(sam)).toHaveText([/Poop accident/, /Pee accident/]);
+  await chip(sam, 'All').click();
+  await button(sam, 'Jump to date').click();
+  await sam.getByLabel('This day and earlier').fill('2026-05-01');
+  await expect(days(sam)).toHaveText(['Fri, May 1']);
+  await button(sam, 'Clear date').click();
+  await expect(days(sam)).toHaveCount(4);
+});
+
 test('older days load as the list scrolls, and only rows near the screen exist', async ({ world }) => {
   const start = Date.parse('2026-05-01T00:00Z');
   const entries = Array.from({ length: 400 }, (_, i) => ({ type: 'water', at: start + i * 7_200_000, note: `#${i}.` }));
@@ -92,7 +115,9 @@ test('"Today" rolls over at midnight, and a nap over it ends under the new day',
   await world.setTime('2026-06-11T00:21Z');
   await expect(days(sam)).toHaveText(['Yesterday']);
   await family.addEntries([{ type: 'nap_end', at: '2026-06-11T00:20Z', by: 1 }]);
-  await expect(sam.getByTestId('history-list')).toContainText(/TodayNap end50 min · by Lee00:20YesterdayNap start/);
+  await expect(sam.getByTestId('history-list')).toContainText(
+    /Today1 entryNap end50 min · by Lee00:20Yesterday1 entryNap start/,
+  );
 });
 
 for (const [locale, shown] of [
@@ -110,14 +135,15 @@ for (const [locale, shown] of [
 test('Share today gives the share sheet a block for each dog shown, in 24-hour time', async ({ world }) => {
   const prepare = (context) =>
     context.addInitScript(() => (navigator.share = async ({ text }) => void (window.shared = text)));
-  const { sam } = await openHistory(world, { ...TWO_DOGS, locale: 'en-US', prepare });
+  const { sam } = await openHistory(world, { ...TWO_DOGS, now: '2026-06-10T08:30Z', locale: 'en-US', prepare });
   await expect(rows(sam)).toHaveCount(4);
   const biscuit = [
     'Biscuit – Wed, Jun 10, 2026',
     '07:10 Pee – outside (Sam)',
     '08:05 Poop – accident, Kitchen (Lee): By the back door',
+    'Next break: 09:05',
   ].join('\n');
-  const juno = 'Juno – Wed, Jun 10, 2026\n07:30 Meal (Lee)';
+  const juno = 'Juno – Wed, Jun 10, 2026\n07:30 Meal (Lee)\nNext break: due now (08:30)';
   await button(sam, 'Share today').click();
   await expect.poll(() => sam.evaluate(() => window.shared)).toBe(`${biscuit}\n\n${juno}`);
   await chip(sam, 'Juno').click();

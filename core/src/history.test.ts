@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { at, entries, entry, moveToZone } from '../test/reminder-scene';
-import { dayLabel, historyItems, sessionLengths } from './history';
+import { dayLabel, dayTotals, historyItems, sessionLengths } from './history';
 import { newestFirst } from './order';
 import { formatDuration } from './time';
 
@@ -12,11 +12,32 @@ test('each local day has one heading, and knows its first and last row', () => {
   const items = historyItems(entries('pee 07:00+2, meal 00:00+2, walk 23:59'));
   expect(items).toMatchObject([
     { day: at('00:00+2') },
-    { entry: { type: 'pee' }, firstOfDay: true, lastOfDay: false },
-    { entry: { type: 'meal' }, firstOfDay: false, lastOfDay: true },
+    { row: { lead: { type: 'pee' } }, firstOfDay: true, lastOfDay: false },
+    { row: { lead: { type: 'meal' } }, firstOfDay: false, lastOfDay: true },
     { day: at('00:00') },
-    { entry: { type: 'walk' }, firstOfDay: true, lastOfDay: true },
+    { row: { lead: { type: 'walk' } }, firstOfDay: true, lastOfDay: true },
   ]);
+});
+
+test('one tap is one row, with the length of the nap that it ended, and its parts count in the totals', () => {
+  const tap = ['poop', 'pee', 'nap_end'].map((type) => entry(type, at('10:00'), { tapId: 'tap' }));
+  expect(historyItems([...tap, entry('nap_start', at('09:10'))])).toMatchObject([
+    { totals: '2 outside' },
+    { row: { parts: [{ type: 'pee' }, { type: 'poop' }] }, length: undefined, impliedLength: '50 min' },
+    { row: { lead: { type: 'nap_start' } } },
+  ]);
+});
+
+test('a day totals its potties and meals, and No luck is neither', () => {
+  const accident = entry('poop', at('09:00'), { outcome: 'accident' });
+  expect(dayTotals([accident, ...entries('pee 07:00, no_luck 08:00, meal 08:10, meal 18:00')])).toBe(
+    '1 outside · 1 accident · 2 meals',
+  );
+  expect(dayTotals(entries('no_luck 08:00, water 08:10'))).toBe('2 entries');
+});
+
+test('a Crate out long after a walk showed the dog was out has no length', () => {
+  expect(lengths(entries('crate_in 09:00, walk 09:40, crate_out 15:00'))).toEqual([]);
 });
 
 test('a session runs from its last start to its first end', () => {

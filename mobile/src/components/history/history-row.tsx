@@ -1,74 +1,80 @@
-import { entryLabel } from '@potty/core/labels';
+import { rowText } from '@potty/core/entry-rows';
+import type { HistoryLine } from '@potty/core/history';
 import type { Names } from '@potty/core/names';
-import { formatDuration } from '@potty/core/time';
+import { NOT_SURE_WHO } from '@potty/core/records';
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { EntryIcon } from '@/components/controls/entry-icon';
 import { Tappable } from '@/components/controls/tappable';
 import { Text } from '@/components/controls/text';
+import { rowSyncState } from '@/lib/log/row-sync-state';
 import type { LoggedEntry } from '@/lib/log/snapshot';
-import { radius, space, themedStyles } from '@/theme';
+import { radius, size, space, themedStyles, useColors } from '@/theme';
 
 const UNSENT = {
   pending: { label: 'Pending', color: 'attention' },
   failed: { label: 'Failed to sync', color: 'danger' },
 } as const;
 
-interface HistoryRowProps {
-  entry: LoggedEntry;
+interface HistoryRowProps extends HistoryLine<LoggedEntry> {
   time: string;
   names: Names;
   showDog: boolean;
-  sessionLength: number | undefined;
-  /** A day's rows draw one card between them. */
-  firstOfDay: boolean;
-  lastOfDay: boolean;
 }
 
-export const HistoryRow = memo(function HistoryRow({
-  entry,
+export function HistoryRow({
+  row,
   time,
   names,
   showDog,
-  sessionLength,
+  length,
+  impliedLength,
   firstOfDay,
   lastOfDay,
 }: HistoryRowProps): ReactNode {
   const styles = useStyles();
-  const unsent = entry.syncState !== 'synced' && UNSENT[entry.syncState];
-  const details = [
-    entry.spotId && names.spot(entry.spotId),
-    sessionLength !== undefined && formatDuration(sessionLength),
-    `by ${names.member(entry.loggedBy)}`,
-  ];
+  const colors = useColors();
+  const { lead } = row;
+  const { dogs, event, spot, ended, author, note } = rowText(row, names);
+  const syncState = rowSyncState(row);
+  const unsent = syncState !== 'synced' && UNSENT[syncState];
+  const isAccident = lead.outcome === 'accident';
+  const details = [spot, length, impliedLength ? `${ended} (${impliedLength})` : ended, author];
   return (
     <Tappable
       testID="history-row"
-      onPress={() => router.push(`/entry/${entry.id}`)}
-      style={[styles.row, firstOfDay && styles.first, lastOfDay && styles.last]}
+      onPress={() => router.push(`/entry/${lead.id}`)}
+      style={[styles.row, firstOfDay && styles.first, lastOfDay && styles.last, isAccident && styles.accident]}
     >
-      <EntryIcon type={entry.type} outcome={entry.outcome} />
+      <EntryIcon type={lead.type} outcome={lead.outcome} />
       <View style={styles.words}>
         <Text variant="smallStrong" maxFontSizeMultiplier={1.6}>
-          {showDog ? `${names.dog(entry.dogId)} · ${entryLabel(entry)}` : entryLabel(entry)}
+          {showDog || lead.dogId === NOT_SURE_WHO ? `${dogs} · ${event}` : event}
         </Text>
         <Text variant="caption" color="quiet">
           {details.filter(Boolean).join(' · ')}
           {unsent && <Text variant="captionStrong" color={unsent.color}>{` · ${unsent.label}`}</Text>}
         </Text>
-        {entry.note ? (
+        {note && (
           <Text variant="caption" numberOfLines={3}>
-            {entry.note}
+            {note}
           </Text>
-        ) : null}
+        )}
       </View>
-      <Text variant="caption" color="quiet" maxFontSizeMultiplier={1.2} style={styles.time}>
+      {isAccident && <TriangleAlert aria-hidden size={size.icon} color={colors.attention} />}
+      <Text
+        variant={isAccident ? 'captionStrong' : 'caption'}
+        color={isAccident ? 'text' : 'quiet'}
+        maxFontSizeMultiplier={1.2}
+        style={styles.time}
+      >
         {time}
       </Text>
     </Tappable>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   row: {
@@ -84,6 +90,7 @@ const useStyles = themedStyles((colors) => ({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  accident: { backgroundColor: colors.attentionTint },
   words: { flex: 1 },
   time: { fontVariant: ['tabular-nums'] },
 }));

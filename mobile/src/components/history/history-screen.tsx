@@ -1,70 +1,76 @@
-import { TYPE_LABELS } from '@potty/core/labels';
-import type { EntryType } from '@potty/core/records';
-import { sharedText } from '@potty/core/shared-text';
 import { startOfDay } from '@potty/core/time';
 import { useMutation } from '@tanstack/react-query';
+import dayjs from 'dayjs';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import ShareIcon from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/button';
-import { type Choice, ChoiceChips } from '@/components/controls/choice-chips';
+import { ChoiceChips } from '@/components/controls/choice-chips';
+import { DateField } from '@/components/controls/date-field';
 import { ErrorNotice } from '@/components/controls/error-notice';
+import { IconButton } from '@/components/controls/icon-button';
+import { LogGapNotice } from '@/components/controls/log-gap-notice';
 import { Notice } from '@/components/controls/notice';
 import { Screen } from '@/components/controls/screen';
+import { dayOf } from '@/components/controls/wall-clock';
 import { DogChoice } from '@/components/dogs/dog-choice';
 import { useDogFilter } from '@/components/dogs/use-dog-filter';
+import { AdSlot } from '@/components/premium/ad-slot';
 import { useLog } from '@/lib/hooks/use-log';
-import { useNames } from '@/lib/hooks/use-names';
-import { shareText } from '@/lib/sharing/share-text';
 import { phone } from '@/lib/this-phone';
 import { space } from '@/theme';
+import { TYPE_CHOICES, TYPE_FILTERS } from './history-filters';
 import { HistoryList } from './history-list';
-
-type Types = readonly EntryType[] | undefined;
-
-const only = (type: EntryType): Choice<Types> => ({ value: [type], label: TYPE_LABELS[type] });
-
-const TYPE_FILTERS: Choice<Types>[] = [
-  { value: undefined, label: 'All' },
-  only('pee'),
-  only('poop'),
-  only('meal'),
-  only('water'),
-  { value: ['nap_start', 'nap_end'], label: 'Nap' },
-  { value: ['crate_in', 'crate_out'], label: 'Crate' },
-  only('walk'),
-  only('wake'),
-];
+import { shareToday } from './share-today';
 
 export function HistoryScreen(): ReactNode {
-  const dogs = useLog((snapshot) => snapshot.dogs);
-  const names = useNames();
+  const hasDog = useLog(({ dogs, archivedDogs }) => dogs.length + archivedDogs.length > 0);
   const [dogId, setDogId] = useDogFilter();
-  const [types, setTypes] = useState<Types>();
+  const [filter, setFilter] = useState('All');
+  const [lastDay, setLastDay] = useState<string | null>(null);
+  const sharing = useMutation({ mutationFn: () => shareToday(dogId) });
 
-  const sharing = useMutation({
-    mutationFn: async () => {
-      const today = startOfDay(phone.log.now());
-      const entries = await phone.log.read({ from: today, to: startOfDay(today, 1), dogId });
-      return shareText(sharedText(today, dogId ? [dogId] : dogs.map(({ id }) => id), entries, names));
-    },
-  });
-  const share = dogs.length > 0 && (
-    <Button
-      kind="link"
-      icon={ShareIcon}
-      label="Share today"
-      maxFontSizeMultiplier={1.4}
-      onPress={() => sharing.mutate()}
-      style={styles.share}
-    />
+  const actions = hasDog && (
+    <>
+      <IconButton
+        icon={CalendarSearch}
+        label="Jump to date"
+        color="accent"
+        aria-expanded={lastDay !== null}
+        onPress={() => setLastDay(lastDay ? null : dayOf(phone.log.now()))}
+      />
+      <Button
+        kind="link"
+        icon={ShareIcon}
+        label="Share today"
+        maxFontSizeMultiplier={1.4}
+        onPress={() => sharing.mutate()}
+        style={styles.share}
+      />
+    </>
   );
+  const header = (
+    <View style={styles.header}>
+      <LogGapNotice />
+      <AdSlot />
+    </View>
+  );
+  const to = lastDay ? startOfDay(dayjs(lastDay).valueOf(), 1) : undefined;
 
   return (
-    <Screen tab title="History" scroll={false} action={share}>
+    <Screen tab title="History" scroll={false} action={actions}>
       <View style={styles.filters}>
-        <DogChoice offerAll label="Dog" value={dogId} onChange={setDogId} />
-        <ChoiceChips scroll label="Type" options={TYPE_FILTERS} value={types} onChange={setTypes} />
+        <DogChoice offerAll withArchived label="Dog" value={dogId} onChange={setDogId} />
+        <ChoiceChips scroll label="Type" options={TYPE_CHOICES} value={filter} onChange={setFilter} />
+        {lastDay && (
+          <DateField
+            label="This day and earlier"
+            value={lastDay}
+            onChange={setLastDay}
+            onClear={() => setLastDay(null)}
+          />
+        )}
         <ErrorNotice error={sharing.error} />
         {sharing.data === 'copied' && (
           <Notice tone="good" action={{ label: 'OK', onPress: sharing.reset }}>
@@ -73,7 +79,11 @@ export function HistoryScreen(): ReactNode {
         )}
       </View>
       {/* Another filter is another list, which starts at its top. */}
-      <HistoryList key={`${dogId} ${types}`} dogId={dogId} types={types} />
+      <HistoryList
+        key={`${dogId} ${filter} ${lastDay}`}
+        query={{ ...TYPE_FILTERS.get(filter), dogId, to }}
+        header={header}
+      />
     </Screen>
   );
 }
@@ -81,4 +91,5 @@ export function HistoryScreen(): ReactNode {
 const styles = StyleSheet.create({
   share: { flexShrink: 1, marginRight: -space.sm },
   filters: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  header: { gap: space.sm },
 });
