@@ -1,7 +1,7 @@
 import { button, expect, openTab, test } from './support/world';
 
 const spots = (page) => page.getByTestId('accident-spot');
-const choose = (page, section, name) => page.getByTestId(section).getByRole('radio', { name, exact: true }).click();
+const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const pees = (day, times, rest) => times.map((time) => ({ type: 'pee', at: `2026-06-${day}T${time}Z`, ...rest }));
 
 async function openInsights(world, { dogs, entries }) {
@@ -39,13 +39,13 @@ test('the Accident Map is free, and ranks spots for each period and dog', async 
     ],
   });
   await expect(spots(sam)).toHaveText(['Bedroom1']);
-  await choose(sam, 'accident-map', '30 days');
+  await choose(sam, '30 days');
   await expect(spots(sam)).toHaveText(['Kitchen2', 'Bedroom1']);
-  await choose(sam, 'accident-map', 'All time');
+  await choose(sam, 'All time');
   await expect(spots(sam)).toHaveText(['Entryway3', 'Kitchen2', 'Bedroom1']);
-  await choose(sam, 'accident-map', 'Juno');
+  await choose(sam, 'Juno');
   await expect(spots(sam)).toHaveText(['Kitchen2']);
-  await expect(sam.getByTestId('estimate')).toHaveCount(0);
+  await expect(sam.getByTestId('estimate').or(sam.getByTestId('accident-timing'))).toHaveCount(0);
 });
 
 test('Acceptance check 11: estimate threshold', async ({ world }) => {
@@ -67,15 +67,22 @@ test('Premium shows one dog its estimate, success rate and charts, with a dash f
     ],
   });
   await subscribe(sam);
+  await expect(sam.getByTestId('estimate')).toContainText('BiscuitAround 16:00JunoNot enough data yet');
+  await choose(sam, 'Biscuit');
   await expect(sam.getByTestId('estimate')).toHaveText(/Around 16:00.*every 1 h, from 10 gaps/);
   await expect(sam.getByTestId('success-rate')).toHaveText(/^75%.*9 of 12 outside/);
   await expect(sam.getByRole('img', { name: /^Success rate per day/ })).toContainText('————100%—50%');
   await expect(sam.getByRole('img', { name: /^Accidents per day/ })).toHaveAccessibleName(
     /Jun 8: 0, Jun 9: no potties, Jun 10: 3$/,
   );
-  await choose(sam, 'dog-insights', '30 days');
+  await expect(sam.getByRole('img', { name: /^By hour of the day/ })).toHaveAccessibleName(
+    /from 3 accidents\. 1 in the hour from 13:00, 1 in/,
+  );
+  await expect(sam.getByTestId('accident-wait')).toHaveText([/potty.*from 3 accidents1 h$/, /meal.*—$/, /nap.*—$/]);
+  await choose(sam, '30 days');
   await expect(sam.getByTestId('accident-total')).toHaveText('4Accidents in 30 days');
-  await choose(sam, 'dog-insights', 'Juno');
+  await expect(spots(sam)).toHaveText(['Kitchen4']);
+  await choose(sam, 'Juno');
   await expect(sam.getByTestId('success-rate')).toHaveText(/^—/);
   await expect(sam.getByTestId('estimate')).toContainText('Not enough data yet');
 });

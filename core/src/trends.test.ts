@@ -13,6 +13,11 @@ test('seven days are today and the six before, also when one has 25 hours', () =
   expect(total).toEqual({ outside: 2, accidents: 1 });
 });
 
+test('No luck counts in no rate', () => {
+  const { days, total } = pottyTrend(entries('pee 07:00, no_luck 08:00, no_luck 08:00+1'), 2, at('12:00+1'));
+  expect([...days, total].map(successRate)).toEqual([100, null, 100]);
+});
+
 test.each([
   [2, 1, 67],
   [0, 3, 0],

@@ -1,6 +1,9 @@
 /** Success rate and accidents, by the phone's local calendar day. */
-import { isPotty, type Entry } from './records';
+import { isPotty, type Entry, type Outcome } from './records';
 import { startOfDay } from './time';
+
+const RESULTS: Partial<Record<Outcome, keyof PottyCount>> = { outside: 'outside', accident: 'accidents' };
+const LEAST_DATED_DAYS = 14;
 
 export interface PottyCount {
   outside: number;
@@ -8,7 +11,7 @@ export interface PottyCount {
 }
 
 export interface Trend {
-  /** Oldest first, ending today. */
+  /** Oldest first. */
   days: (PottyCount & { day: number })[];
   total: PottyCount;
 }
@@ -25,7 +28,7 @@ export function successRate({ outside, accidents }: PottyCount): number | null {
   return Math.min(accidents > 0 ? 99 : 100, Math.max(outside > 0 ? 1 : 0, percent));
 }
 
-/** Takes one dog's live entries, of any type and age, in any order. */
+/** Takes live entries, of any type and age, in any order. */
 export function pottyTrend(entries: readonly Entry[], dayCount: number, now: number): Trend {
   const days = Array.from({ length: dayCount }, (_, index) => ({
     day: periodStart(now, dayCount - index),
@@ -35,11 +38,17 @@ export function pottyTrend(entries: readonly Entry[], dayCount: number, now: num
   const byStart = new Map(days.map((counts) => [counts.day, counts]));
   const total = { outside: 0, accidents: 0 };
   for (const entry of entries) {
-    const counts = isPotty(entry) && byStart.get(startOfDay(entry.occurredAt));
+    const result = isPotty(entry) && RESULTS[entry.outcome];
+    const counts = result && byStart.get(startOfDay(entry.occurredAt));
     if (!counts) continue;
-    const result = entry.outcome === 'accident' ? 'accidents' : 'outside';
     counts[result]++;
     total[result]++;
   }
   return { days, total };
+}
+
+/** From the first day with a potty, but more than a week: a week's chart names weekdays, and these may be long past. */
+export function withoutEmptyStart(days: Trend['days']): Trend['days'] {
+  const first = days.findIndex((counts) => successRate(counts) !== null);
+  return days.slice(Math.min(first < 0 ? Infinity : first, days.length - LEAST_DATED_DAYS));
 }

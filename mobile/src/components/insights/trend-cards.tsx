@@ -17,7 +17,7 @@ function Figure({ value, meaning, testID }: { value: string; meaning: string; te
   );
 }
 
-export function TrendCards({ trend: { days, total } }: { trend: Trend }): ReactNode {
+export function TrendCards({ trend: { days, total }, dayCount }: { trend: Trend; dayCount: number | null }): ReactNode {
   const potties = total.outside + total.accidents;
   const rates = days.map((counts) => ({ day: counts.day, value: successRate(counts) }));
   const accidents = days.map(({ day, outside, accidents }) => ({
@@ -39,7 +39,7 @@ export function TrendCards({ trend: { days, total } }: { trend: Trend }): ReactN
           <Figure
             testID="accident-total"
             value={String(total.accidents)}
-            meaning={`${total.accidents === 1 ? 'Accident' : 'Accidents'} in ${days.length} days`}
+            meaning={`${total.accidents === 1 ? 'Accident' : 'Accidents'} in ${dayCount === null ? 'all' : `${dayCount} days`}`}
           />
           <DayChart
             title="Accidents per day"
