@@ -50,4 +50,3 @@ test('an export removes the one before it', async () => {
   await shareFile({ ...json, name: 'second.json' }, async () => {});
   expect(shareAsync.mock.calls.slice(-2).map(([uri]) => new File(uri).exists)).toEqual([false, true]);
 });
-
