@@ -12,7 +12,6 @@ import { Hero } from './hero';
 import { HomeNotices } from './home-notices';
 import { LogGrid } from './log-grid';
 import { NoDogs } from './no-dogs';
-import { SheetHost } from './sheet-host';
 import { InviteTip } from './tips';
 import { Toast } from './toast';
 
@@ -38,7 +37,6 @@ export function Home(): ReactNode {
       </ScrollView>
       <AfterPaint>
         <Toast />
-        <SheetHost />
       </AfterPaint>
     </View>
   );
