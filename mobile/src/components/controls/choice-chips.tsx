@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import { Chip } from './chip';
@@ -43,7 +43,7 @@ interface ChoiceChipsProps<T> extends Pick<ChipRowProps, 'label' | 'scroll'> {
   onChange: (value: T) => void;
 }
 
-function Choices<T>({ options, value, onChange, ...row }: ChoiceChipsProps<T>): ReactNode {
+export function ChoiceChips<T>({ options, value, onChange, ...row }: ChoiceChipsProps<T>): ReactNode {
   return (
     <ChipRow role="radiogroup" {...row}>
       {options.map((option) => (
@@ -59,9 +59,6 @@ function Choices<T>({ options, value, onChange, ...row }: ChoiceChipsProps<T>): 
     </ChipRow>
   );
 }
-
-/** A form renders with each letter typed, and its chips need not. `memo` alone would lose the type parameter. */
-export const ChoiceChips = memo(Choices) as typeof Choices;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, type RefObject, use, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space, themedStyles } from '@/theme';
 import { Text } from './text';
@@ -11,19 +11,33 @@ export interface FieldProps {
   hint?: string;
 }
 
+/** A form that scrolls says here that it was not saved, and how to show a field. */
+export const RefusedForm = createContext<{ refusals: number; reveal: (field: View) => void } | null>(null);
+
+function FieldError({ error, field }: { error: string; field: RefObject<View | null> }): ReactNode {
+  const form = use(RefusedForm);
+  useAnnouncement(error);
+  useEffect(() => {
+    if (field.current) form?.reveal(field.current);
+  }, [form, field]);
+  return (
+    <Text role="alert" aria-live="polite" variant="caption" color="danger">
+      {error}
+    </Text>
+  );
+}
+
 /** The label above an input and the error or hint below it. */
 export function Field({ label, error, hint, children }: FieldProps & { children: ReactNode }): ReactNode {
-  useAnnouncement(error);
+  const field = useRef<View>(null);
   return (
-    <View style={styles.field}>
+    <View ref={field} style={styles.field}>
       <Text variant="captionStrong" color="quiet">
         {label}
       </Text>
       {children}
       {error ? (
-        <Text key="error" role="alert" aria-live="polite" variant="caption" color="danger">
-          {error}
-        </Text>
+        <FieldError error={error} field={field} />
       ) : hint ? (
         <Text variant="caption" color="quiet">
           {hint}

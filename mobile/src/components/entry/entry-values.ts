@@ -1,47 +1,47 @@
+import { rowFacts, shownEvent, type RowFacts } from '@potty/core/entry-changes';
+import type { EntryRow } from '@potty/core/entry-rows';
+import { findEntryProblem, needsSpot } from '@potty/core/entry-rules';
 import { FUTURE_TIME_MESSAGE } from '@potty/core/entry-time';
-import { needsSpot } from '@potty/core/entry-changes';
 import { noteField, spotNameField } from '@potty/core/fields';
-import { ENTRY_TYPES, type EntryFacts } from '@potty/core/records';
-import * as z from 'zod';
+import type { Control, FieldErrors, ResolverResult } from 'react-hook-form';
+import { isDeleted } from '@/components/home/sheets/deleted-dogs';
+import { phone } from '@/lib/this-phone';
 
 /** In place of a spot's id: the spot named in `spotName`, which saving adds. */
 export const NEW_SPOT = 'new';
 
-const fields = z.object({
-  dogId: z.string(),
-  type: z.enum(ENTRY_TYPES),
-  outcome: z.enum(['outside', 'accident']),
-  spotId: z.string().nullable(),
-  spotName: z.string(),
-  occurredAt: z.number(),
-  note: noteField,
-});
-
-export type EntryValues = z.infer<typeof fields>;
-
-export function valuesOf({ dogId, type, outcome, spotId, occurredAt, note }: EntryFacts): EntryValues {
-  return {
-    dogId,
-    type,
-    outcome: outcome === 'none' ? 'outside' : outcome,
-    spotId,
-    spotName: '',
-    occurredAt,
-    note: note ?? '',
-  };
+export interface EntryValues extends RowFacts {
+  spotName: string;
 }
 
-export function entrySchema(before: EntryFacts, now: () => number): typeof fields {
-  return fields.superRefine((values, context) => {
-    const refuse = (field: keyof EntryValues, message: string): void =>
-      context.addIssue({ code: 'custom', path: [field], message });
-    // An untouched time may come from a clock that runs ahead of this one.
-    if (values.occurredAt !== before.occurredAt && values.occurredAt > now()) {
-      refuse('occurredAt', FUTURE_TIME_MESSAGE);
-    }
-    if (!needsSpot(values)) return;
-    if (values.spotId === null) refuse('spotId', 'Choose where the accident happened');
-    if (values.spotId !== NEW_SPOT) return;
-    for (const { message } of spotNameField.safeParse(values.spotName).error?.issues ?? []) refuse('spotName', message);
-  });
+export interface EntryFieldProps {
+  control: Control<EntryValues>;
+  before: EntryValues;
+}
+
+export function valuesOf(row: EntryRow): EntryValues {
+  return { ...rowFacts(row), spotName: '' };
+}
+
+export function checkValues(values: EntryValues, before: EntryValues): ResolverResult<EntryValues> {
+  const errors: FieldErrors<EntryValues> = {};
+  const refuse = (field: keyof EntryValues, message: string | undefined): void => {
+    if (message) errors[field] = { type: 'custom', message };
+  };
+  const event = shownEvent(values);
+  // An untouched time may come from a clock that runs ahead of this one.
+  if (values.occurredAt !== before.occurredAt && values.occurredAt > phone.log.now()) {
+    refuse('occurredAt', FUTURE_TIME_MESSAGE);
+  }
+  const dogId = values.dogIds.find((id) => !isDeleted(phone.log.store.getState(), id));
+  const problem = dogId ? findEntryProblem({ ...event, dogId }) : { field: 'dogId', message: 'Choose a dog' };
+  if (problem?.field === 'dogId') refuse('dogIds', problem.message);
+  if (needsSpot(event) && !event.spotId) refuse('spotId', 'Choose where the accident happened');
+
+  const spotName = event.spotId === NEW_SPOT ? spotNameField.safeParse(values.spotName) : undefined;
+  const note = noteField.safeParse(values.note);
+  refuse('spotName', spotName?.error?.issues[0]?.message);
+  refuse('note', note.error?.issues[0]?.message);
+  if (Object.keys(errors).length > 0) return { values: {}, errors };
+  return { values: { ...values, note: note.data ?? '', spotName: spotName?.data ?? '' }, errors: {} };
 }

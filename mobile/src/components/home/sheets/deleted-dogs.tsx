@@ -22,11 +22,15 @@ export function useRemainingDogs(dogIds: readonly string[]): string[] {
   );
 }
 
-/** Mount it with the sheet or form: a deleted dog's name is no longer in the log. */
-export function DeletedDogsNotice({ dogIds }: { dogIds: readonly string[] }): ReactNode {
+/** Call it from when the sheet or form opens: a deleted dog's name is no longer in the log. */
+export function useDeletedDogsText(dogIds: readonly string[]): string | undefined {
   const [names] = useState(useNames());
   const deleted = useLog(useShallow((snapshot) => dogIds.filter((id) => isDeleted(snapshot, id))));
-  if (deleted.length === 0) return null;
-  const verb = deleted.length > 1 ? 'were' : 'was';
-  return <Notice tone="attention">{`${listNames(deleted.map(names.dog))} ${verb} deleted on another phone.`}</Notice>;
+  if (deleted.length === 0) return undefined;
+  return `${listNames(deleted.map(names.dog))} ${deleted.length > 1 ? 'were' : 'was'} deleted on another phone.`;
+}
+
+export function DeletedDogsNotice({ dogIds }: { dogIds: readonly string[] }): ReactNode {
+  const text = useDeletedDogsText(dogIds);
+  return text && <Notice tone="attention">{text}</Notice>;
 }

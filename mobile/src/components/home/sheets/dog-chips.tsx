@@ -18,14 +18,23 @@ interface DogChipsProps {
   dogIds: readonly string[];
   chosen: readonly string[];
   onPress: (dogId: string) => void;
+  error?: string;
+  /** For a sheet with no room for more. */
+  oneLine?: boolean;
 }
 
-export function DogChips({ label, role, dogIds, chosen, onPress }: DogChipsProps): ReactNode {
-  const dogs = [UNKNOWN_DOG, ...useLog((snapshot) => snapshot.dogs)].filter((dog) => dogIds.includes(dog.id));
+export function DogChips({ label, role, dogIds, chosen, onPress, error, oneLine }: DogChipsProps): ReactNode {
+  const onHome = useLog((snapshot) => snapshot.dogs);
+  const archived = useLog((snapshot) => snapshot.archivedDogs);
+  const dogs = [UNKNOWN_DOG, ...onHome, ...archived].filter((dog) => dogIds.includes(dog.id));
   const names = useNames();
   return (
-    <Field label={label}>
-      <ChipRow scroll={dogs.length > MOST_WRAPPED} label={label} role={role === 'radio' ? 'radiogroup' : 'group'}>
+    <Field label={label} error={error}>
+      <ChipRow
+        scroll={oneLine || dogs.length > MOST_WRAPPED}
+        label={label}
+        role={role === 'radio' ? 'radiogroup' : 'group'}
+      >
         {dogs.map(({ id, name, color }) => (
           <Chip
             key={id}
