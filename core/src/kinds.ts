@@ -55,6 +55,8 @@ export interface Records {
   };
 }
 export type Kind = keyof Records;
+/** The kinds that a family has few of, and that entries refer to. */
+export type RosterKind = Exclude<Kind, 'entry'>;
 
 const COMMON_FIELDS = {
   id: { holds: 'id', setBy: 'first save' },
@@ -103,7 +105,12 @@ export const KINDS = {
     },
     erasedWhenDeleted: ['note'],
   },
-} as const satisfies { [K in Kind]: KindDescription<keyof Records[K] & string> };
+} as const satisfies {
+  // A version that doesn't know a kind tells its name by dropping the "s".
+  [K in Kind]: KindDescription<keyof Records[K] & string> & { plural: K extends RosterKind ? `${K}s` : string };
+};
+
+export const ROSTER_KINDS = Object.keys(KINDS).filter((kind) => kind !== 'entry') as RosterKind[];
 
 const KNOWN_KINDS = new Map<string, KindDescription>(Object.entries(KINDS));
 

@@ -4,7 +4,7 @@ import { birthDateField, colorField, displayNameField, dogNameField, noteField, 
 import { describeKind, type Field, type Kind, type ValueName } from './kinds';
 import { withTimes } from './merge';
 import { ENTRY_TYPES, OUTCOMES, type FieldTimes, type Routine, type Versioned } from './records';
-import { iso, type OnWire } from './wire';
+import { iso, namesTime, type OnWire } from './wire';
 
 export const id = z.guid({ error: 'An id must be a uuid' }).toLowerCase();
 
@@ -82,8 +82,14 @@ export function uploadSchema<Upload extends Versioned>(
 /** Fields that this version doesn't know pass through. */
 export function replySchema<Reply extends Versioned>(kind: string): z.ZodType<Reply, OnWire<Reply>> {
   const fields = Object.entries(describeKind(kind).fields);
-  const schema: z.ZodType = z.looseObject(
-    Object.fromEntries(fields.map(([name, field]) => [name, schemaOf(field, 'reply')])),
-  );
+  const schema: z.ZodType = z
+    .looseObject(Object.fromEntries(fields.map(([name, field]) => [name, schemaOf(field, 'reply')])))
+    .overwrite((record) => {
+      for (const name in record) {
+        if (typeof record[name] === 'string' && namesTime(name))
+          record[name] = instant.safeParse(record[name]).data ?? record[name];
+      }
+      return record;
+    });
   return schema as z.ZodType<Reply, OnWire<Reply>>;
 }

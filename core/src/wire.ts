@@ -10,6 +10,11 @@ export type OnWire<Item> = {
       : Item[Name];
 };
 
+/** The name alone tells a time, so that one in a field from a later version is stored as that version will expect. */
+export function namesTime(field: string): boolean {
+  return field.endsWith('At');
+}
+
 export function iso(time: number): string {
   return new Date(time).toISOString();
 }
@@ -26,7 +31,8 @@ export function toWire<Item extends object>(kind: string, record: Item): OnWire<
   const { fields } = describeKind(kind);
   const values = Object.entries(record).map(([name, value]) => {
     const field = fields[name];
-    return [name, field ? valueOnWire(field, value) : value];
+    if (field) return [name, valueOnWire(field, value)];
+    return [name, namesTime(name) && typeof value === 'number' ? iso(value) : value];
   });
   return Object.fromEntries(values);
 }

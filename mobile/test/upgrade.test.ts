@@ -1,5 +1,6 @@
 /** The fixtures are one family's phone and server, as the released version left them. */
 import { readFileSync } from 'node:fs';
+import { revise } from '@potty/core/merge';
 import { namesOf } from '@potty/core/names';
 import { expect, onTestFinished, test } from 'vitest';
 import { onBothDatabases, tempFolder } from '../../server/test/engines';
@@ -51,6 +52,21 @@ onBothDatabases((newStorage) => {
     await expectInStep(sam);
     expect(sam.state.membership.epoch).toBe(values.household.epoch);
   });
+});
+
+test('an edit that the phone fetched before its update hides no earlier edit of another field', async () => {
+  const sam = await upgradedPhone({ dataDir: tempFolder() });
+  const [dog] = values.household.dogs;
+  const api = await sam.openApi();
+  const save = (changes, time) =>
+    api.saveRecord(dog.familyId, { kind: 'dog', record: revise('dog', dog, changes, time) });
+  const { fieldTimes, ...renamed } = (await save({ name: 'Bix' }, sam.world.time)).record;
+  sam.storage.values.set('household', JSON.stringify({ ...values.household, dogs: [renamed] }));
+  await save({ color: '#AA0000' }, sam.world.time - 1);
+  await sam.edits.retryFailed();
+  await sam.sync.now();
+  expect(sam.state.dogs[0]).toMatchObject({ name: 'Bix', color: '#AA0000' });
+  await expectInStep(sam);
 });
 
 test('the app can die at any write of the upgrade, and the first one shuts an older app out', async () => {

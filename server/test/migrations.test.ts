@@ -63,22 +63,25 @@ onBothDatabases((newStorage) => {
     expect((await new Phone(await startServer(storage)).call('GET', '/health')).status).toBe(200);
   });
 
-  it("upgrades the released version's data after being killed halfway through", async () => {
-    const storages = [await newStorage(), await newStorage()];
-    for (const storage of storages) await loadFixture(storage);
-    const args = ['--import', 'tsx', DIE_IN_MIGRATION, JSON.stringify(storages[0]), 'add column "tapId"'];
-    expect(await once(spawn(process.execPath, args, { stdio: 'inherit' }), 'exit')).toEqual([null, 'SIGKILL']);
+  it.each(['add column "tapId"', 'create table "hubTickets"'])(
+    "upgrades the released version's data after being killed at %s",
+    async (statement) => {
+      const storages = [await newStorage(), await newStorage()];
+      for (const storage of storages) await loadFixture(storage);
+      const args = ['--import', 'tsx', DIE_IN_MIGRATION, JSON.stringify(storages[0]), statement];
+      expect(await once(spawn(process.execPath, args, { stdio: 'inherit' }), 'exit')).toEqual([null, 'SIGKILL']);
 
-    const [killed, undisturbed] = await Promise.all(
-      storages.map(async (storage) => {
-        const { queries } = (await startServer(storage)).database;
-        const entries = await queries.selectFrom('entries').selectAll().orderBy('serial').execute();
-        return { entries, tables: await queries.introspection.getTables() };
-      }),
-    );
-    expect(killed).toEqual(undisturbed);
-    expect(killed?.entries.map(({ type }) => type)).toEqual(['meal', 'wake', 'pee', 'poop']);
-  });
+      const [killed, undisturbed] = await Promise.all(
+        storages.map(async (storage) => {
+          const { queries } = (await startServer(storage)).database;
+          const entries = await queries.selectFrom('entries').selectAll().orderBy('serial').execute();
+          return { entries, tables: await queries.introspection.getTables() };
+        }),
+      );
+      expect(killed).toEqual(undisturbed);
+      expect(killed?.entries.map(({ type }) => type)).toEqual(['meal', 'wake', 'pee', 'poop']);
+    },
+  );
 
   it('refuses a database that a newer version wrote', async () => {
     const storage = await newStorage();

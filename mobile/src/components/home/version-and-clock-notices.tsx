@@ -8,7 +8,8 @@ export function UpdateNotice(): ReactNode {
   return (
     isNeeded && (
       <Notice urgency="failure" tone="attention" testID="update-notice">
-        Update the app, or reload it in a browser. This version can no longer sync. Your log is safe here.
+        Update the app to keep syncing; in a browser, reload. If it is up to date, the server is not. Your log is safe
+        here.
       </Notice>
     )
   );

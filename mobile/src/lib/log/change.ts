@@ -1,11 +1,10 @@
-import type { Kind, Records } from '@potty/core/kinds';
-import { merge } from '@potty/core/merge';
-import type { Entry } from '@potty/core/records';
+import type { Records, RosterKind } from '@potty/core/kinds';
+import { isBehind, merge } from '@potty/core/merge';
+import type { Entry, Versioned } from '@potty/core/records';
 
 export type UnsentEntry = Entry & { serial: number | null };
 
-/** The kinds that a family has few of, and that entries refer to. At run time, also any kind from a later version. */
-export type RosterKind = Exclude<Kind, 'entry'>;
+/** At run time, also of any kind from a later version. */
 export type RosterVersion = { [K in RosterKind]: { kind: K; record: Records[K] } }[RosterKind];
 
 /** One version of a record. */
@@ -35,6 +34,14 @@ export function failureOf(change: Change): string | null {
 
 export function withRecord(change: Change, record: Version['record']): Change {
   return record === change.record ? change : ({ ...change, record } as Change);
+}
+
+/**
+ * Whether a version from the server is older than the one held, as in a reply that another tab overtook. One that format
+ * 1 stored has lost its `fieldTimes`, and only looks newer.
+ */
+export function isOvertaken(kind: string, arrived: Versioned, held: Versioned): boolean {
+  return (arrived.updatedAt < held.updatedAt || Boolean(held.fieldTimes)) && isBehind(kind, arrived, held);
 }
 
 /** Two changes to one record as one. An edit gives what the server refused a fresh start. */

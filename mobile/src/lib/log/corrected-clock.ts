@@ -1,5 +1,4 @@
 import { CLOCK_TOLERANCE, correctionOf } from '@potty/core/clocks';
-import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Household } from './household';
 
 export interface Clock {
@@ -10,20 +9,30 @@ export interface Clock {
 
 /** The device's clock with its correction, which lapses as soon as that clock is seen to be put right. */
 export class CorrectedClock {
+  private followed = 0;
   private offset = 0;
-  private followed: Household['clocks'] = null;
+  /** By the device's clock, and from before this launch at first. */
+  private lastTime = 0;
   private startedAt = 0;
+  /** When the device's clock could last have been set unseen: at launch, or in sleep. */
+  private lastBreak = 0;
 
   constructor(
     private readonly device: Clock,
     private readonly onPutRight: () => void,
   ) {}
 
+  /** Every time from this one on was corrected, and read with the device's clock set as it is now. */
+  get steadySince(): number {
+    return this.offset === 0 ? Infinity : this.lastBreak + this.offset;
+  }
+
   follow(clocks: Household['clocks']): void {
-    if (replaceEqualDeep(this.followed, clocks) === this.followed) return;
-    this.followed = clocks;
-    this.offset = correctionOf(clocks);
+    if (correctionOf(clocks) === this.followed) return;
+    this.offset = this.followed = correctionOf(clocks);
+    this.lastTime = clocks?.checkedAt ?? 0;
     this.startedAt = this.device.now() - this.device.uptime();
+    this.noteBreak(this.device.now());
   }
 
   now(): number {
@@ -35,12 +44,25 @@ export class CorrectedClock {
     return time + this.offset;
   }
 
-  /** Sleep looks like a jump forwards, so only a jump by the correction counts. One backwards shows after a restart too. */
+  /** With the time of this reading, by which the next launch can tell that the clock was set back. */
+  checked(household: Household | null): Household | null {
+    if (this.offset === 0 || !household?.clocks) return household;
+    return { ...household, clocks: { ...household.clocks, checkedAt: this.lastTime } };
+  }
+
+  /** Sleep looks like a jump forwards, so for a slow clock only a jump by the correction counts. */
   private wasPutRight(time: number): boolean {
     const startedAt = time - this.device.uptime();
     const jump = startedAt - this.startedAt;
+    const slack = Math.min(CLOCK_TOLERANCE, Math.abs(this.offset) / 2);
+    const wentBack = jump < -slack || time < this.lastTime - slack;
+    if (Math.abs(jump) > slack) this.noteBreak(time);
     this.startedAt = startedAt;
-    const wentBack = this.offset < 0 && time < (this.followed?.checkedAt ?? 0) - CLOCK_TOLERANCE;
-    return wentBack || Math.abs(jump - this.offset) < Math.min(CLOCK_TOLERANCE, Math.abs(this.offset) / 2);
+    this.lastTime = time;
+    return this.offset < 0 ? wentBack : Math.abs(jump - this.offset) < slack;
+  }
+
+  private noteBreak(time: number): void {
+    this.lastBreak = Math.max(time, this.lastTime + 1);
   }
 }

@@ -1,7 +1,6 @@
 import type { ClockDifference } from '@potty/core/clocks';
-import type { Records } from '@potty/core/kinds';
+import type { Records, RosterKind } from '@potty/core/kinds';
 import type { Member } from '@potty/core/records';
-import type { RosterKind } from './change';
 import { cursorOfFormat1, householdOfFormat1, type Format1Household } from './format-1';
 import type { Membership } from './snapshot';
 

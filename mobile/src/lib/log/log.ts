@@ -75,14 +75,18 @@ export class Log {
 
   /** A change made by the member, which sync should upload. */
   async change<Result>(work: (storedLog: StoredLog) => Result | Promise<Result>): Promise<Result> {
-    const result = await this.transact(work);
+    const result = await this.transact(async (storedLog) => {
+      const outcome = await work(storedLog);
+      storedLog.household = this.clock.checked(storedLog.household);
+      return outcome;
+    });
     for (const listener of this.changeListeners) listener();
     return result;
   }
 
   /** A transaction for sync. */
   forSync<Result>(work: (log: SyncableLog) => Result | Promise<Result>): Promise<Result> {
-    return this.transact((storedLog) => work(new SyncableLog(storedLog)));
+    return this.transact((storedLog) => work(new SyncableLog(storedLog, this.clock)));
   }
 
   onChange(listener: () => void): () => void {

@@ -33,6 +33,14 @@ test('what is waiting is counted as a person would', async () => {
   expect(sam.state.waiting).toBe(1);
 });
 
+test('a refused tap is one failure, whatever it wrote', async () => {
+  const { sam } = await startFamily();
+  await sam.tap('both_outside');
+  sam.network = 'refuse';
+  for (let i = 0; i < 3; i++) await sam.sync.now();
+  expect(sam.state).toMatchObject({ waiting: 0, failures: ['Refused by the stand-in'] });
+});
+
 test('a dog, a spot and an entry may share an id', async () => {
   const { world, sam } = await startFamily({ dogs: [] });
   const id = world.newId();

@@ -1,10 +1,9 @@
-import type { Records } from '@potty/core/kinds';
+import type { Records, RosterKind } from '@potty/core/kinds';
 import { compareText } from '@potty/core/order';
 import { NOT_SURE_WHO, type Dog, type Spot } from '@potty/core/records';
 import type { Identity } from '../identity/identity';
 import { SaveError, StaleStorageError, type Storage, type StorageWrite } from '../storage/storage';
 import { UpdateNeededError } from '../update-needed';
-import type { RosterKind } from './change';
 import { readCursor, readHousehold, replaceById, type Cursor, type Household } from './household';
 import { Outbox, OUTBOX_KEY } from './outbox';
 import { NO_PREFERENCES, type LogSnapshot, type Preferences } from './snapshot';

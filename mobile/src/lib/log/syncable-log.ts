@@ -1,21 +1,23 @@
 import { MAX_BATCH_ENTRIES } from '@potty/core/limits';
-import { covers, isBehind } from '@potty/core/merge';
+import { covers } from '@potty/core/merge';
 import type { Family, Member } from '@potty/core/records';
 import { MINUTE } from '@potty/core/time';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import {
   failureOf,
+  isOvertaken,
   type Change,
   type EntryChange,
   type RosterChange,
   type RosterVersion,
   type ServerVersion,
 } from './change';
+import type { CorrectedClock } from './corrected-clock';
 import { householdOf } from './edits';
 import { replaceById, type Household } from './household';
 import { shownDogIds } from './shown-dogs';
 import type { StoredLog } from './stored-log';
-import { bringBackFromFuture, redateFutureEdits } from './unsent-times';
+import { mendTimes, redateFutureEdits } from './unsent-times';
 
 /** A sync that brings nothing writes nothing, unless the time of catching up is this stale. */
 const CATCH_UP_PRECISION = 5 * MINUTE;
@@ -30,7 +32,10 @@ export interface Page {
 
 /** All that sync sees of the log, for the length of one transaction. */
 export class SyncableLog {
-  constructor(private readonly storedLog: StoredLog) {}
+  constructor(
+    private readonly storedLog: StoredLog,
+    private readonly clock: CorrectedClock,
+  ) {}
 
   get household(): Household | null {
     return this.storedLog.household;
@@ -124,9 +129,10 @@ export class SyncableLog {
     return redateFutureEdits(this.storedLog, serverTime);
   }
 
-  /** `shift` is what the clock's correction has just changed by, if that is backwards. */
-  bringBackFromFuture(serverTime: number, shift: number): Promise<void> {
-    return bringBackFromFuture(this.storedLog, serverTime, shift);
+  /** Notes how the two clocks compare, and mends the unsent entries that this shows to be misdated. */
+  async setClocks(clocks: Household['clocks'], serverTime: number): Promise<void> {
+    await mendTimes(this.storedLog, clocks, serverTime, this.clock.steadySince);
+    this.updateHousehold({ clocks });
   }
 
   /** Acknowledgements and pages take this one path. */
@@ -145,14 +151,13 @@ export class SyncableLog {
     for (const record of entries) outbox.rebase({ kind: 'entry', record });
   }
 
-  /** An older version, from a reply that another tab overtook, is ignored. */
   private receiveRoster(versions: readonly RosterVersion[]): void {
     for (const kind of new Set(versions.map((version) => version.kind))) {
       const { roster } = householdOf(this.storedLog);
       const held = new Map(roster[kind]?.map((record) => [record.id, record]));
       for (const { record } of versions.filter((version) => version.kind === kind)) {
         const known = held.get(record.id);
-        if (!known || !isBehind(kind, record, known)) held.set(record.id, record);
+        if (!known || !isOvertaken(kind, record, known)) held.set(record.id, record);
       }
       this.updateHousehold({ roster: { ...roster, [kind]: [...held.values()] } });
     }

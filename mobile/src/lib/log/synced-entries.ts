@@ -1,7 +1,7 @@
-import { isBehind } from '@potty/core/merge';
 import type { Entry } from '@potty/core/records';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Storage, StorageWrite } from '../storage/storage';
+import { isOvertaken } from './change';
 import { chunkNumber, decodeChunk, encodeChunk, type Chunk } from './chunk';
 import { decodeSummaries, encodeSummaries, sortNewestFirst, summarize, type ChunkSummary } from './chunk-summary';
 import type { LoggedEntry } from './snapshot';
@@ -56,7 +56,6 @@ export class SyncedEntries {
     return numbers.map((number) => this.chunk(number));
   }
 
-  /** An older version, from a reply that another tab overtook, is ignored. */
   async save(entries: readonly (Entry & { serial: number })[]): Promise<void> {
     await this.load([...new Set(entries.map((entry) => chunkNumber(entry.serial)))]);
     const touched = new Set<number>();
@@ -64,7 +63,7 @@ export class SyncedEntries {
       const number = chunkNumber(entry.serial);
       const known = this.chunk(number).get(entry.id);
       const synced = replaceEqualDeep<LoggedEntry>(known, { syncState: 'synced', syncError: null, ...entry });
-      if (known && (synced === known || isBehind('entry', synced, known))) continue;
+      if (known && (synced === known || isOvertaken('entry', synced, known))) continue;
       this.chunk(number).set(entry.id, synced);
       touched.add(number);
     }

@@ -22,7 +22,7 @@ export class UnsentRecords {
     imported: new Map<string, EntryChange>(),
     putBack: new Map<string, EntryChange>(),
   };
-  private readonly failed = new Map<string, string>();
+  private readonly failed = new Map<string, [tap: string, reason: string]>();
   private readonly waitingTaps = new Map<string, number>();
   private readonly spotsOfTaps = new Map<string, number>();
   /** No change holds a later time than this. */
@@ -36,7 +36,7 @@ export class UnsentRecords {
   set(key: string, change?: Change): void {
     const previous = this.all.get(key);
     const syncError = change ? failureOf(change) : null;
-    if (syncError) this.failed.set(key, syncError);
+    if (syncError) this.failed.set(key, [(change?.kind === 'entry' && change.record.tapId) || key, syncError]);
     else this.failed.delete(key);
     if (previous?.kind === 'entry') this.dequeue(key, previous);
 
@@ -75,8 +75,9 @@ export class UnsentRecords {
     return later;
   }
 
+  /** One reason for each tap or edit. */
   failures(): string[] {
-    return [...this.failed.values()];
+    return [...new Map(this.failed.values()).values()];
   }
 
   hasPending(): boolean {

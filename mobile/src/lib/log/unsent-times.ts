@@ -1,4 +1,5 @@
-/** Mends the times of unsent changes that a fast clock made. What the server once had is left as it was. */
+/** Mends the times of unsent changes that a wrong clock made. What the server once had is left as it was. */
+import { correctionOf } from '@potty/core/clocks';
 import { MAX_CLOCK_LEAD } from '@potty/core/limits';
 import { latestBelievable, mapTimes, timesOf } from '@potty/core/merge';
 import type { Versioned } from '@potty/core/records';
@@ -6,7 +7,9 @@ import { MINUTE } from '@potty/core/time';
 import { withRecord, type Change } from './change';
 import { chunkNumber } from './chunk';
 import { householdOf, reviseEntry } from './edits';
+import type { Household } from './household';
 import { readEntries } from './reads';
+import type { LoggedEntry } from './snapshot';
 import type { StoredLog } from './stored-log';
 
 function ownChangesAfter({ outbox }: StoredLog, time: number): Change[] {
@@ -40,24 +43,50 @@ export async function redateFutureEdits(storedLog: StoredLog, serverTime: number
   return ownChangesAfter(storedLog, latestBelievable(serverTime));
 }
 
-/**
- * Nothing tells when the clock went wrong, so only unsent entries that are plainly in the future are moved. They keep
- * their order, also against the member's entries that stay: an end moved before its start would reopen a nap.
- */
-export async function bringBackFromFuture(storedLog: StoredLog, serverTime: number, shift: number): Promise<void> {
-  const plainlyFuture = serverTime + (shift < 0 ? MINUTE : MAX_CLOCK_LEAD);
-  const future = ownChangesAfter(storedLog, plainlyFuture)
+function ownEntriesAfter(storedLog: StoredLog, time: number): LoggedEntry[] {
+  return ownChangesAfter(storedLog, time)
     .flatMap(({ kind, record }) => (kind === 'entry' && storedLog.outbox.unsent.entries.get(record.id)) || [])
-    .filter((entry) => !entry.deleted && entry.occurredAt > plainlyFuture);
-  if (future.length === 0) return;
+    .filter((entry) => !entry.deleted && entry.occurredAt > time);
+}
+
+/** They keep their order, also against the member's entries that stay: an end moved before its start would reopen a nap. */
+async function moveBack(storedLog: StoredLog, entries: LoggedEntry[], shift: number, now: number): Promise<void> {
+  const times = [...new Set(entries.map((entry) => entry.occurredAt))].sort((a, b) => a - b);
+  if (times[0] === undefined) return;
   const { memberId } = householdOf(storedLog);
-  const nearby = await readEntries(storedLog, { from: serverTime + shift });
-  const lastStaying = nearby.find((entry) => entry.loggedBy === memberId && !future.includes(entry))?.occurredAt ?? 0;
-  const times = [...new Set(future.map((entry) => entry.occurredAt))].sort((a, b) => a - b);
-  for (const entry of future) {
+  const moving = new Set(entries);
+  const nearby = await readEntries(storedLog, { from: Math.min(now, times[0]) + shift });
+  const lastStaying = nearby.find((entry) => entry.loggedBy === memberId && !moving.has(entry))?.occurredAt ?? 0;
+  for (const entry of entries) {
     const place = times.indexOf(entry.occurredAt) + 1;
-    const corrected = Math.min(entry.occurredAt + shift, serverTime - times.length + place);
+    const corrected = Math.min(entry.occurredAt + shift, now - times.length + place);
     const occurredAt = Math.max(corrected, lastStaying + place);
-    if (occurredAt < entry.occurredAt) reviseEntry(storedLog, entry, { occurredAt }, serverTime);
+    if (occurredAt < entry.occurredAt) reviseEntry(storedLog, entry, { occurredAt }, now);
   }
+}
+
+/**
+ * Nothing tells when a clock was set, so only unsent entries that are certainly wrong are moved: those in the future,
+ * and those that got a correction which had already ceased to fit, at `steadySince`.
+ */
+export async function mendTimes(
+  storedLog: StoredLog,
+  clocks: Household['clocks'],
+  serverTime: number,
+  steadySince: number,
+): Promise<void> {
+  // No tap is moved on the word of a clock that may be the wrong one.
+  if (clocks && clocks.wrong !== 'device') return;
+  const known = householdOf(storedLog).clocks;
+  const wasUncorrected = known && known.wrong !== 'device';
+  const shift = wasUncorrected ? (clocks ?? known).serverLead : correctionOf(clocks) - correctionOf(known);
+  const miscorrected = (shift === 0 ? [] : ownEntriesAfter(storedLog, steadySince - 1)).filter(
+    ({ serial, imported }) => serial === null && !imported,
+  );
+  if (shift < 0) {
+    const late = new Set([...miscorrected, ...ownEntriesAfter(storedLog, serverTime + MINUTE)]);
+    return moveBack(storedLog, [...late], shift, serverTime);
+  }
+  for (const entry of miscorrected) reviseEntry(storedLog, entry, { occurredAt: entry.occurredAt + shift }, serverTime);
+  await moveBack(storedLog, ownEntriesAfter(storedLog, serverTime + MAX_CLOCK_LEAD), 0, serverTime);
 }

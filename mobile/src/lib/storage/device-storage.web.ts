@@ -10,6 +10,7 @@ const REVISION = 'revision';
 const database = openDB(NAME, 1, { upgrade: (created) => void created.createObjectStore(STORE) });
 const otherTabs = new BroadcastChannel(NAME);
 let seenRevision = 0;
+let persisting: Promise<boolean> | undefined;
 
 export const deviceStorage: Storage = {
   async open() {
@@ -40,6 +41,8 @@ export const deviceStorage: Storage = {
     await Promise.all([putAll(), transaction.done]);
     seenRevision += 1;
     otherTabs.postMessage(seenRevision);
+    // Keeps the browser from evicting the log. Firefox asks the member, so not before there is one. Plain HTTP lacks it.
+    persisting ??= navigator.storage?.persist();
   },
 
   onOutsideWrite(listener) {

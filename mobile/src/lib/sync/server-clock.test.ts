@@ -186,13 +186,42 @@ test.each([
   },
 );
 
-test('a slow clock put right while the app was closed has its taps mended by the next sync', async () => {
-  const { world, sam } = await correctedPhone(-3 * HOUR);
+test('a fast clock put right after the device slept stamps the next tap right', async () => {
+  const { world, sam } = await correctedPhone(3 * HOUR);
+  world.advance(600);
+  sam.clock.uptime = () => world.time - HOUR;
   sam.skew = 0;
-  await sam.restart();
-  const tappedAt = world.time;
-  await sam.tap('meal');
-  world.advance(30);
-  await sam.sync.now();
-  expect(await sam.log.read()).toMatchObject([{ occurredAt: tappedAt, syncState: 'synced' }]);
+  expect((await sam.tap('meal')).at).toBe(world.time);
 });
+
+test.each([3 * HOUR, -3 * HOUR])('a clock that stays %i ms off keeps its correction through sleep', async (skew) => {
+  const { world, sam } = await correctedPhone(skew);
+  world.advance(600);
+  sam.clock.uptime = () => world.time - 9 * HOUR;
+  await sam.tap('meal');
+  await sam.sync.now();
+  expect(await sam.log.read()).toMatchObject([{ occurredAt: world.time }]);
+});
+
+test.each([
+  [-3 * HOUR, 30],
+  [-3 * HOUR, 600],
+  [3 * HOUR, 30],
+  [3 * HOUR, 600],
+])(
+  'a clock %i ms off, put right with the app closed, leaves taps %i min apart right once they sync',
+  async (skew, minutes) => {
+    const { world, sam } = await correctedPhone(skew);
+    const times = [];
+    for (const action of ['nap_start', 'nap_end', 'meal']) {
+      world.advance(action === 'nap_start' ? 600 : minutes);
+      if (action === 'nap_end') await Object.assign(sam, { skew: 0 }).restart();
+      times.unshift(world.time);
+      await sam.tap(action);
+    }
+    world.advance(minutes);
+    await sam.sync.now();
+    expect((await sam.log.read()).map(({ occurredAt }) => occurredAt)).toEqual(times);
+    await expectInStep(sam);
+  },
+);

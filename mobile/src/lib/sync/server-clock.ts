@@ -1,4 +1,4 @@
-import { CLOCK_TOLERANCE, correctionOf, type WrongClock } from '@potty/core/clocks';
+import { CLOCK_TOLERANCE, type WrongClock } from '@potty/core/clocks';
 import { SECOND } from '@potty/core/time';
 import type { Household } from '../log/household';
 import type { SyncableLog } from '../log/syncable-log';
@@ -30,12 +30,5 @@ function compareClocks(known: Household['clocks'], sample: ClockSample): Househo
 
 export async function learnServerClock(log: SyncableLog, sample: ClockSample): Promise<void> {
   if (Math.abs(sample.receivedAt - sample.sentAt) > PRECISION) return;
-  const known = log.household?.clocks ?? null;
-  const clocks = compareClocks(known, sample);
-  log.updateHousehold({ clocks });
-  // No tap is moved on the word of a clock that may be the wrong one.
-  if (clocks && clocks.wrong !== 'device') return;
-  const wasUncorrected = known && known.wrong !== 'device';
-  const shift = wasUncorrected ? (clocks ?? known).serverLead : correctionOf(clocks) - correctionOf(known);
-  await log.bringBackFromFuture(sample.serverTime, Math.min(shift, 0));
+  await log.setClocks(compareClocks(log.household?.clocks ?? null, sample), sample.serverTime);
 }
