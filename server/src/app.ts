@@ -22,7 +22,9 @@ import { entryRoutes } from './resources/entries';
 import { familyRoutes, newcomerRoutes } from './resources/families';
 import { memberRoutes } from './resources/members';
 import { PhoneClocks } from './resources/phone-clocks';
+import { recoveryLinkRoutes } from './resources/recovery';
 import { spotRoutes } from './resources/spots';
+import { successionRoutes } from './resources/succession';
 import { syncRoutes } from './resources/sync';
 import { rollbackRoutes } from './rollback/routes';
 
@@ -45,6 +47,17 @@ const COMPRESS_FROM_BYTES = 4096;
 /** How long requests under way may take to finish once the server is closing. */
 const CLOSING_GRACE = 3 * SECOND;
 
+const MEMBER_ROUTES = [
+  familyRoutes,
+  memberRoutes,
+  recoveryLinkRoutes,
+  successionRoutes,
+  dogRoutes,
+  spotRoutes,
+  entryRoutes,
+  syncRoutes,
+];
+
 function apiRoutes(api: FastifyInstance, context: Context, hub: Hub, housekeeper: Housekeeper): void {
   const fairShare = new FairShare();
   api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
@@ -61,22 +74,25 @@ function apiRoutes(api: FastifyInstance, context: Context, hub: Hub, housekeeper
     members.decorateRequest('caller');
     members.addHook('onRequest', authenticate(context));
     fairShare.guard(members, (request) => request.caller.familyId);
-    for (const routes of [familyRoutes, memberRoutes, dogRoutes, spotRoutes, entryRoutes, syncRoutes]) {
-      routes(members, context, housekeeper);
-    }
+    for (const routes of MEMBER_ROUTES) routes(members, context, housekeeper);
     hubRoutes(members, context, hub);
   });
 }
 
 export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
   const { database, now = () => Date.now(), webRoot, requestTimeout = 30 * SECOND } = options;
-  const context: Context = { database, now, phoneClocks: new PhoneClocks(now), identity: await loadIdentity(database) };
+  const context: Context = {
+    database,
+    now,
+    phoneClocks: new PhoneClocks(now),
+    identity: await loadIdentity(database, now()),
+  };
   const hub = new Hub(context, { ...DEFAULT_TIMINGS, ...options.hubTimings });
   const onError = errorHandler(context);
 
   const app = Fastify({
     logger: options.logger ?? false,
-    // A request's address can hold a token.
+    // A request's address can hold a family's code.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: options.trustedProxies ?? false,
     bodyLimit: MAX_SMALL_BODY_BYTES,
@@ -117,7 +133,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   const stopListening = database.listen({
     onNotice: (notice) => hub.deliver(notice),
     async onGap() {
-      context.identity = await loadIdentity(database);
+      context.identity = await loadIdentity(database, now());
       await hub.catchUp();
     },
   });

@@ -3,7 +3,8 @@ import { MAX_BODY_BYTES } from '@potty/core/limits';
 import { DAY, MINUTE, SECOND } from '@potty/core/time';
 import { expect, it } from 'vitest';
 import { networkOf } from '../src/http/rate-limits';
-import { household } from './api-client';
+import { household, Phone } from './api-client';
+import { tally } from './crowds';
 import { onBothDatabases } from './engines';
 import { startServer, type TestServer } from './test-server';
 
@@ -17,15 +18,6 @@ function newcomer(server: TestServer, remoteAddress: string, forwardedFor?: stri
   const post = (url: string, body: object) =>
     server.send({ method: 'POST', url, remoteAddress, headers, body: JSON.stringify({ displayName: 'Kim', ...body }) });
   return { create: () => post('/families', {}), join: (code = 'OOOOOO') => post('/families/join', { code }) };
-}
-
-/** Sends the requests all at once, and counts the replies by status. */
-async function tally(count: number, send: (index: number) => Promise<{ status: number }>) {
-  const statuses: Record<number, number> = {};
-  for (const { status } of await Promise.all(Array.from({ length: count }, (_, index) => send(index)))) {
-    statuses[status] = (statuses[status] ?? 0) + 1;
-  }
-  return statuses;
 }
 
 onBothDatabases((newStorage) => {
@@ -67,6 +59,22 @@ onBothDatabases((newStorage) => {
     expect((await sam.sync()).memberId).toBe(memberId);
     server.clock.time += DAY - 10 * MINUTE;
     expect((await guess()).status).toBe(404);
+  });
+
+  it('lets a member whose place is kept past the limit of their address, into their own family only', async () => {
+    const { lee } = await household(await startServer({ memory: true }));
+    const movedMembers = (await lee.sync()).members;
+    const server = (lee.server = await startServer(await newStorage()));
+    const { family } = await new Phone(server).ok('POST', '/families', { displayName: 'Kim', movedMembers });
+    const strangers = await new Phone(server).create();
+    const join = (phone: Phone, code: string) => phone.call('POST', '/families/join', { code, displayName: 'Lee' });
+    const useUpAddress = () => tally(11, () => join(new Phone(server), 'OOOOOO'));
+
+    expect(await useUpAddress()).toEqual({ 404: 10, 429: 1 });
+    expect(await tally(11, () => join(lee, strangers.code))).toEqual({ 404: 10, 429: 1 });
+    server.clock.time += MINUTE;
+    expect(await useUpAddress()).toEqual({ 404: 10, 429: 1 });
+    expect((await join(lee, family.code)).body.member.id).toBe(lee.memberId);
   });
 
   it('allows 60 new families a minute from one address, not counting repeats', async () => {

@@ -9,11 +9,11 @@ export interface Identity {
 }
 
 /** Reads who this server is, first starting a new epoch if its data came from a backup. */
-export async function loadIdentity(database: Database): Promise<Identity> {
+export async function loadIdentity(database: Database, now: number): Promise<Identity> {
   const placement = await database.placement();
   await database.queries
     .updateTable('server')
-    .set({ epoch: randomUUID(), placement })
+    .set({ epoch: randomUUID(), placement, listeningSince: now })
     .where('placement', '!=', placement)
     .execute();
   const { id, epoch, secret } = await database.queries.selectFrom('server').selectAll().executeTakeFirstOrThrow();

@@ -22,7 +22,7 @@ export interface ServerRow {
   secret: string;
   /** Where the data lived when the epoch was chosen. Finding it anywhere else means that it was restored. */
   placement: string;
-  /** When an upgraded server began to note `lastHeardAt`. */
+  /** When the database was upgraded or restored. Calls before then may be missing from `lastHeardAt`. */
   listeningSince: number | null;
 }
 
@@ -53,7 +53,7 @@ export interface MemberRow extends Omit<Member, 'removed' | 'deviceHash'>, Stamp
   awaitedDevice: string | null;
   /** The stamp at which `displayName` was chosen. */
   namedAt: number;
-  /** Lets a join be repeated after the family's code has changed. */
+  /** The code, or the hash of the recovery link, that the phone came in with. It lets that call be repeated. */
   joinedWithCode: string | null;
   /** The stamp of the join, which orders members even when the clock does not. */
   seniority: number;

@@ -6,10 +6,12 @@ import type { Announce } from '../database/database';
 import type { Queries } from '../database/tables';
 import { rateLimited } from './errors';
 
-interface Limit {
+export interface Limit {
   what: string;
   /** The longest span comes last. */
   allowed: { times: number; within: number }[];
+  /** Whose attempts count together. Unless given, those of one network. */
+  keyOf?: (caller: string) => string;
 }
 
 export const WRONG_CODES: Limit = {
@@ -19,6 +21,7 @@ export const WRONG_CODES: Limit = {
     { times: 100, within: DAY },
   ],
 };
+export const WRONG_CODES_OF_DEVICE: Limit = { ...WRONG_CODES, keyOf: (tokenHash) => tokenHash };
 export const NEW_FAMILIES: Limit = { what: 'new families', allowed: [{ times: 60, within: MINUTE }] };
 export const RECEIPTS: Limit = { what: 'receipts', allowed: [{ times: 120, within: MINUTE }] };
 
@@ -35,17 +38,17 @@ export async function forgetOldAttempts({ database, now }: Context): Promise<voi
 }
 
 /**
- * Runs `work` in a transaction unless the address has used up the limit. `work` calls `count` to use one attempt.
- * An address's attempts run one at a time, so sending many at once gains nothing.
+ * Runs `work` in a transaction unless the caller has used up the limit. `work` calls `count` to use one attempt.
+ * A caller's attempts run one at a time, so sending many at once gains nothing.
  */
 export async function writeWithinLimit<T>(
   context: Context,
   limit: Limit,
-  address: string,
+  caller: string,
   work: (trx: Queries, announce: Announce, count: () => Promise<void>) => Promise<T>,
 ): Promise<T> {
   const time = context.now();
-  const bucket = `${limit.what} ${networkOf(address)}`;
+  const bucket = `${limit.what} ${(limit.keyOf ?? networkOf)(caller)}`;
   const longestSpan = limit.allowed.at(-1)!.within;
   const expiresAt = time + longestSpan;
   await forgetOldAttempts(context);

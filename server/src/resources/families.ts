@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { recoverBody } from '@potty/core/access-api';
 import { createFamilyBody, joinFamilyBody, type membershipReply, type MovedMember } from '@potty/core/api';
 import type { FastifyInstance } from 'fastify';
 import type * as z from 'zod';
@@ -6,11 +7,12 @@ import type { Context } from '../context';
 import type { FamilyRow, MemberRow, Queries } from '../database/tables';
 import { familyOf, holderOf, tokenHashOf } from '../http/auth';
 import { ApiError, parse } from '../http/errors';
-import { NEW_FAMILIES, writeWithinLimit, WRONG_CODES } from '../http/rate-limits';
+import { NEW_FAMILIES, writeWithinLimit, WRONG_CODES, WRONG_CODES_OF_DEVICE, type Limit } from '../http/rate-limits';
 import { serverStamp, showFamily, showMember } from '../http/replies';
 import { regenerateCode, unusedCode } from './codes';
 import { changeFamily, FamilyChange, lockFamily } from './family-change';
-import { addMember, admitMember, makeCreator } from './member-rows';
+import { addMember, admitMember, familiesAwaiting, makeCreator } from './member-rows';
+import { recoverMember } from './recovery';
 import { findRow } from './rows';
 import { seedSpots } from './spots';
 
@@ -89,26 +91,35 @@ async function joinFamily(context: Context, newcomer: Newcomer, code: string): P
   const existing = await findMembership(context.database.queries, tokenHash);
   if (existing && [existing.family.code, existing.member.joinedWithCode].includes(code)) return existing;
 
-  const joined = await writeWithinLimit(context, WRONG_CODES, address, async (trx, announce, count) => {
-    const family = await lockFamily(trx, 'code', code);
-    if (!family) {
-      // Throwing here would roll the count back.
-      await count();
-      return undefined;
-    }
-    if (existing) throw new ApiError(409, 'already_member', 'Leave your family before joining another');
-    const change = new FamilyChange(trx, family, context.now());
-    const member = await admitMember(change, { displayName, tokenHash, joinedWithCode: code });
-    // After a rollback, everyone whom the database knew may have left.
-    if ((await findRow(change, 'members', family.createdBy))?.removedBy) makeCreator(change, member.id);
-    await change.finish(announce);
-    return { family: change.family, member };
+  const tryCode = (limit: Limit, caller: string, among?: string[]): Promise<Membership | undefined> =>
+    writeWithinLimit(context, limit, caller, async (trx, announce, count) => {
+      const family = await lockFamily(trx, 'code', code);
+      if (!family || (among && !among.includes(family.id))) {
+        // Throwing here would roll the count back.
+        await count();
+        return undefined;
+      }
+      if (existing) throw new ApiError(409, 'already_member', 'Leave your family before joining another');
+      const change = new FamilyChange(trx, family, context.now());
+      const member = await admitMember(change, { displayName, tokenHash, joinedWithCode: code });
+      // After a rollback, everyone whom the database knew may have left.
+      if ((await findRow(change, 'members', family.createdBy))?.removedBy) makeCreator(change, member.id);
+      await change.finish(announce);
+      return { family: change.family, member };
+    });
+
+  const joined = await tryCode(WRONG_CODES, address).catch(async (error: unknown) => {
+    if (!(error instanceof ApiError && error.status === 429)) throw error;
+    // A neighbour's guesses must not keep a member whom a rollback lost out of their own family.
+    const own = await familiesAwaiting(context.database.queries, tokenHash);
+    if (own.length === 0) throw error;
+    return tryCode(WRONG_CODES_OF_DEVICE, tokenHash, own);
   });
   if (!joined) throw new ApiError(404, 'code_not_found', 'Code not found');
   return joined;
 }
 
-/** The two calls open to a token that belongs to no family yet. */
+/** The calls open to a token that belongs to no family yet. */
 export function newcomerRoutes(app: FastifyInstance, context: Context): void {
   function show({ family, member }: Membership): z.input<typeof membershipReply> {
     return { family: showFamily(family), member: showMember(member), ...serverStamp(context, family) };
@@ -122,6 +133,11 @@ export function newcomerRoutes(app: FastifyInstance, context: Context): void {
   app.post('/families/join', async (request) => {
     const newcomer = { tokenHash: tokenHashOf(request), address: request.ip, ...parse(joinFamilyBody, request.body) };
     return show(await againIfRaced(() => joinFamily(context, newcomer, newcomer.code)));
+  });
+
+  app.post('/families/recover', async (request) => {
+    const { secret } = parse(recoverBody, request.body);
+    return show(await againIfRaced(() => recoverMember(context, tokenHashOf(request), secret)));
   });
 }
 

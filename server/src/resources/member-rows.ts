@@ -1,8 +1,11 @@
 /** Every change to who is in a family goes through here, so that it reaches the receipts that phones keep. */
 import { createHash, randomUUID } from 'node:crypto';
-import { flag, type MemberRow } from '../database/tables';
+import { flag, type MemberRow, type Queries } from '../database/tables';
 import type { FamilyChange } from './family-change';
 import { retireSecrets } from './retired-secrets';
+
+/** More than one only when several members each put the log on a new server. */
+const MAX_PLACES_KEPT = 20;
 
 /** Recognises a member's phone when it comes back, and gives no access. Null for those who are out for good. */
 export function deviceHashOf({ tokenHash, awaitedDevice, removedBy }: Partial<MemberRow>): string | null {
@@ -56,6 +59,12 @@ export async function updateMember(
   return { ...member, ...changes };
 }
 
+/** The ids of the families that keep a place for this phone. */
+export async function familiesAwaiting(queries: Queries, tokenHash: string): Promise<string[]> {
+  const places = queries.selectFrom('members').where('awaitedDevice', '=', deviceHashOf({ tokenHash }));
+  return (await places.select('familyId').limit(MAX_PLACES_KEPT).execute()).map(({ familyId }) => familyId);
+}
+
 /** Lets a phone in: as the member that it was, if their place has been kept. */
 export async function admitMember(
   change: FamilyChange,
@@ -67,8 +76,9 @@ export async function admitMember(
     .where('familyId', '=', change.family.id)
     .where('awaitedDevice', '=', deviceHashOf(person))
     .executeTakeFirst();
-  if (!awaited) return addMember(change, { id: randomUUID(), ...person });
-  return updateMember(change, awaited, { ...person, removed: 0, awaitedDevice: null });
+  const arrival = { ...person, lastHeardAt: change.now };
+  if (!awaited) return addMember(change, { id: randomUUID(), ...arrival });
+  return updateMember(change, awaited, { ...arrival, removed: 0, awaitedDevice: null });
 }
 
 /** `since` is the stamp of a handover that is being put back. */

@@ -1,10 +1,11 @@
+import { leaveQuery } from '@potty/core/access-api';
 import { id, renameMemberBody } from '@potty/core/api';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context';
 import type { MemberRow } from '../database/tables';
 import type { Housekeeper } from '../housekeeper';
-import { forbidden, notFound, parse } from '../http/errors';
+import { ApiError, forbidden, notFound, parse } from '../http/errors';
 import { showMember } from '../http/replies';
 import { regenerateCode } from './codes';
 import { endFamily } from './erasing';
@@ -24,11 +25,14 @@ async function endMembership(change: FamilyChange, member: MemberRow, removedBy:
   await updateMember(change, member, { removed: 1, removedBy, awaitedDevice: null });
 }
 
-async function leave(change: FamilyChange, memberId: string): Promise<void> {
+async function leave(change: FamilyChange, memberId: string, unlessLast: boolean): Promise<void> {
   await endMembership(change, await requireMember(change, memberId), memberId);
   const heir = await findHeir(change);
-  if (!heir || heir.removed) await endFamily(change);
-  else if (change.family.createdBy === memberId) makeCreator(change, heir.id);
+  if (!heir || heir.removed) {
+    if (unlessLast)
+      throw new ApiError(409, 'last_member', "You are the last member, so leaving erases the family's log");
+    await endFamily(change);
+  } else if (change.family.createdBy === memberId) makeCreator(change, heir.id);
 }
 
 async function remove(change: FamilyChange, memberId: string): Promise<void> {
@@ -51,9 +55,10 @@ export function memberRoutes(app: FastifyInstance, context: Context, housekeeper
 
   app.delete('/members/:memberId', async (request, reply) => {
     const { memberId } = parse(memberParams, request.params);
+    const { unlessLast } = parse(leaveQuery, request.query);
     const { caller } = request;
     await changeFamily(context, caller, async (change) => {
-      if (memberId === caller.memberId) return leave(change, memberId);
+      if (memberId === caller.memberId) return leave(change, memberId, unlessLast);
       if (change.family.createdBy !== caller.memberId) throw forbidden("Only the family's creator can remove a member");
       return remove(change, memberId);
     });

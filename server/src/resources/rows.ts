@@ -1,17 +1,26 @@
 /** Reads that are the same for every table of a family's rows. */
-import type { Queries, Tables } from '../database/tables';
-import type { FamilyChange } from './family-change';
+import type { FamilyRow, Queries, Tables } from '../database/tables';
 
-type RosterTable = 'members' | 'dogs' | 'spots';
+/** A family as one transaction sees it. */
+export interface FamilyView {
+  trx: Queries;
+  family: FamilyRow;
+}
+
+export type RosterTable = 'members' | 'dogs' | 'spots';
 type FamilyTable = RosterTable | 'entries' | 'droppedEntries';
 
 /** Earlier than any stamp. */
 export const BEFORE_EVERYTHING = -1;
 
-const LISTED_BY = { members: 'seniority', dogs: 'createdAt', spots: 'sortOrder' } as const;
+const LISTED_BY: { [Table in RosterTable]: (row: Tables[Table]) => number } = {
+  members: (member) => member.seniority,
+  dogs: (dog) => dog.createdAt,
+  spots: (spot) => spot.sortOrder,
+};
 
 export async function findRows<Table extends FamilyTable>(
-  { trx, family }: FamilyChange,
+  { trx, family }: FamilyView,
   table: Table,
   ids: string[],
 ): Promise<Map<string, Tables[Table]>> {
@@ -27,27 +36,29 @@ export async function findRows<Table extends FamilyTable>(
 }
 
 export async function findRow<Table extends FamilyTable>(
-  change: FamilyChange,
+  view: FamilyView,
   table: Table,
   id: string,
 ): Promise<Tables[Table] | undefined> {
-  return (await findRows(change, table, [id])).get(id);
+  return (await findRows(view, table, [id])).get(id);
 }
 
-/** In the order that the app lists them, removed and deleted ones included. */
+/** In the order that the app lists them. */
+export function inListedOrder<Table extends RosterTable>(table: Table, rows: Tables[Table][]): Tables[Table][] {
+  const rank = LISTED_BY[table];
+  return rows.toSorted((a, b) => rank(a) - rank(b) || (a.id < b.id ? -1 : 1));
+}
+
+/** In listed order, removed and deleted ones included. */
 export async function rosterRows<Table extends RosterTable>(
   queries: Queries,
   table: Table,
   familyId: string,
-  changedAfter = BEFORE_EVERYTHING,
 ): Promise<Tables[Table][]> {
   const rows = await queries
     .selectFrom(table as RosterTable)
     .selectAll()
     .where('familyId', '=', familyId)
-    .where('changedAt', '>', changedAfter)
-    .orderBy(LISTED_BY[table as RosterTable])
-    .orderBy('id')
     .execute();
-  return rows as Tables[Table][];
+  return inListedOrder(table, rows as Tables[Table][]);
 }
