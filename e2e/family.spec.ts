@@ -1,14 +1,7 @@
-import { button, expect, feedRows, openTab, test } from './support/world';
+import { answer, memberRows, open } from './support/family';
+import { button, expect, feedRows, test } from './support/world';
 
-const memberRows = (page) => page.getByTestId('member-row');
 const shownCode = (page) => page.getByTestId('family-code');
-const answer = (page, name) => button(page.getByRole('dialog'), name).click();
-
-async function open(page, screen) {
-  await openTab(page, 'Family');
-  await page.getByRole('button', { name: new RegExp(`^${screen}`) }).click();
-  await expect(page.getByRole('heading', { name: screen })).toBeVisible();
-}
 
 async function createFamily(world) {
   const page = await world.phone();
@@ -152,12 +145,28 @@ test('the last member is told that leaving deletes the family', async ({ world }
   await open(sam, 'Settings');
   await button(sam, 'Leave family').click();
   await expect(sam.getByRole('dialog')).toContainText('deleted for good');
-  await answer(sam, 'Leave');
+  await answer(sam, 'Leave and erase');
   await expect(button(sam, 'Join family')).toBeVisible();
   await sam.getByLabel('Your name').fill('Sam');
   await button(sam, 'Join family').click();
   await sam.getByLabel('Family code').fill(code);
   await expect(sam.getByText('Code not found')).toBeVisible();
+});
+
+test('when the last two leave at once, the second is asked again before anything is erased', async ({ world }) => {
+  const { phones, tokens } = await world.family({ members: ['Sam', 'Lee'] });
+  const [sam, lee] = phones;
+  for (const page of phones) {
+    await open(page, 'Settings');
+    await button(page, 'Leave family').click();
+    await expect(page.getByRole('dialog')).toContainText('the family keeps it');
+  }
+  await answer(sam, 'Leave');
+  await expect(button(sam, 'Create family')).toBeVisible();
+  await answer(lee, 'Leave');
+  await expect(lee.getByRole('dialog')).toContainText('deleted for good');
+  await answer(lee, 'Cancel');
+  expect((await world.server.call(tokens[1], 'GET', '/sync')).dogs).toHaveLength(1);
 });
 
 test('a link that leads nowhere offers the way home', async ({ world }) => {
@@ -167,7 +176,7 @@ test('a link that leads nowhere offers the way home', async ({ world }) => {
   await expect(sam.getByTestId('log-grid')).toBeVisible();
 });
 
-test('Home leads a new family to its code, until someone has joined', async ({ world }) => {
+test('Home leads a new family to its code, and says once who has joined', async ({ world }) => {
   const { phones, code } = await world.family();
   const [sam] = phones;
   await button(sam, 'Invite').click();
@@ -176,4 +185,11 @@ test('Home leads a new family to its code, until someone has joined', async ({ w
   await expect(button(sam, 'Invite')).toBeVisible();
   await world.server.call(crypto.randomUUID(), 'POST', '/families/join', { code, displayName: 'Lee' });
   await expect(button(sam, 'Invite')).toHaveCount(0);
+  await expect(sam.getByTestId('join-notice')).toContainText('Lee joined the family.');
+  await sam.reload();
+  await button(sam, 'Members').click();
+  await expect(memberRows(sam)).toHaveText([/Sam/, /Lee.*Heard from just now/]);
+  await button(sam, 'Back').click();
+  await expect(sam.getByTestId('feed')).toBeVisible();
+  await expect(sam.getByTestId('join-notice')).toHaveCount(0);
 });

@@ -1,4 +1,5 @@
 /** Who can become a family's creator, and when. */
+import type { PhonesReply } from './access-api';
 import { DAY, formatAgo, MINUTE } from './time';
 
 /** The server notes a phone's calls no more often than this. */
@@ -10,9 +11,12 @@ export function roleOpensAt(silentSince: number): number {
   return silentSince + SILENT_DAYS * DAY;
 }
 
-export function describeSilence(milliseconds: number): string {
+/** Null for a member whom the server did not list. */
+export function describeSilence({ phones, serverTime }: PhonesReply, memberId: string): string | null {
+  const lastHeardAt = phones.find((phone) => phone.memberId === memberId)?.lastHeardAt;
+  if (lastHeardAt === undefined) return null;
+  if (lastHeardAt === null) return 'Not heard from since the server was updated';
+  const silence = serverTime - lastHeardAt;
   // A phone in use is noted again within a minute of the step.
-  return milliseconds <= LAST_HEARD_STEP + MINUTE
-    ? 'Heard from just now'
-    : `Last heard from ${formatAgo(milliseconds)}`;
+  return silence <= LAST_HEARD_STEP + MINUTE ? 'Heard from just now' : `Last heard from ${formatAgo(silence)}`;
 }

@@ -5,7 +5,7 @@ import { root } from '../../scripts/run.js';
 /** The real server and the web build, on an in-memory database, with a clock and outages that a test controls. */
 export class TestServer {
   clockOffset = 0;
-  /** Answers in the server's place when it returns a reply: `(request) => ({ status, body })`. */
+  /** Answers in the server's place when it returns a reply: `(request) => ({ status, body })`, or never with 'hang'. */
   intercept = null;
   /** Requests wait for this. */
   gate = Promise.resolve();
@@ -27,6 +27,7 @@ export class TestServer {
       await this.gate;
       const reply = this.intercept?.(request);
       if (!reply) return handle(request, response);
+      if (reply === 'hang') return;
       response.writeHead(reply.status, { 'content-type': 'application/json' }).end(JSON.stringify(reply.body));
     });
     await this.app.listen({ host: '127.0.0.1', port: this.port });

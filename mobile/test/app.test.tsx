@@ -68,6 +68,8 @@ describe('every route renders', () => {
     join: ['/join', 'Family code'],
     onboarding: ['/onboarding', 'Create family'],
     paywall: ['/paywall', /Premium/],
+    recover: ['/recover', 'Use the link here'],
+    'recovery-link': ['/recovery-link', 'Make link'],
     reminders: ['/reminders', /Night/],
     settings: ['/settings', 'Leave family'],
   };

@@ -14,6 +14,7 @@ export const queryClient = new QueryClient({
 export const queryKeys = {
   sync: ['sync'],
   syncModule: ['sync-module'],
+  phones: (family: readonly unknown[]) => ['phones', family],
   /** A question to the local log, as of one version of its entries. */
   log: (question: readonly unknown[], entriesVersion: number) => ['log', question, entriesVersion],
 } as const;

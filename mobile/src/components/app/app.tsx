@@ -18,6 +18,7 @@ const MEMBER_ROUTES = [
   'export',
   'family-code',
   'paywall',
+  'recovery-link',
   'reminders',
   'settings',
 ];

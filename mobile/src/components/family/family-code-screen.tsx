@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Screen } from '@/components/controls/screen';
 import { SectionLabel } from '@/components/controls/section-label';
 import { useLog } from '@/lib/hooks/use-log';
+import { CreatorCard } from './creator-card';
 import { InviteCard } from './invite-card';
 import { MemberList } from './member-list';
 
@@ -12,6 +13,7 @@ export function FamilyCodeScreen(): ReactNode {
       {code && <InviteCard code={code} />}
       <SectionLabel>Members</SectionLabel>
       <MemberList />
+      <CreatorCard />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { inviteLink } from '@potty/core/code';
 import { useMutation } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -14,17 +13,13 @@ import { confirm } from '@/components/controls/confirm';
 import { ErrorNotice } from '@/components/controls/error-notice';
 import { Text } from '@/components/controls/text';
 import { serverUrl } from '@/lib/api/server-url';
+import { copyText } from '@/lib/sharing/copy-text';
 import { shareText } from '@/lib/sharing/share-text';
 import { phone } from '@/lib/this-phone';
 import { BLACK, radius, space, WHITE } from '@/theme';
 
-async function copyCode(code: string): Promise<string> {
-  if (!(await setStringAsync(code))) throw new Error('Copying is not allowed here. Select the code to copy it.');
-  return code;
-}
-
 export function InviteCard({ code }: { code: string }): ReactNode {
-  const copy = useMutation({ mutationFn: copyCode });
+  const copy = useMutation({ mutationFn: copyText });
   const regenerate = useMutation({ mutationFn: () => phone.account.regenerateCode() });
   const share = useMutation({ mutationFn: shareText });
   const link = inviteLink(serverUrl(), code);

@@ -1,4 +1,5 @@
 import type { Member } from '@potty/core/records';
+import { describeSilence } from '@potty/core/succession';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/controls/avatar';
@@ -10,11 +11,20 @@ import { ListRow } from '@/components/controls/list-row';
 import { useNames } from '@/lib/hooks/use-names';
 import { phone } from '@/lib/this-phone';
 import { useFamily } from './use-family';
+import { usePhones } from './use-phones';
 
 export function MemberList(): ReactNode {
   const { family, members, me } = useFamily();
   const names = useNames();
+  const phones = usePhones();
   const removal = useMutation({ mutationFn: (id: string) => phone.account.removeMember(id) });
+
+  function describe({ id }: Member): string {
+    const roles = [id === me?.id && 'You', id === family?.createdBy && 'Creator'];
+    // An answer from before the connection was lost would make a phone seem less silent than it may be.
+    const silence = id !== me?.id && phones.isEnabled && phones.data && describeSilence(phones.data, id);
+    return [...roles, silence].filter(Boolean).join(' · ');
+  }
 
   async function askToRemove({ id }: Member): Promise<void> {
     const name = names.member(id);
@@ -36,7 +46,7 @@ export function MemberList(): ReactNode {
             testID="member-row"
             leading={<Avatar name={member.displayName} size={40} />}
             title={names.member(member.id)}
-            detail={[member === me && 'You', member.id === family?.createdBy && 'Creator'].filter(Boolean).join(' · ')}
+            detail={describe(member)}
             trailing={
               member !== me &&
               me?.id === family?.createdBy && (

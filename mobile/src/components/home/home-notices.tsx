@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { NoticeSlot } from '@/components/controls/notice-slot';
+import { JoinNotice } from '@/components/family/join-notice';
 import { LateRingNotice } from '@/components/reminders/late-ring-notice';
 import { PermissionNotice } from '@/components/reminders/permission-notice';
 import { ReminderOffer } from './reminder-offer';
@@ -14,6 +15,7 @@ export function HomeNotices(): ReactNode {
       <UpdateNotice />
       <SyncNotices />
       <ClockNotice />
+      <JoinNotice />
       <LateRingNotice />
       <PermissionNotice />
       <ReminderOffer />

@@ -33,7 +33,10 @@ export function OnboardingScreen(): ReactNode {
         </Text>
       </View>
       {removed && (
-        <Notice tone="attention">You were removed from the family, so its log is no longer on this phone.</Notice>
+        <Notice tone="attention">
+          You were removed from the family, or your recovery link was used on another phone, so the log is no longer on
+          this one.
+        </Notice>
       )}
       <FormTextField {...NAME_FIELD} control={control} hint="Shown beside the entries you log" returnKeyType="done" />
       <ErrorNotice error={create.error} />
@@ -49,6 +52,12 @@ export function OnboardingScreen(): ReactNode {
         onPress={handleSubmit(({ displayName }) =>
           router.navigate({ pathname: '/join', params: { name: displayName } }),
         )}
+      />
+      <Button
+        kind="link"
+        label="Use a recovery link"
+        disabled={create.isPending}
+        onPress={() => router.navigate('/recover')}
       />
     </Screen>
   );

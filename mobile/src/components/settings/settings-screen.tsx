@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { RowGroup } from '@/components/controls/card';
@@ -20,6 +21,12 @@ export function SettingsScreen(): ReactNode {
       <SectionLabel>This phone</SectionLabel>
       <RowGroup>
         <PermissionRow />
+        <ListRow
+          icon={KeyRound}
+          title="Recovery link"
+          detail="Your way back in if this phone is lost"
+          onPress={() => router.navigate('/recovery-link')}
+        />
         <ListRow icon={Sparkles} title="Premium" detail={plan} onPress={() => router.navigate('/paywall')} />
       </RowGroup>
       <SectionLabel>Leave</SectionLabel>

@@ -1,4 +1,5 @@
 /** Entering, running and leaving a family. These need the server, and throw `ApiError` or `UnreachableError`. */
+import type { PhonesReply } from '@potty/core/access-api';
 import type { MembershipReply } from '@potty/core/api';
 import type { ApiClient } from '../api/api-client';
 import { ApiError, UnreachableError } from '../api/errors';
@@ -33,6 +34,11 @@ export class Account {
   /** An unknown code is an `ApiError` with the status 404. */
   join(code: string, displayName: string): Promise<void> {
     return this.enterAnew((api) => api.joinFamily(code, displayName));
+  }
+
+  /** Makes this phone the member whose recovery link holds `secret`. */
+  recover(secret: string): Promise<void> {
+    return this.enterAnew((api) => api.recover(secret));
   }
 
   /** Picks up the membership of a token that outlived the log, as on iOS after a reinstall. */
@@ -70,6 +76,19 @@ export class Account {
     await this.parts.sync.now();
   }
 
+  async makeCreator(memberId: string): Promise<void> {
+    const family = await (await this.api()).makeCreator(this.membership().family.id, memberId);
+    await this.parts.log.forSync((log) => log.updateHousehold({ family }));
+  }
+
+  async phones(): Promise<PhonesReply> {
+    return (await this.api()).phones(this.membership().family.id);
+  }
+
+  async newRecoverySecret(): Promise<string> {
+    return (await this.api()).newRecoverySecret();
+  }
+
   /** Uploads what it can, and returns how many changes would still be lost by leaving. */
   async prepareToLeave(): Promise<number> {
     await this.parts.sync.now().catch(() => undefined);
@@ -77,11 +96,12 @@ export class Account {
     return waiting + failures.length;
   }
 
-  async leave(): Promise<void> {
+  /** With `unlessLast`, a leaving that would erase the family is refused as `last_member`. */
+  async leave({ unlessLast = false } = {}): Promise<void> {
     const { memberId } = this.membership();
     this.parts.sync.leavingMemberId = memberId;
     try {
-      await (await this.api()).removeMember(memberId);
+      await (await this.api()).leave(memberId, unlessLast);
     } catch (error) {
       if (!(error instanceof ApiError && error.status === 401)) throw error;
     }

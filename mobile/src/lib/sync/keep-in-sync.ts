@@ -6,17 +6,26 @@ import { AppState } from 'react-native';
 import { afterPaint } from '../after-paint';
 import { ApiError } from '../api/errors';
 import { serverUrl } from '../api/server-url';
-import type { Phone } from '../phone';
+import type { Log } from '../log/log';
 import { queryKeys } from '../query-client';
+import type { Account } from './account';
 import { backOff } from './back-off';
 import { connectHub, type Hub } from './hub';
+import type { OpenApi, Sync } from './sync';
+
+interface Parts {
+  log: Log;
+  sync: Sync;
+  account: Account;
+  openApi: OpenApi;
+}
 
 /** In case the hub misses something. */
 const POLL_WITH_HUB = MINUTE;
 /** Where WebSockets are blocked, this alone brings another phone's entry within 10 seconds. */
 const POLL_WITHOUT_HUB = 4 * SECOND;
 
-export function keepInSync({ log, sync, account, openApi }: Phone, queryClient: QueryClient): () => void {
+export function keepInSync({ log, sync, account, openApi }: Parts, queryClient: QueryClient): () => void {
   let hub: Hub | undefined;
   let failures = 0;
   let retryWait: number | null = null;
