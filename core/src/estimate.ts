@@ -1,4 +1,5 @@
 /** The premium estimate: the mean daytime gap between one dog's potty breaks. */
+import { ONE_TRIP } from './limits';
 import { nightsBetween, type NightSettings } from './night-window';
 import { isPotty, type Entry } from './records';
 import { DAY, HOUR, MINUTE } from './time';
@@ -7,8 +8,6 @@ export const ESTIMATE_DAYS = 14;
 export const MIN_ESTIMATE_GAPS = 10;
 const MIN_REMINDER_MINUTES = 20;
 const MAX_REMINDER_MINUTES = 240;
-/** A pee and a poop on one trip are one break. As two, they would add a gap of zero and halve the mean. */
-const ONE_TRIP = 5 * MINUTE;
 const NIGHT_MARGIN = 3 * HOUR;
 
 export interface Estimate {
@@ -33,6 +32,7 @@ export function estimatePotty(entries: readonly Entry[], night: NightSettings, n
     .filter((entry) => isPotty(entry) && !entry.deleted && entry.occurredAt >= since)
     .map((entry) => entry.occurredAt)
     .sort((a, b) => a - b);
+  // A pee and a poop on one trip are one break. As two, they would add a gap of zero and halve the mean.
   const breaks = times.filter((time, index) => time - (times[index - 1] ?? -Infinity) > ONE_TRIP);
 
   const nights = nightsBetween(since - NIGHT_MARGIN, now + DAY, night);

@@ -1,11 +1,10 @@
 /** What a widget or the status notification says. It is drawn ahead of time, so it gives clock times and never "ago". */
 import type { DogStatus } from './dog-status';
 import { dogStatusText } from './dog-status-text';
+import { ONE_TRIP } from './limits';
 import { listNames } from './names';
 import { DAY, formatClock, MINUTE } from './time';
 
-/** A dog that has just peed keeps its row this long, since a poop often follows. */
-const SAME_TRIP = 5 * MINUTE;
 const RANK = { justWent: 0, due: 1, unplanned: Number.MAX_SAFE_INTEGER };
 
 export interface DogGlance {
@@ -30,7 +29,8 @@ export function dogGlance(dogId: string, name: string, status: DogStatus, hour12
   const { due, plan, lastPotty, now } = status;
   const text = dogStatusText(status, hour12);
   const waiting = plan ? `Reminder ${formatClock(plan.fireAt, hour12)}` : text.short;
-  const justWent = lastPotty !== null && now - lastPotty.occurredAt < SAME_TRIP;
+  // A dog that has just peed keeps its row, since a poop often follows.
+  const justWent = lastPotty !== null && now - lastPotty.occurredAt < ONE_TRIP;
   return {
     dogId,
     name,

@@ -10,3 +10,5 @@ export const MAX_BODY_BYTES = 1024 * 1024;
 export const MAX_SMALL_BODY_BYTES = 16 * 1024;
 /** How far past the server's clock a phone's time may be. */
 export const MAX_CLOCK_LEAD = 5 * MINUTE;
+/** What happens within this time happens on one trip outside. */
+export const ONE_TRIP = 5 * MINUTE;

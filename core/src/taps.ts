@@ -91,6 +91,11 @@ export function sessionAction(kind: SessionKind, dogs: readonly TapDog[]): TapAc
   return dogs.some((dog) => openSession(dog.state, kind)) ? SESSIONS[kind].end : SESSIONS[kind].start;
 }
 
+/** Whether the Nap or Crate button could mean either: some of the dogs are in that session, and some are not. */
+export function facesBothWays(action: TapAction, dogs: readonly TapDog[]): boolean {
+  return sessionOf(action) !== undefined && dogsForTap(action, dogs).length < dogs.length;
+}
+
 /** Which of several dogs a tap is meant for. */
 export function dogsForTap<Candidate extends TapDog>(action: TapAction, dogs: readonly Candidate[]): Candidate[] {
   const kind = sessionOf(action);

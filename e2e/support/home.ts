@@ -6,6 +6,7 @@ export const SMALL_PHONE = { width: 375, height: 667 };
 export const at = (time) => `2026-06-10T${time}:10Z`;
 
 export const hero = (page) => page.getByTestId('hero');
+export const namedDogs = (page) => page.getByTestId('named-dog');
 export const toast = (page) => page.getByTestId('toast');
 export const sheet = (page) => page.getByRole('dialog');
 export const dogChoice = (page, name) => page.getByTestId('dog-switcher').getByRole('radio', { name });

@@ -2,6 +2,7 @@ import type { Transport } from './api/transport';
 import type { Identity } from './identity/identity';
 import { Edits } from './log/edits';
 import { Log, type Clock } from './log/log';
+import { Rounds } from './log/rounds';
 import { Rows } from './log/rows';
 import { Taps } from './log/taps';
 import type { Storage } from './storage/storage';
@@ -20,6 +21,7 @@ export interface PhoneParts {
 export interface Phone {
   log: Log;
   taps: Taps;
+  rounds: Rounds;
   rows: Rows;
   edits: Edits;
   sync: Sync;
@@ -40,6 +42,7 @@ export function createPhone({ storage, identity, transport, clock, newId }: Phon
   return {
     log,
     taps: new Taps(log, newId),
+    rounds: new Rounds(log, newId),
     rows: new Rows(log, newId),
     edits: new Edits(log, newId),
     sync,

@@ -2,45 +2,53 @@ import { dogStatusText } from '@potty/core/dog-status-text';
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type ReactNode, type RefObject } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Avatar } from '@/components/controls/avatar';
 import { IconButton } from '@/components/controls/icon-button';
 import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
+import { TouchZone } from '@/components/controls/touch-guard';
 import { uses12HourClock } from '@/lib/clock-style';
 import { useLog } from '@/lib/hooks/use-log';
 import { useShownDogIds } from '@/lib/hooks/use-shown-dog-ids';
+import { tickedDogIds } from '@/lib/log/shown-dogs';
 import { radius, space, themedStyles } from '@/theme';
+import { DogName } from './dog-name';
 import { selectDogs } from './home-actions';
 import { showSheet } from './home-state';
-import { useHomeDogs } from './use-home-dogs';
+import { useHomeDogs, type HomeDog } from './use-home-dogs';
 
 interface ChoiceProps {
-  id: string;
+  /** Its dogs' ids, joined by commas. */
+  ids: string;
   name: string;
-  selected: boolean;
   color?: string;
   state?: string;
-  due?: boolean;
-  onPlaced: (id: string, place: LayoutRectangle) => void;
+  due: boolean;
 }
 
-const Choice = memo(function Choice({ id, name, selected, color, state, due, onPlaced }: ChoiceProps): ReactNode {
+interface Chosen {
+  selected: string;
+  /** Covers the chosen chip, to measure it by. */
+  marker: RefObject<View | null>;
+}
+
+function Choice({ ids, name, color, state, due, selected, marker }: ChoiceProps & Chosen): ReactNode {
   const styles = useStyles();
+  const isChosen = ids === selected;
   return (
     <QuickTappable
       role="radio"
-      aria-checked={selected}
-      onPress={() => selectDogs(id.split(','))}
-      onLayout={(event) => onPlaced(id, event.nativeEvent.layout)}
-      style={[styles.choice, !color && styles.wordsOnly, selected && styles.selected]}
+      aria-checked={isChosen}
+      onPress={() => selectDogs(ids.split(','))}
+      style={[styles.choice, !color && styles.wordsOnly, isChosen && styles.selected]}
     >
+      {isChosen && <View ref={marker} collapsable={false} style={StyleSheet.absoluteFill} />}
       {color && <Avatar name={name} color={color} size={28} />}
       <View style={styles.words}>
-        <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-          {name}
-        </Text>
+        <DogName name={name} variant="captionStrong" maxFontSizeMultiplier={1.5} />
         {state && (
           <Text variant={due ? 'tinyStrong' : 'tiny'} color={due ? 'attention' : 'quiet'} maxFontSizeMultiplier={1.5}>
             {state}
@@ -49,12 +57,45 @@ const Choice = memo(function Choice({ id, name, selected, color, state, due, onP
       </View>
     </QuickTappable>
   );
-});
+}
+
+function groupChoice(dogs: readonly HomeDog[], name = `${dogs.length} dogs`): ChoiceProps {
+  const due = dogs.filter(({ status }) => status.due).length;
+  return { ids: dogs.map(({ id }) => id).join(), name, state: due > 0 ? `${due} due` : undefined, due: due > 0 };
+}
+
+/** `groups` are the dogs that the member ticked, and those that Home shows, as after opening a shared reminder. */
+function choicesOf(dogs: readonly HomeDog[], groups: readonly string[], hour12: boolean): ChoiceProps[] {
+  const each = dogs.map(({ id, name, color, status }) => {
+    return { ids: id, name, color, state: dogStatusText(status, hour12).short, due: status.due };
+  });
+  if (dogs.length < 2) return each;
+  const all = groupChoice(dogs, 'All dogs');
+  // Two dogs are both in sight, and need no count.
+  if (dogs.length === 2) return [...each, { ...all, state: undefined }];
+  const some = [...new Set(groups)]
+    .map((ids) => dogs.filter(({ id }) => ids.includes(id)))
+    .filter(({ length }) => length > 1 && length < dogs.length);
+  return [all, ...some.map((group) => groupChoice(group)), ...each];
+}
+
+/** The part that ticks, kept apart so that a tap doesn't render the scroller around it. */
+function Choices({ selected, marker }: Chosen): ReactNode {
+  const ticked = useLog(useShallow(tickedDogIds)).join();
+  const choices = choicesOf(useHomeDogs(), [ticked, selected], uses12HourClock());
+  return (
+    <TouchZone meaning={choices.length}>
+      {choices.map((choice) => (
+        <Choice key={choice.ids} {...choice} selected={selected} marker={marker} />
+      ))}
+    </TouchZone>
+  );
+}
 
 /** With one dog it adds another. With more it opens the whole list, since some may be out of sight. */
-const MoreButton = memo(function MoreButton({ list }: { list: boolean }): ReactNode {
+function MoreButton(): ReactNode {
   const { more } = useStyles();
-  return list ? (
+  return useLog(({ dogs }) => dogs.length > 1) ? (
     <IconButton icon={ChevronDown} label="List of dogs" onPress={() => showSheet({ kind: 'dogs' })} style={more} />
   ) : (
     <IconButton
@@ -65,58 +106,27 @@ const MoreButton = memo(function MoreButton({ list }: { list: boolean }): ReactN
       style={more}
     />
   );
-});
-
-/** The part that ticks, kept apart so that a tap doesn't render the scroller around it. */
-function Choices({ selected, onPlaced }: { selected: string } & Pick<ChoiceProps, 'onPlaced'>): ReactNode {
-  const styles = useStyles();
-  const dogs = useHomeDogs();
-  const hour12 = uses12HourClock();
-  const everyId = dogs.map(({ id }) => id).join();
-  const all = <Choice id={everyId} name="All dogs" selected={selected === everyId} onPlaced={onPlaced} />;
-  return (
-    <View role="radiogroup" aria-label="Dog" style={styles.choices}>
-      {dogs.length > 2 && all}
-      {dogs.map(({ status, ...dog }) => (
-        <Choice
-          key={dog.id}
-          {...dog}
-          state={dogStatusText(status, hour12).short}
-          due={status.due}
-          selected={dog.id === selected}
-          onPlaced={onPlaced}
-        />
-      ))}
-      {dogs.length === 2 && all}
-    </View>
-  );
 }
 
 export function DogSwitcher(): ReactNode {
   const styles = useStyles();
   const selected = useShownDogIds().join();
-  const hasSeveral = useLog(({ dogs }) => dogs.length > 1);
   const scroller = useRef<ScrollView>(null);
-  const view = useRef({ selected, x: 0, width: 0, places: new Map<string, LayoutRectangle>() }).current;
+  const row = useRef<View>(null);
+  const marker = useRef<View>(null);
+  const inSight = useRef({ x: 0, width: 0 });
   // Scrolls only as far as needed, so that a chip never slides away from under a finger.
-  const reveal = useCallback(() => {
-    const place = view.places.get(view.selected);
-    if (!place || view.width === 0) return;
-    const x = Math.min(place.x, Math.max(view.x, place.x + place.width - view.width));
-    if (x !== view.x) scroller.current?.scrollTo({ x: (view.x = x), animated: false });
-  }, [view]);
-  const onPlaced = useCallback(
-    (id: string, place: LayoutRectangle) => {
-      const isNew = !view.places.has(id);
-      view.places.set(id, place);
-      if (isNew && id === view.selected) reveal();
-    },
-    [view, reveal],
-  );
-  useEffect(() => {
-    view.selected = selected;
-    reveal();
-  }, [selected, view, reveal]);
+  const reveal = (): void => {
+    if (!row.current || inSight.current.width === 0) return;
+    marker.current?.measureLayout(row.current, (left, _top, width) => {
+      const end = left + width + space.xs - inSight.current.width;
+      const x = Math.max(0, Math.min(left - space.xs, Math.max(inSight.current.x, end)));
+      if (x !== inSight.current.x) scroller.current?.scrollTo({ x, animated: false });
+      inSight.current.x = x;
+    });
+  };
+  const revealSelected = useEffectEvent(reveal);
+  useEffect(() => revealSelected(), [selected]);
 
   return (
     <View testID="dog-switcher" style={styles.switcher}>
@@ -125,15 +135,17 @@ export function DogSwitcher(): ReactNode {
         horizontal
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={100}
-        onScroll={(event) => void (view.x = event.nativeEvent.contentOffset.x)}
+        onScroll={(event) => void (inSight.current.x = event.nativeEvent.contentOffset.x)}
         onLayout={(event) => {
-          view.width = event.nativeEvent.layout.width;
+          inSight.current.width = event.nativeEvent.layout.width;
           reveal();
         }}
       >
-        <Choices selected={selected} onPlaced={onPlaced} />
+        <View ref={row} role="radiogroup" aria-label="Dog" collapsable={false} style={styles.choices}>
+          <Choices selected={selected} marker={marker} />
+        </View>
       </ScrollView>
-      <MoreButton list={hasSeveral} />
+      <MoreButton />
     </View>
   );
 }

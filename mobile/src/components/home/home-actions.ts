@@ -1,6 +1,6 @@
-import { isAccident, type TapAction } from '@potty/core/taps';
+import { facesBothWays, isAccident, type TapAction } from '@potty/core/taps';
 import { haptics } from '@/lib/haptics';
-import { showDogs, shownDogIds } from '@/lib/log/shown-dogs';
+import { showDogs, shownDogIds, shownDogs } from '@/lib/log/shown-dogs';
 import type { TapChanges, TapReceipt, TapRequest } from '@/lib/log/taps';
 import { phone } from '@/lib/this-phone';
 import { showSheet, showToast, type Draft } from './home-state';
@@ -30,16 +30,21 @@ export function save(request: TapRequest): void {
   trySave(request).catch(reportFailure);
 }
 
+function meansEither(action: TapAction): boolean {
+  return facesBothWays(action, shownDogs(phone.log.store.getState()));
+}
+
 export function press(action: TapAction): void {
   const draft = draftOf(action);
   if (isAccident(action)) showSheet({ kind: 'spot', draft });
-  else if (likelyDogs(draft).sure) save({ action, dogIds: draft.dogIds, skipOthers: true });
-  else showSheet({ kind: 'backdate', draft });
+  else if (meansEither(action) || !likelyDogs(draft).sure) showSheet({ kind: 'who', draft, held: false });
+  else save({ action, dogIds: draft.dogIds, skipOthers: true });
 }
 
 export function hold(action: TapAction): void {
   haptics.selected();
-  showSheet({ kind: 'backdate', draft: draftOf(action) });
+  const draft = draftOf(action);
+  showSheet(meansEither(action) ? { kind: 'who', draft, held: true } : { kind: 'backdate', draft });
 }
 
 export function undo(receipt: TapReceipt): void {

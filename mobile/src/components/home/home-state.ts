@@ -18,6 +18,8 @@ export type HomeSheet =
   | { kind: 'spot'; draft: Draft }
   | { kind: 'backdate'; draft: Draft }
   | { kind: 'correct'; receipt: TapReceipt }
+  | { kind: 'who'; draft: Draft; held: boolean }
+  | { kind: 'round' }
   | { kind: 'dogs' };
 
 export const useHomeState = create<{ toast: Toast | null; sheet: HomeSheet | null }>(() => ({

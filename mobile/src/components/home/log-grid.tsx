@@ -1,6 +1,6 @@
 import type { EntryType } from '@potty/core/records';
 import type { SessionKind } from '@potty/core/dog-state';
-import { sessionAction, tapLabel, type TapAction } from '@potty/core/taps';
+import { facesBothWays, sessionAction, tapLabel, type TapAction } from '@potty/core/taps';
 import type { ReactNode } from 'react';
 import { PixelRatio, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +9,7 @@ import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Text } from '@/components/controls/text';
 import { TouchZone } from '@/components/controls/touch-guard';
 import { useLog } from '@/lib/hooks/use-log';
-import { shownDogIds } from '@/lib/log/shown-dogs';
+import { shownDogs } from '@/lib/log/shown-dogs';
 import { radius, size, space, themedStyles } from '@/theme';
 import { useHeroSize } from './hero-frame';
 import { hold, press } from './home-actions';
@@ -24,17 +24,20 @@ const LOOKS = {
   running: { icon: 'accent', iconSize: 20, ink: 'text', variant: 'captionStrong' },
 } as const;
 
+const EITHER_LABELS = { nap: 'Nap start/end', crate: 'Crate in/out' };
+
 /** For screen readers, which have no long press of their own. */
 const ACTIONS = [{ name: 'longpress', label: 'Log it at an earlier time' }];
 
 interface LogButtonProps {
   action: TapAction;
+  label?: string;
   look: keyof typeof LOOKS;
   icon: EntryType;
   secondIcon?: EntryType;
 }
 
-function LogButton({ action, look, icon, secondIcon }: LogButtonProps): ReactNode {
+function LogButton({ action, label, look, icon, secondIcon }: LogButtonProps): ReactNode {
   const styles = useStyles();
   const { icon: color, iconSize, ink, variant } = LOOKS[look];
   const first = <EntryIcon type={icon} color={color} size={iconSize} />;
@@ -55,23 +58,20 @@ function LogButton({ action, look, icon, secondIcon }: LogButtonProps): ReactNod
         first
       )}
       <Text variant={variant} color={ink} centered maxFontSizeMultiplier={1.6} style={styles.label}>
-        {tapLabel(action)}
+        {label ?? tapLabel(action)}
       </Text>
     </QuickTappable>
   );
 }
 
 function SessionButton({ kind }: { kind: SessionKind }): ReactNode {
-  const action = useLog((snapshot) =>
-    sessionAction(
-      kind,
-      shownDogIds(snapshot).map((id) => ({ id, state: snapshot.states[id] ?? {} })),
-    ),
-  );
+  const action = useLog((snapshot) => sessionAction(kind, shownDogs(snapshot)));
+  const isEither = useLog((snapshot) => facesBothWays(action, shownDogs(snapshot)));
+  const label = isEither ? EITHER_LABELS[kind] : tapLabel(action);
   const start = kind === 'nap' ? 'nap_start' : 'crate_in';
   return (
-    <TouchZone meaning={action}>
-      <LogButton action={action} look={action === start ? 'routine' : 'running'} icon={start} />
+    <TouchZone meaning={label}>
+      <LogButton action={action} label={label} look={action === start ? 'routine' : 'running'} icon={start} />
     </TouchZone>
   );
 }

@@ -1,4 +1,5 @@
 /** Which dogs Home shows and logs for: one, some or all. The choice belongs to this phone. */
+import type { TapDog } from '@potty/core/taps';
 import type { Log } from './log';
 import type { LogSnapshot, Preferences } from './snapshot';
 
@@ -16,6 +17,10 @@ export function shownDogIds({ dogs, preferences: { selected } }: Choice): string
   if (selected === ALL_DOGS) return dogs.map(({ id }) => id);
   const chosen = onHome(dogs, [selected].flat());
   return chosen.length > 0 ? chosen : dogs.slice(0, 1).map(({ id }) => id);
+}
+
+export function shownDogs(snapshot: LogSnapshot): TapDog[] {
+  return shownDogIds(snapshot).map((id) => ({ id, state: snapshot.states[id] ?? {} }));
 }
 
 /** The dogs that the member last ticked, for as long as they are more than one and fewer than all. */

@@ -5,9 +5,13 @@ import type { HomeSheet } from '../home-state';
 import { CorrectSheet } from './correct-sheet';
 import { DogListSheet } from './dog-list-sheet';
 import { DraftSheet } from './draft-sheet';
+import { RoundSheet } from './round-sheet';
+import { WhoSheet } from './who-sheet';
 
 export function HomeSheets({ sheet }: { sheet: HomeSheet }): ReactNode {
   if (sheet.kind === 'dogs') return <DogListSheet />;
+  if (sheet.kind === 'round') return <RoundSheet />;
+  if (sheet.kind === 'who') return <WhoSheet draft={sheet.draft} held={sheet.held} />;
   if (sheet.kind === 'correct') return <CorrectSheet receipt={sheet.receipt} />;
   return <DraftSheet draft={sheet.draft} firstStep={sheet.kind} />;
 }
