@@ -3,11 +3,12 @@ import * as z from 'zod';
 import { WRONG_CLOCKS } from './clocks';
 import { findEntryProblem } from './entry-rules';
 import { codeField, displayNameField } from './fields';
-import type { Records } from './kinds';
+import { ROSTER_KINDS, type Records, type RosterKind } from './kinds';
 import { MAX_BATCH_ENTRIES } from './limits';
 import { id, instant, replySchema, uploadSchema } from './record-schemas';
-import type { Dog, Entry, Spot } from './records';
+import type { Dog, Entry } from './records';
 import { MAX_MOVED_MEMBERS } from './rollback';
+import type { OnWire } from './wire';
 
 export { id, instant };
 
@@ -43,8 +44,6 @@ export const dogBody = uploadSchema<Body<Dog> & { createdAt?: number }>('dog', {
   id: null,
   createdAt: instant.optional(),
 });
-
-export const spotBody = uploadSchema<Body<Spot>>('spot', { id: null });
 
 /** Who first logged an entry that a phone puts back. `proof` is the `authorProof` that the entry came with. */
 const firstLoggedBy = z.object({ id, displayName: displayNameField, proof: z.string().max(64).optional() }).optional();
@@ -82,8 +81,13 @@ export const memberReply = z.object({
   deviceHash: z.string().nullable(),
 });
 
-export const dogReply = replySchema<Dog>('dog');
-export const spotReply = replySchema<Spot>('spot');
+/** `dogs`, `spots` and so on. An earlier server has no list for a later kind. */
+const rosterLists = Object.fromEntries<unknown>(
+  ROSTER_KINDS.map((kind) => [`${kind}s`, z.array(replySchema(kind)).default([])]),
+) as {
+  [K in RosterKind as `${K}s`]: z.ZodDefault<z.ZodArray<z.ZodType<Records[K], OnWire<Records[K]>>>>;
+};
+
 export const entryReply = replySchema<Records['entry']>('entry');
 
 /** `serverId` names a database for life. `epoch` changes each time that database is found to have gone back in time. */
@@ -125,8 +129,7 @@ export const syncReply = z.object({
   /** Comes whenever the members or the code may have changed. */
   receipt: z.string().optional(),
   members: z.array(memberReply),
-  dogs: z.array(dogReply),
-  spots: z.array(spotReply),
+  ...rosterLists,
   entries: z.array(entryReply),
   /** Comes when the request's `deviceTime` differs from the server's. */
   wrongClock: z.enum(WRONG_CLOCKS).optional(),

@@ -38,8 +38,6 @@ export interface Field {
 }
 
 export interface KindDescription<Name extends string = string> {
-  /** Names its table, its address and its list in a sync page. */
-  plural: string;
   fields: Record<Name, Field>;
   /** The fields that a delete marker must not keep. */
   erasedWhenDeleted?: readonly Name[];
@@ -55,7 +53,10 @@ export interface Records {
   };
 }
 export type Kind = keyof Records;
-/** The kinds that a family has few of, and that entries refer to. */
+/**
+ * The kinds that a family has few of, and that entries refer to. A kind's table, address and list in a sync page are its
+ * name and an "s", so a version that doesn't know it can still tell them.
+ */
 export type RosterKind = Exclude<Kind, 'entry'>;
 
 const COMMON_FIELDS = {
@@ -69,7 +70,6 @@ const FINAL_DELETION = { deletedAt: { holds: 'time', nullable: true, setBy: 'ser
 
 export const KINDS = {
   dog: {
-    plural: 'dogs',
     fields: {
       ...COMMON_FIELDS,
       ...FINAL_DELETION,
@@ -83,11 +83,9 @@ export const KINDS = {
     },
   },
   spot: {
-    plural: 'spots',
     fields: { ...COMMON_FIELDS, ...FINAL_DELETION, name: { holds: 'spotName' }, sortOrder: { holds: 'integer' } },
   },
   entry: {
-    plural: 'entries',
     fields: {
       ...COMMON_FIELDS,
       dogId: { holds: 'id' },
@@ -105,10 +103,7 @@ export const KINDS = {
     },
     erasedWhenDeleted: ['note'],
   },
-} as const satisfies {
-  // A version that doesn't know a kind tells its name by dropping the "s".
-  [K in Kind]: KindDescription<keyof Records[K] & string> & { plural: K extends RosterKind ? `${K}s` : string };
-};
+} as const satisfies { [K in Kind]: KindDescription<keyof Records[K] & string> };
 
 export const ROSTER_KINDS = Object.keys(KINDS).filter((kind) => kind !== 'entry') as RosterKind[];
 
@@ -116,5 +111,5 @@ const KNOWN_KINDS = new Map<string, KindDescription>(Object.entries(KINDS));
 
 /** A kind from a later version is taken to be like dogs and spots, with fields that this one doesn't know. */
 export function describeKind(kind: string): KindDescription {
-  return KNOWN_KINDS.get(kind) ?? { plural: `${kind}s`, fields: { ...COMMON_FIELDS, ...FINAL_DELETION } };
+  return KNOWN_KINDS.get(kind) ?? { fields: { ...COMMON_FIELDS, ...FINAL_DELETION } };
 }

@@ -17,13 +17,12 @@ import { isPageVisit, serveWebApp } from './http/web-app';
 import { DEFAULT_TIMINGS, type HubTimings } from './hub/connection';
 import { Hub, hubRoutes } from './hub/hub';
 import { MAX_MESSAGE_LENGTH } from './hub/protocol';
-import { dogRoutes } from './resources/dogs';
 import { entryRoutes } from './resources/entries';
 import { familyRoutes, newcomerRoutes } from './resources/families';
 import { memberRoutes } from './resources/members';
 import { PhoneClocks } from './resources/phone-clocks';
 import { recoveryLinkRoutes } from './resources/recovery';
-import { spotRoutes } from './resources/spots';
+import { rosterRoutes } from './resources/roster-routes';
 import { successionRoutes } from './resources/succession';
 import { syncRoutes } from './resources/sync';
 import { rollbackRoutes } from './rollback/routes';
@@ -52,8 +51,7 @@ const MEMBER_ROUTES = [
   memberRoutes,
   recoveryLinkRoutes,
   successionRoutes,
-  dogRoutes,
-  spotRoutes,
+  rosterRoutes,
   entryRoutes,
   syncRoutes,
 ];

@@ -1,3 +1,4 @@
+import type { RosterKind } from '@potty/core/kinds';
 import type { Family, Member } from '@potty/core/records';
 import type { Kysely } from 'kysely';
 import type { RowOf } from './record-rows';
@@ -63,8 +64,11 @@ export interface MemberRow extends Omit<Member, 'removed' | 'deviceHash'>, Stamp
   lastHeardAt?: number | null;
 }
 
-export interface DogRow extends RowOf<'dog'>, Stamped {}
-export interface SpotRow extends RowOf<'spot'>, Stamped {}
+type RosterTables = { [K in RosterKind as `${K}s`]: RowOf<K> & Stamped };
+
+export function tableOf(kind: RosterKind): keyof RosterTables {
+  return `${kind}s`;
+}
 
 export interface EntryRow extends RowOf<'entry'>, Stamped {
   /** Whether it ever belonged to another dog, under which a phone may still hold it. */
@@ -81,12 +85,10 @@ export interface AttemptsRow {
   expiresAt: number;
 }
 
-export interface Tables {
+export interface Tables extends RosterTables {
   server: ServerRow;
   families: FamilyRow;
   members: MemberRow;
-  dogs: DogRow;
-  spots: SpotRow;
   entries: EntryRow;
   droppedEntries: DroppedEntryRow;
   attempts: AttemptsRow;

@@ -1,4 +1,5 @@
 /** Reads that are the same for every table of a family's rows. */
+import type { RosterKind } from '@potty/core/kinds';
 import type { FamilyRow, Queries, Tables } from '../database/tables';
 
 /** A family as one transaction sees it. */
@@ -7,13 +8,13 @@ export interface FamilyView {
   family: FamilyRow;
 }
 
-export type RosterTable = 'members' | 'dogs' | 'spots';
+export type RosterTable = 'members' | `${RosterKind}s`;
 type FamilyTable = RosterTable | 'entries' | 'droppedEntries';
 
 /** Earlier than any stamp. */
 export const BEFORE_EVERYTHING = -1;
 
-const LISTED_BY: { [Table in RosterTable]: (row: Tables[Table]) => number } = {
+const LISTED_BY: { [Table in RosterTable]?: (row: Tables[Table]) => number } = {
   members: (member) => member.seniority,
   dogs: (dog) => dog.createdAt,
   spots: (spot) => spot.sortOrder,
@@ -45,7 +46,7 @@ export async function findRow<Table extends FamilyTable>(
 
 /** In the order that the app lists them. */
 export function inListedOrder<Table extends RosterTable>(table: Table, rows: Tables[Table][]): Tables[Table][] {
-  const rank = LISTED_BY[table];
+  const rank = (row: Tables[Table]): number => LISTED_BY[table]?.(row) ?? 0;
   return rows.toSorted((a, b) => rank(a) - rank(b) || (a.id < b.id ? -1 : 1));
 }
 

@@ -1,13 +1,15 @@
 /** Chooses the rows of one page of a sync. Every query here is bounded, however large the family or its log. */
+import { ROSTER_KINDS, type RosterKind } from '@potty/core/kinds';
 import { FEED_LENGTH } from '@potty/core/limits';
 import { newestFirst } from '@potty/core/order';
 import { ENTRY_TYPES, NOT_SURE_WHO } from '@potty/core/records';
-import type { EntryRow, Tables } from '../database/tables';
+import { fromRow } from '../database/record-rows';
+import { tableOf, type EntryRow, type MemberRow, type Tables } from '../database/tables';
 import { isLeftover } from './erasing';
 import { BEFORE_EVERYTHING, findRows, inListedOrder, type FamilyView, type RosterTable } from './rows';
 
 const PAGE_SIZE = 1000;
-/** Of members, of dogs and of spots. */
+/** Of members, and of each kind such as dogs. */
 export const ROSTER_PAGE_SIZE = 500;
 /** How far past the cursor a page looks. */
 export const COUNTED_ENTRIES = 5000;
@@ -20,11 +22,14 @@ interface Stretch<Row> {
   reach: number;
 }
 
-export type PageRows = { [Table in RosterTable | 'entries']: Tables[Table][] } & {
+export interface PageRows {
   cursor: number;
   hasMore: boolean;
   total: number;
-};
+  members: MemberRow[];
+  roster: { kind: RosterKind; rows: Tables[`${RosterKind}s`][] }[];
+  entries: EntryRow[];
+}
 
 function cut<Row extends { changedAt: number }>(found: Row[], size: number): Stretch<Row> {
   return { rows: found.slice(0, size), reach: found.length > size ? found[size - 1]!.changedAt : Infinity };
@@ -110,17 +115,28 @@ export async function readPageRows(view: FamilyView, callerId: string, since: nu
   const log = await changedEntries(view, since);
   // These run ahead of the cursor, so that no entry arrives before its dog, spot or author.
   const members = await changedRoster(view, 'members', since);
-  const dogs = await changedRoster(view, 'dogs', since);
-  const spots = await changedRoster(view, 'spots', since);
-  const reach = Math.min(log.reach, members.reach, dogs.reach, spots.reach);
+  const kinds = new Map<RosterKind, Stretch<Tables[`${RosterKind}s`]>>();
+  for (const kind of ROSTER_KINDS) kinds.set(kind, await changedRoster(view, tableOf(kind), since));
+  const reach = Math.min(...[log, members, ...kinds.values()].map((stretch) => stretch.reach));
   const entries = log.rows.filter(({ changedAt }) => changedAt <= reach);
 
   const hasMore = reach !== Infinity;
   if (hasMore && since === BEFORE_EVERYTHING) {
-    const onHome = inListedOrder('dogs', dogs.rows).filter((dog) => dog.deletedAt === null && !dog.archived);
+    const dogs = kinds.get('dog') as Stretch<Tables['dogs']>;
+    const onHome = inListedOrder('dogs', dogs.rows)
+      .map((row) => fromRow('dog', row))
+      .filter((dog) => dog.deletedAt === null && !dog.archived);
     for (const dogId of [...onHome.slice(0, DOGS_SENT_AHEAD).map(({ id }) => id), NOT_SURE_WHO]) {
       entries.push(...(await latestEntriesOf(view, dogId)).filter(({ changedAt }) => changedAt > reach));
     }
+  }
+
+  const roster: PageRows['roster'] = [];
+  for (const [kind, stretch] of kinds) {
+    const neededIds = entries.flatMap(
+      (entry: { [K in RosterKind as `${K}Id`]?: string | null }) => entry[`${kind}Id`] ?? [],
+    );
+    roster.push({ kind, rows: await withNeeded(view, tableOf(kind), stretch, neededIds) });
   }
 
   return {
@@ -128,18 +144,7 @@ export async function readPageRows(view: FamilyView, callerId: string, since: nu
     hasMore,
     total: log.total,
     members: await withNeeded(view, 'members', members, [callerId, ...entries.map((entry) => entry.loggedBy)]),
-    dogs: await withNeeded(
-      view,
-      'dogs',
-      dogs,
-      entries.map((entry) => entry.dogId),
-    ),
-    spots: await withNeeded(
-      view,
-      'spots',
-      spots,
-      entries.flatMap((entry) => entry.spotId ?? []),
-    ),
+    roster,
     entries,
   };
 }

@@ -15,7 +15,7 @@ type Page = z.input<typeof syncReply>;
 async function readPage(context: Context, trx: Queries, caller: Caller, since: number): Promise<Page> {
   const { signer } = context.identity;
   const family = await familyOf(trx, caller);
-  const { cursor, hasMore, total, members, dogs, spots, entries } = await readPageRows(
+  const { cursor, hasMore, total, members, roster, entries } = await readPageRows(
     { trx, family },
     caller.memberId,
     since,
@@ -28,8 +28,7 @@ async function readPage(context: Context, trx: Queries, caller: Caller, since: n
     family: showFamily(family),
     receipt: family.rosterChangedAt > since ? await issueReceipt(trx, signer, family) : undefined,
     members: members.map(showMember),
-    dogs: dogs.map((row) => showRecord('dog', row)),
-    spots: spots.map((row) => showRecord('spot', row)),
+    ...Object.fromEntries(roster.map(({ kind, rows }) => [`${kind}s`, rows.map((row) => showRecord(kind, row))])),
     entries: entries.map((row) => showEntry(signer, row)),
     ...serverStamp(context, family),
   };

@@ -1,7 +1,6 @@
 /** The server's calls, typed and checked by the schemas in core. */
 import * as access from '@potty/core/access-api';
 import * as schemas from '@potty/core/api';
-import { describeKind } from '@potty/core/kinds';
 import { replySchema } from '@potty/core/record-schemas';
 import type { Family, Member } from '@potty/core/records';
 import { iso, toWire } from '@potty/core/wire';
@@ -68,7 +67,7 @@ export class ApiClient {
 
   /** A record that was added and deleted offline must still reach the server: entries may refer to it. */
   async saveRecord(familyId: string, { kind, record }: RosterVersion): Promise<RosterVersion> {
-    const [reply, path] = [replySchema(kind), `/families/${familyId}/${describeKind(kind).plural}/${record.id}`];
+    const [reply, path] = [replySchema(kind), `/families/${familyId}/${kind}s/${record.id}`];
     const saved = await this.call(reply, 'PUT', path, toWire(kind, record));
     return {
       kind,

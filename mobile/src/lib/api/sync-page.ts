@@ -1,5 +1,5 @@
 import { syncReply } from '@potty/core/api';
-import { KINDS } from '@potty/core/kinds';
+import { ROSTER_KINDS } from '@potty/core/kinds';
 import { replySchema } from '@potty/core/record-schemas';
 import * as z from 'zod';
 import type { ServerVersion } from '../log/change';
@@ -12,9 +12,9 @@ function laterKind(plural: string, list: unknown): { kind: string; records: unkn
 }
 
 function versionsIn(page: Record<string, unknown>): ServerVersion[] {
-  const known = Object.entries(KINDS).map(([kind, { plural }]) => ({ kind, records: page[plural] as unknown[] }));
+  const known = ROSTER_KINDS.map((kind) => ({ kind, records: page[`${kind}s`] as unknown[] }));
   const later = Object.entries(page).map(([plural, list]) => laterKind(plural, list));
-  return [...known, ...later].flatMap(({ kind, records }) =>
+  return [...known, ...later, { kind: 'entry', records: page.entries as unknown[] }].flatMap(({ kind, records }) =>
     records.map((record) => ({ kind, record }) as ServerVersion),
   );
 }
