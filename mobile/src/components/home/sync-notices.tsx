@@ -3,19 +3,10 @@ import { router } from 'expo-router';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { confirm } from '@/components/controls/confirm';
 import { Notice } from '@/components/controls/notice';
 import { useLog, useSyncStatus } from '@/lib/hooks/use-log';
 import { phone } from '@/lib/this-phone';
 import { reportFailure } from './home-actions';
-
-async function askToStartOver(): Promise<void> {
-  const { entries } = await phone.log.count();
-  const message = `This erases the ${countEntries(entries)} on this phone. The server at this address doesn't have them.`;
-  if (await confirm({ title: 'Start over?', message, confirmLabel: 'Erase', destructive: true })) {
-    await phone.account.startOver();
-  }
-}
 
 function OfflineNotice(): ReactNode {
   const waiting = useLog((snapshot) => snapshot.waiting);
@@ -46,13 +37,8 @@ function ConnectionNotice(): ReactNode {
       );
     case 'other-server':
       return (
-        <Notice
-          urgency="failure"
-          tone="attention"
-          action={{ label: 'Start over', onPress: () => askToStartOver().catch(reportFailure) }}
-        >
-          The server is not the one this family was created on; it may have started on an empty data folder. Your log is
-          safe here, but not shared.
+        <Notice urgency="failure" tone="attention" action={{ label: 'Reconnect', onPress: () => router.push('/join') }}>
+          The server has lost this family, or is a new one. Your log is safe here, but not shared.
         </Notice>
       );
     default:
