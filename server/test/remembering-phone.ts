@@ -1,5 +1,9 @@
 import { POSITION_HEADER } from '@potty/core/rollback';
+import { MINUTE } from '@potty/core/time';
 import { Phone, type Method } from './api-client';
+import { rollBack, takeSnapshot } from './backups';
+import type { Storage } from './engines';
+import { startServer } from './test-server';
 
 /** Keeps its position and receipt, as the app does. */
 export class RememberingPhone extends Phone {
@@ -35,4 +39,20 @@ export class RememberingPhone extends Phone {
   copy(): this {
     return Object.assign(new RememberingPhone(this.server, this.token), this);
   }
+}
+
+/** Sam's family with Lee and Kim. `goBack` returns to this moment without the server being told. */
+export async function familyThatCanGoBack(storage: Storage) {
+  const server = await startServer(storage);
+  const sam = await new RememberingPhone(server).create('Sam');
+  const join = (name: string, code = sam.code) => new RememberingPhone(server).join(code, name);
+  const [lee, kim, dogId] = [await join('Lee'), await join('Kim'), await sam.addDog()];
+  for (const phone of [sam, lee, kim]) await phone.sync();
+  const snapshot = await takeSnapshot(server.database);
+  const remove = (by: Phone, whom: Phone) => by.ok('DELETE', `/members/${whom.memberId}`);
+  function goBack() {
+    server.clock.time += MINUTE;
+    return rollBack(server.database, snapshot);
+  }
+  return { server, sam, lee, kim, dogId, join, remove, goBack };
 }

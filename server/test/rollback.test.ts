@@ -1,22 +1,10 @@
 import { expect, it } from 'vitest';
 import { Phone } from './api-client';
-import { rollBack, takeSnapshot } from './backups';
 import { onBothDatabases } from './engines';
-import { RememberingPhone } from './remembering-phone';
-import { startServer } from './test-server';
+import { familyThatCanGoBack, RememberingPhone } from './remembering-phone';
 
 onBothDatabases((newStorage) => {
-  /** Sam's family with Lee and Kim. `goBack` returns to this moment without the server being told. */
-  async function setUp() {
-    const server = await startServer(await newStorage());
-    const sam = await new RememberingPhone(server).create('Sam');
-    const join = (name: string, code = sam.code) => new RememberingPhone(server).join(code, name);
-    const [lee, kim, dogId] = [await join('Lee'), await join('Kim'), await sam.addDog()];
-    for (const phone of [sam, lee, kim]) await phone.sync();
-    const snapshot = await takeSnapshot(server.database);
-    const remove = (by: Phone, whom: Phone) => by.ok('DELETE', `/members/${whom.memberId}`);
-    return { server, sam, lee, kim, dogId, join, remove, goBack: () => rollBack(server.database, snapshot) };
-  }
+  const setUp = async () => familyThatCanGoBack(await newStorage());
 
   it('notices a rollback however much was written since, and takes nothing from the phone that shows it', async () => {
     const { sam, lee, dogId, goBack } = await setUp();
@@ -91,6 +79,19 @@ onBothDatabases((newStorage) => {
       expect([(await sam.sync()).family, await sam.presentNames()]).toEqual([family, ['Sam']]);
       await expect(join('Lee', code)).rejects.toThrow('code_not_found');
     }
+  });
+
+  it('changes nothing when a receipt is handed back again, though both histories made a code', async () => {
+    const { server, sam, lee, join, goBack } = await setUp();
+    await lee.ok('POST', lee.path('code'));
+    await lee.sync();
+    await goBack();
+    await sam.ok('POST', sam.path('code'));
+    await lee.copy().handBack();
+    await join('Ana', (await sam.sync()).family.code);
+    const before = await server.dump();
+    await lee.handBack();
+    expect(await server.dump()).toBe(before);
   });
 
   it('changes nothing for an old, altered or foreign receipt, or a made-up position', async () => {

@@ -1,8 +1,9 @@
-/** The codes, and the hashes of tokens and recovery links, that must never work again. */
-import { CODE_LENGTH } from '@potty/core/code';
+/** What must never count again: codes, the hashes of tokens and recovery links, and annulled removals. */
 import { sql } from 'kysely';
 import type { Queries } from '../database/tables';
 import type { FamilyChange } from './family-change';
+
+const HASH_LENGTH = 64;
 
 type Secrets = (string | null)[];
 
@@ -27,7 +28,7 @@ export async function retireAllTokens(change: FamilyChange): Promise<void> {
   const { trx, family } = change;
   const tokens = trx.selectFrom('members').where('familyId', '=', family.id).where('tokenHash', 'is not', null);
   const retired = trx.selectFrom('retiredSecrets').where('familyId', '=', family.id);
-  for (const ids of [tokens.select('tokenHash'), retired.select('id').where(sql`length(id)`, '>', CODE_LENGTH)]) {
+  for (const ids of [tokens.select('tokenHash'), retired.select('id').where(sql`length(id)`, '=', HASH_LENGTH)]) {
     await trx
       .insertInto('retiredSecrets')
       .columns(['id', 'familyId', 'retiredAt'])

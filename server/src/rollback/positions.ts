@@ -32,7 +32,7 @@ export function positionOf({ signer }: Identity, request: FastifyRequest): Posit
   return { familyId, epoch, mark, isSigned: signer.hasSigned(`position ${familyId}.${epoch}.${mark}`, signature) };
 }
 
-export async function isInHistory(trx: Queries, family: FamilyRow, { mark }: Position): Promise<boolean> {
+export async function isInHistory(trx: Queries, family: FamilyRow, { mark }: { mark: string }): Promise<boolean> {
   if (mark === family.mark) return true;
   const earlier = trx.selectFrom('marks').select('id').where('familyId', '=', family.id).where('id', '=', mark);
   return (await earlier.executeTakeFirst()) !== undefined;

@@ -22,14 +22,16 @@ const MEMBER_COLUMNS = [
 
 export type ListedMember = Pick<MemberRow, (typeof MEMBER_COLUMNS)[number]>;
 
-export interface Receipt extends Pick<FamilyRow, 'id' | 'code' | 'createdBy' | 'creatorSince' | 'lastChangeAt'> {
+type ListedFamily = Pick<FamilyRow, 'id' | 'mark' | 'code' | 'createdBy' | 'creatorSince' | 'lastChangeAt'>;
+
+export interface Receipt extends ListedFamily {
   /** Last changed first. */
   members: ListedMember[];
   retired: string[];
 }
 
 export async function issueReceipt(trx: Queries, signer: Signer, family: FamilyRow): Promise<string> {
-  const { id, code, createdBy, creatorSince, lastChangeAt } = family;
+  const { id, mark, code, createdBy, creatorSince, lastChangeAt } = family;
   const members = await trx
     .selectFrom('members')
     .select(MEMBER_COLUMNS)
@@ -45,7 +47,7 @@ export async function issueReceipt(trx: Queries, signer: Signer, family: FamilyR
     .limit(MAX_RETIRED_SECRETS)
     .execute();
   const retired = secrets.map((secret) => secret.id);
-  const receipt: Receipt = { id, code, createdBy, creatorSince, lastChangeAt, members, retired };
+  const receipt: Receipt = { id, mark, code, createdBy, creatorSince, lastChangeAt, members, retired };
   return signer.seal(JSON.stringify(receipt));
 }
 

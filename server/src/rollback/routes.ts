@@ -33,9 +33,10 @@ export function rollbackRoutes(app: FastifyInstance, context: Context): void {
       if (position.epoch === epochOf(identity, family) && !(await isInHistory(trx, family, position))) {
         change.startEpoch();
       }
-      if (receipt) await new ReceiptMerge(change, receipt).run();
+      // What the database remembers saying, it may since have taken back.
+      if (receipt && !(await isInHistory(trx, family, receipt))) await new ReceiptMerge(change, receipt).run();
       await change.finish(announce);
-      return { position: showPosition(identity, change.family) };
+      return { epoch: epochOf(identity, change.family), position: showPosition(identity, change.family) };
     });
   });
 }
