@@ -20,26 +20,37 @@ const fate = fc.constantFrom(
   ...['drop', 'lose-reply', 'repeat', 'late', 'refuse', 'busy', 'portal'],
 );
 
+const fates = fc.array(fate, { maxLength: 4 });
+
 const anyStep = fc.oneof(
-  step(10, 'tap', { action, dog: pick, allDogs: fc.boolean(), spotName }),
-  step(3, 'undo'),
-  step(2, 'replay', { dog: pick, minutesAgo: fc.nat(30) }),
-  step(4, 'edit', { entry: pick, dog: pick, change: fc.constantFrom('note', 'time', 'type', 'dog') }),
-  step(2, 'deleteEntry', { entry: pick }),
-  step(2, 'addDog'),
-  step(1, 'renameDog', { dog: pick }),
-  step(1, 'deleteDog', { dog: pick }),
-  step(1, 'addSpot', { spotName }),
-  step(1, 'deleteSpot', { spotName }),
-  step(1, 'retry'),
-  step(12, 'sync', { fates: fc.array(fate, { maxLength: 4 }) }),
-  step(5, 'release', { request: pick }),
-  step(3, 'dieAfter', { writes: fc.nat(6) }),
-  step(1, 'restart'),
-  step(2, 'wait', { minutes: fc.constantFrom(1, 10, 600) }),
-  step(1, 'setClock', { skew }),
-  step(1, 'backUp'),
-  step(1, 'restore'),
+  step(40, 'tap', { action, dog: pick, allDogs: fc.boolean(), spotName }),
+  step(6, 'logUnknownType', { dog: pick }),
+  step(10, 'undo'),
+  step(8, 'replay', { dog: pick, minutesAgo: fc.nat(30) }),
+  step(28, 'edit', { entry: pick, dog: pick, change: fc.constantFrom('note', 'time', 'type', 'dog') }),
+  step(6, 'deleteEntry', { entry: pick }),
+  step(6, 'addDog'),
+  step(8, 'editDog', { dog: pick, field: fc.constantFrom('name', 'color', 'birthDate') }),
+  step(3, 'deleteDog', { dog: pick }),
+  step(4, 'addSpot', { spotName }),
+  step(4, 'deleteSpot', { spotName }),
+  step(4, 'retry'),
+
+  step(56, 'sync', { fates }),
+  step(3, 'remove', { phone: fc.constant(0), member: pick, fates }),
+  step(2, 'newCode', { fates }),
+  step(2, 'rename'),
+  step(20, 'release', { request: pick }),
+
+  step(12, 'dieAfter', { writes: fc.nat(6) }),
+  step(4, 'restart'),
+  step(8, 'wait', { minutes: fc.constantFrom(1, 10, 600) }),
+  step(4, 'setClock', { skew }),
+
+  step(4, 'backUp'),
+  step(8, 'rollBack', { backup: pick }),
+  step(1, 'restore', { backup: pick }),
+  step(1, 'loseServer'),
 );
 
 export const anyRun = fc.record(
