@@ -2,7 +2,7 @@
 import { formatWeekdayClock } from './day-clock';
 import type { DogStatus, DogStatusKind } from './dog-status';
 import { afterOffDuty } from './off-duty';
-import { lastPottyText, openFor, reminderLine, SESSION_WORDS, tonightLine } from './reminder-line';
+import { lastPottyText, openFor, reminderLine, SESSION_WORDS, tonightLineForAll } from './reminder-line';
 import { formatAgo, formatDuration, HOUR, MINUTE } from './time';
 
 export interface DogStatusText {
@@ -77,6 +77,6 @@ export function dogStatusText(status: DogStatus, hour12: boolean): DogStatusText
     lastPotty: lastPottyText(status),
     session: open ? capitalize(open) : null,
     question: longSession && `Still ${SESSION_WORDS[longSession.kind]} after ${openFor(longSession, now)}?`,
-    tonight: tonightLine(status, hour12),
+    tonight: tonightLineForAll([status], hour12),
   };
 }

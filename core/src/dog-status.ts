@@ -4,7 +4,7 @@ import { MAX_CLOCK_LEAD } from './limits';
 import { afterOffDuty, ON_DUTY } from './off-duty';
 import { fellAsleepSince, openSessions, type OpenSession } from './open-sessions';
 import type { Entry } from './records';
-import { allRings, comingRings, type Ring } from './reminder-plan';
+import { allRings, checkIn, comingRings, type Ring } from './reminder-plan';
 import { rulesAreOff } from './reminder-settings';
 import { dogTrips, isLeftAlone, lastOuting, type ReminderInput, type Trip } from './reminder-trips';
 import { MINUTE } from './time';
@@ -32,8 +32,10 @@ export interface DogStatus extends ReminderInput {
   /** What will ring unless something is logged, and the first of those. */
   rings: Ring[];
   plan: Ring | null;
-  /** The latest ring that no potty or No luck has answered. */
-  lastRing: Ring | null;
+  /** Those whose time has passed, and that no potty or No luck has answered. */
+  pastRings: Ring[];
+  /** Past or to come. */
+  checkIn: Ring | null;
   /** "Time to go out". A later reminder may still be planned. */
   due: boolean;
   /** From 0 at the last outing to 1 at the reminder. Null with none planned. */
@@ -83,7 +85,7 @@ function needOf(facts: Facts): DogStatusKind | null {
   const up = justUp(facts, facts.sessions);
   if (up) return up.type === 'crate_out' ? 'justOut' : 'justWoke';
   const pauses = facts.sessions.filter((session) => session.pauses);
-  const owedAt = Math.max(...owedTimes(facts, pauses), facts.lastRing?.fireAt ?? -Infinity);
+  const owedAt = Math.max(...owedTimes(facts, pauses), facts.pastRings.at(-1)?.fireAt ?? -Infinity);
   if (owedAt === -Infinity) return null;
   return fellAsleepSince(owedAt, pauses) ? 'dueOnWaking' : 'due';
 }
@@ -117,7 +119,12 @@ export function dogStatus(input: ReminderInput): DogStatus {
     ...input,
     rings,
     plan,
-    lastRing: all[all.length - rings.length - 1] ?? null,
+    pastRings: all.slice(0, all.length - rings.length),
+    checkIn: checkIn(
+      input,
+      sessions.filter(({ pauses }) => pauses),
+      rings,
+    ),
     progress: plan && progressTo(plan, input),
     lastPotty: lastPotty(state) ?? null,
     sessions,

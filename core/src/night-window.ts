@@ -28,14 +28,28 @@ export function hasNight({ nightOn, nightStart, nightEnd }: NightSettings): bool
   return nightOn && nightStart !== nightEnd;
 }
 
+/** A plan asks about the same few days many times over. Another time zone has other day starts, and so other keys. */
+const knownWindows = new Map<string, Night & { nextDay: number }>();
+
+function windowOpeningOn(day: number, opens: string, closes: string): Night & { nextDay: number } {
+  const key = `${day} ${opens} ${closes}`;
+  const window = knownWindows.get(key) ?? {
+    start: atTimeOfDay(day, opens),
+    end: atTimeOfDay(day, closes, Number(closes < opens)),
+    nextDay: startOfDay(day, 1),
+  };
+  knownWindows.set(key, window);
+  return window;
+}
+
 /** Every stretch from `opens` to `closes` that has a moment between `from` and `to`, both included, earliest first. */
 export function dailyWindows(from: number, to: number, opens: string, closes: string): Night[] {
   const windows: Night[] = [];
-  for (let day = -1; ; day++) {
-    const start = atTimeOfDay(from, opens, day);
+  for (let day = startOfDay(from, -1); ;) {
+    const { start, end, nextDay } = windowOpeningOn(day, opens, closes);
     if (!(start <= to)) return windows;
-    const end = atTimeOfDay(from, closes, day + Number(closes < opens));
     if (end > Math.max(from, start)) windows.push({ start, end });
+    day = nextDay;
   }
 }
 

@@ -2,7 +2,7 @@
 import { formatDayClock } from './day-clock';
 import type { DogStatus } from './dog-status';
 import { listNames } from './names';
-import { hasNight, nightAtBedtime } from './night-window';
+import { hasNight, nightAtBedtime, type Night } from './night-window';
 import type { OpenSession } from './open-sessions';
 import type { Ring } from './reminder-plan';
 import { rulesAreOff } from './reminder-settings';
@@ -90,18 +90,27 @@ export function reminderLine(status: DogStatus, hour12: boolean): string {
   return status.plan ? plannedLine(status, status.plan, hour12) : unplannedLine(status, hour12);
 }
 
-/** The night's plan, from when the dog has settled or the evening's last reminder is over. Null at other times. */
-export function tonightLine(status: DogStatus, hour12: boolean): string | null {
-  const { rings, plan, sessions, settings, now } = status;
+/** The night ahead, from when the dog has settled or the evening's last reminder is over. */
+function tonightOf({ kind, due, plan, sessions, settings, now }: DogStatus): Night | undefined {
+  if (['empty', 'off', 'houseTrained'].includes(kind)) return undefined;
   const night = nightAtBedtime(now, settings);
-  if (!night || ['empty', 'off', 'houseTrained'].includes(status.kind)) return null;
-  const isStillUp = sessions.length === 0 && now < night.start && (status.due || (plan && plan.fireAt < night.start));
-  if (isStillUp) return null;
+  const isStillUp = night && sessions.length === 0 && now < night.start && (due || (plan && plan.fireAt < night.start));
+  return isStillUp ? undefined : night;
+}
 
-  const times = rings
-    .filter((ring) => ring === plan || ring.reason !== 'repeat')
-    .filter(({ fireAt, kind }) => fireAt < night.end || kind === 'night')
-    .map(({ fireAt }) => formatClock(fireAt, hour12));
+function ringsIn({ end }: Night, { rings, plan }: DogStatus): number[] {
+  return rings
+    .filter((ring) => (ring === plan || ring.reason !== 'repeat') && (ring.fireAt < end || ring.kind === 'night'))
+    .map(({ fireAt }) => fireAt);
+}
+
+/** Tonight's plan for these dogs, once it is bedtime for any of them. Null at other times. */
+export function tonightLineForAll(statuses: readonly DogStatus[], hour12: boolean): string | null {
+  const nights = statuses.map(tonightOf);
+  const anyNight = nights.find(Boolean);
+  if (!anyNight) return null;
+  const instants = statuses.flatMap((status, index) => ringsIn(nights[index] ?? anyNight, status));
+  const times = [...new Set(instants.sort((a, b) => a - b).map((instant) => formatClock(instant, hour12)))];
   if (times.length === 0) return 'Nothing will ring tonight.';
   return fitting(
     `Rings tonight at ${listNames(times)}.`,

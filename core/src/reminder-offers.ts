@@ -38,7 +38,8 @@ function bedtimeOffer({ sessions, settings, offDutyUntil, now }: DogStatus, mont
   return sleepsIn && months < PUPPY_MONTHS ? { name: 'morningCall', occasion: night.end } : null;
 }
 
-function missedRingOffer({ due, lastRing, state, settings, now }: DogStatus): Offer | null {
+function missedRingOffer({ due, pastRings, state, settings, now }: DogStatus): Offer | null {
+  const lastRing = pastRings.at(-1);
   if (settings.ringAgain || !due || !lastRing || now - lastRing.fireAt < MISSED_AFTER) return null;
   // A time that passed in a pause, or before its potty was logged, never rang.
   const resumedAt = latestOf(lastTurn(state, 'nap'), lastTurn(state, 'crate'))?.occurredAt ?? 0;

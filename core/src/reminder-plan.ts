@@ -85,14 +85,13 @@ export function comingRings(input: ReminderInput): Ring[] {
 }
 
 /** The soundless question about a pause that has run long, past or to come. Null while a ring will do its job. */
-export function checkIn(input: ReminderInput): Ring | null {
-  const { state, settings } = input;
-  const pauses = openPauses(state, settings);
+export function checkIn(input: ReminderInput, pauses: OpenSession[], coming: Ring[]): Ring | null {
+  const { settings } = input;
   if (pauses.length === 0 || !settings.checkIn || rulesAreOff(settings) || isLeftAlone(input)) return null;
   const fireAt = whenOnDuty(afterNight(Math.min(...pauses.map(({ longAt }) => longAt)), settings), input);
   if (fireAt === null) return null;
   // Tonight's rings don't count: they would leave a nap forgotten at noon to swallow the day.
   const dayEnd = nextNight(fireAt, settings)?.start ?? Infinity;
-  if (comingRings(input).some((ring) => ring.fireAt < dayEnd)) return null;
+  if (coming.some((ring) => ring.fireAt < dayEnd)) return null;
   return { fireAt, kind: 'checkIn', reason: 'checkIn', minutes: 0, movedBy: null };
 }

@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { at, scene, type Scene } from '../test/reminder-scene';
+import { dogStatus } from './dog-status';
 import { WORKING_HOURS } from './off-duty';
-import { checkIn, comingRings, type Ring } from './reminder-plan';
+import { comingRings, type Ring } from './reminder-plan';
 import { DAY, formatClock, startOfDay } from './time';
 
 type Case = [name: string, scene: Scene, rings: string];
@@ -86,6 +87,6 @@ test.each<Case>([
   ['not when turned off', { log: 'nap_start 10:00', settings: { checkIn: false }, now: '10:00' }, ''],
   ['not for a house-trained dog', { log: 'nap_start 10:00', houseTrained: true, now: '10:00' }, ''],
 ])('the check-in comes %s', (_, given, expected) => {
-  const ring = checkIn(scene(given));
+  const ring = dogStatus(scene(given)).checkIn;
   expect(ring ? written(ring) : '').toBe(expected);
 });

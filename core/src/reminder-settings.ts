@@ -32,9 +32,6 @@ export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
   evenIfHouseTrained: false,
 };
 
-/** Stored by version 1, and no longer read. */
-export type Snooze = unknown;
-
 export const RETRY_MINUTES = [5, 10, 15, 20, 30] as const;
 /** With Ring again, how long after an unanswered ring it is repeated. */
 export const REPEAT_MINUTES = [10, 20] as const;

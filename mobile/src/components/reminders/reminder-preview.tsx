@@ -2,7 +2,6 @@ import { formatDayClock, formatWeekdayClock } from '@potty/core/day-clock';
 import type { DogStatus } from '@potty/core/dog-status';
 import { dogStatusText } from '@potty/core/dog-status-text';
 import { listNames } from '@potty/core/names';
-import { checkIn } from '@potty/core/reminder-plan';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
@@ -20,7 +19,7 @@ const MOST_LISTED = 9;
 function laterRings(status: DogStatus, hour12: boolean): string {
   const { rings, now } = status;
   const times = rings.map(({ fireAt }, index) => formatWeekdayClock(fireAt, rings[index - 1]?.fireAt ?? now, hour12));
-  const askAt = checkIn(status)?.fireAt ?? now;
+  const askAt = status.checkIn?.fireAt ?? now;
   return [
     times.length > 1 && `Then ${listNames(times.slice(1), MOST_LISTED)}.`,
     askAt > now && `Soundless check-in ${formatDayClock(askAt, now, hour12)}.`,

@@ -1,7 +1,7 @@
 import type { ClockDifference } from '@potty/core/clocks';
 import type { DogState } from '@potty/core/dog-state';
 import type { Dog, Entry, Family, Member, Spot } from '@potty/core/records';
-import type { ReminderSettings, Snooze } from '@potty/core/reminder-settings';
+import type { ReminderPreferences } from '@potty/core/reminder-preferences';
 
 export type SyncState = 'pending' | 'synced' | 'failed';
 
@@ -21,13 +21,10 @@ export interface Membership {
 }
 
 /** This phone's own choices. They are never uploaded. */
-export interface Preferences {
+export interface Preferences extends ReminderPreferences {
   /** The dogs that Home shows, and the group that the member last ticked. `shown-dogs.ts` reads and writes both. */
   selected: string | string[] | null;
   ticked?: string[];
-  /** By dog id; a missing value has its default. */
-  reminders: Record<string, Partial<ReminderSettings>>;
-  snoozes: Record<string, Snooze>;
   /** The one-time notices that the member has put away. */
   dismissed: string[];
   statusNotification?: boolean;
@@ -43,7 +40,7 @@ export interface LateRing {
   seen?: boolean;
 }
 
-export const NO_PREFERENCES: Preferences = { selected: null, reminders: {}, snoozes: {}, dismissed: [] };
+export const NO_PREFERENCES: Preferences = { selected: null, reminders: {}, dismissed: [] };
 
 /** What Home and the reminders need, as last written to storage. Parts that did not change keep their identity. */
 export interface LogSnapshot {

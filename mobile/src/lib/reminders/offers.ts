@@ -2,7 +2,7 @@
 import { OFFERED_SETTINGS, type Offer, type OfferName } from '@potty/core/reminder-offers';
 import type { ReminderPreferences } from '@potty/core/reminder-preferences';
 import type { Log } from '../log/log';
-import { changeSettings, update } from './preferences';
+import { changeSettings } from './preferences';
 
 /** No occasion has this time, so an answered offer never shows again. */
 const ANSWERED = 0;
@@ -13,7 +13,7 @@ export function isStillOpen({ offered }: ReminderPreferences, dogId: string, { n
 }
 
 export function noteOffered(log: Log, dogIds: readonly string[], { name, occasion }: Offer): Promise<void> {
-  return update(log, ({ offered }) => {
+  return log.updatePreferences(({ offered }) => {
     const keys = dogIds
       .map((dogId) => `${name} ${dogId}`)
       .filter((key) => occasion === ANSWERED || offered?.[key] === undefined);

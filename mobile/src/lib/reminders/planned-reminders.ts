@@ -1,19 +1,18 @@
 /** What the system should hold and show, going by the log as it stands. */
 import type { DogStatus } from '@potty/core/dog-status';
 import { namesOf } from '@potty/core/names';
-import { allRings, checkIn } from '@potty/core/reminder-plan';
 import { lastOuting } from '@potty/core/reminder-trips';
 import type { LogSnapshot } from '../log/snapshot';
 import type { Reminder } from './scheduler';
-import { newestPerDog, shareRings } from './shared-rings';
+import { newestPerDog, shareRings, type PlannedReminder } from './shared-rings';
 
 type Statuses = Record<string, DogStatus>;
 
 /** Past ones included, earliest first. */
-export function plannedReminders(snapshot: LogSnapshot, statuses: Statuses, hour12: boolean): Reminder[] {
+export function plannedReminders(snapshot: LogSnapshot, statuses: Statuses, hour12: boolean): PlannedReminder[] {
   const rings = Object.entries(statuses).flatMap(([dogId, status]) => {
     const [longest] = status.sessions.filter(({ pauses }) => pauses).sort((a, b) => a.longAt - b.longAt);
-    return [...allRings(status), checkIn(status)]
+    return [...status.pastRings, ...status.rings, status.checkIn]
       .filter((ring) => ring !== null)
       .map((ring) => ({ dogId, state: status.state, ring, pause: longest?.kind }));
   });

@@ -15,13 +15,6 @@ type Basis = Choices & Pick<LogSnapshot, 'states' | 'membership'>;
 
 const ROUTINE_NAMES = Object.keys(routineOf(DEFAULT_REMINDER_SETTINGS));
 
-export function update(
-  log: Log,
-  change: (current: ReminderPreferences) => Partial<ReminderPreferences>,
-): Promise<void> {
-  return log.updatePreferences(change);
-}
-
 function touchesRoutine(settings: Partial<ReminderSettings>): boolean {
   return ROUTINE_NAMES.some((name) => name in settings);
 }
@@ -85,11 +78,11 @@ function withRoutineSeen({ dogs, preferences }: Choices, dogId: string): Partial
 
 /** Home says no more about the dog's routine until someone shares another. */
 export function markRoutineSeen(log: Log, dogId: string): Promise<void> {
-  return update(log, (preferences) => withRoutineSeen({ ...log.store.getState(), preferences }, dogId));
+  return log.updatePreferences((preferences) => withRoutineSeen({ ...log.store.getState(), preferences }, dogId));
 }
 
 export function changeSettings(log: Log, dogId: string, changes: Partial<ReminderSettings>): Promise<void> {
-  return update(log, (preferences) => {
+  return log.updatePreferences((preferences) => {
     const choices = { ...log.store.getState(), preferences };
     const before = settingsOf(choices, dogId);
     const changesRoutine = touchesRoutine(changes);
@@ -104,13 +97,13 @@ export function changeSettings(log: Log, dogId: string, changes: Partial<Reminde
 
 /** Puts back exactly what `preferences.reminders` held. */
 export function replaceChoices(log: Log, dogId: string, own: Partial<ReminderSettings> = {}): Promise<void> {
-  return update(log, ({ reminders }) => ({ reminders: { ...reminders, [dogId]: own } }));
+  return log.updatePreferences(({ reminders }) => ({ reminders: { ...reminders, [dogId]: own } }));
 }
 
 export function changeOffDuty(log: Log, changes: Partial<OffDuty>): Promise<void> {
-  return update(log, (preferences) => ({ offDuty: { ...offDutyOf(preferences), ...changes } }));
+  return log.updatePreferences((preferences) => ({ offDuty: { ...offDutyOf(preferences), ...changes } }));
 }
 
 export function skipRetry(log: Log, dogId: string, noLuckId: string): Promise<void> {
-  return update(log, ({ skippedRetries }) => ({ skippedRetries: { ...skippedRetries, [dogId]: noLuckId } }));
+  return log.updatePreferences(({ skippedRetries }) => ({ skippedRetries: { ...skippedRetries, [dogId]: noLuckId } }));
 }

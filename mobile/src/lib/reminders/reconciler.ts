@@ -5,6 +5,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 import { afterPaint } from '../after-paint';
 import type { Log } from '../log/log';
+import { OverdueBreaks } from './overdue-breaks';
 import { plannedReminders, stillUnanswered } from './planned-reminders';
 import { settingsOf, statusesOf } from './preferences';
 import type { ReminderState } from './reminder-store';
@@ -39,6 +40,7 @@ export class Reconciler {
   private next: Promise<void> | null = null;
   private renewNext = false;
   private estimatedFor = '';
+  private readonly overdueBreaks = new OverdueBreaks();
 
   constructor(private readonly parts: ReconcilerParts) {}
 
@@ -97,6 +99,10 @@ export class Reconciler {
     const held = new Map(pending.map((reminder) => [reminder.id, reminder]));
     // One whose time has come stays for as long as the system has not rung it. Of lost ones, the last is enough.
     const latest = newestPerDog(planned.filter(({ fireAt }) => fireAt <= now));
+    for (const dogId of this.overdueBreaks.find(statuses)) {
+      const overdue = latest.find(({ dogIds }) => dogIds.includes(dogId));
+      if (overdue) held.set(overdue.id, { ...overdue, lost: true });
+    }
     const wanted = withinLimit(
       planned.filter((reminder) => {
         const before = held.get(reminder.id);

@@ -1,7 +1,6 @@
 import type { DogState } from '@potty/core/dog-state';
 import { dogStatus, type DogStatus } from '@potty/core/dog-status';
 import type { Estimate } from '@potty/core/estimate';
-import type { ReminderPreferences } from '@potty/core/reminder-preferences';
 import { useStore } from 'zustand';
 import { shallow, useShallow } from 'zustand/shallow';
 import { useLog } from '../hooks/use-log';
@@ -19,7 +18,7 @@ function currentStatuses(
   estimates: Record<string, Estimate>,
   tick: number,
 ): Record<string, DogStatus> {
-  const { reminders, offDuty, skippedRetries }: ReminderPreferences = snapshot.preferences;
+  const { reminders, offDuty, skippedRetries } = snapshot.preferences;
   function statusOf(id: string, state: DogState): DogStatus {
     const basis = [tick, snapshot.dogs, reminders[id], offDuty, skippedRetries?.[id], estimates[id]];
     const known = latest.get(state);
