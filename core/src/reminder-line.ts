@@ -6,7 +6,7 @@ import { hasNight, nightAtBedtime, type Night } from './night-window';
 import type { OpenSession } from './open-sessions';
 import type { Ring } from './reminder-plan';
 import { rulesAreOff } from './reminder-settings';
-import { openNoLuck } from './reminder-trips';
+import { isRetryHeld } from './reminder-trips';
 import { DAY, formatAgo, formatClock, formatDuration, MINUTE } from './time';
 
 /** What fits one line of the hero on a phone 375 points wide. */
@@ -64,7 +64,7 @@ function plannedLine(status: DogStatus, plan: Ring, hour12: boolean): string {
 
 function pausedLine(status: DogStatus, pause: OpenSession, hour12: boolean): string {
   const { now } = status;
-  const holdsRetry = pause.kind === 'nap' && openNoLuck(status);
+  const holdsRetry = isRetryHeld(status);
   const what = status.kind === 'dueOnWaking' ? 'Due on waking' : holdsRetry ? 'Retry paused' : 'Reminders paused';
   const opening = `${what} · ${SESSION_WORDS[pause.kind]}`;
   const length = `${opening} for ${openFor(pause, now)}`;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { entry, moveToZone } from '../test/reminder-scene';
+import { CLOCK_CHANGES, entry, moveToZone } from '../test/reminder-scene';
 import { dogState } from '../test/dog-state-of';
 import { formatDayClock } from './day-clock';
 import { dogStatus } from './dog-status';
@@ -14,26 +14,13 @@ import { MINUTE } from './time';
 
 const nextRing = (input: ReminderInput) => comingRings(input)[0] ?? null;
 
-/** Around clock changes of an hour, of half an hour and at midnight, and in zones with odd offsets. */
-const MOMENTS = [
-  ['America/New_York', '2026-03-08T07:00Z'],
-  ['America/Chicago', '2026-11-01T07:00Z'],
-  ['Europe/Berlin', '2026-03-29T01:00Z'],
-  ['Europe/Berlin', '2026-10-25T01:00Z'],
-  ['America/Santiago', '2026-09-06T04:00Z'],
-  ['America/Santiago', '2026-04-05T03:00Z'],
-  ['Australia/Lord_Howe', '2026-10-03T15:30Z'],
-  ['Asia/Kathmandu', '2026-06-10T00:00Z'],
-  ['Pacific/Kiritimati', '2026-12-31T10:00Z'],
-] as const;
-
 const minutes = (min: number, max: number) => fc.noBias(fc.integer({ min, max }));
 const edge = minutes(0, 95).map((q) => new Date(q * 15 * MINUTE).toISOString().slice(11, 16));
 
 function worlds() {
   return fc
     .record({
-      moment: fc.constantFrom(...MOMENTS),
+      moment: fc.constantFrom(...CLOCK_CHANGES),
       offset: minutes(-900, 900),
       log: fc.array(
         fc.tuple(fc.constantFrom(...ENTRY_TYPES, 'pee', 'meal'), fc.oneof(minutes(0, 90), minutes(0, 900))),

@@ -1,5 +1,5 @@
 /** When a dog should be taken out, and why. `reminder-plan.ts` decides which of these trips ring on this phone. */
-import { lastPotty, latestOf, type DogState } from './dog-state';
+import { lastPotty, latestOf, openSession, type DogState } from './dog-state';
 import { afterNight, nextNight, nightAtBedtime } from './night-window';
 import type { OffDuty } from './off-duty';
 import { pausedSince, type OpenSession } from './open-sessions';
@@ -39,7 +39,7 @@ export function lastOuting(state: DogState): Entry | undefined {
 }
 
 /** The No luck that is still to be followed up. */
-export function openNoLuck({ state, skippedId }: ReminderInput): Entry | undefined {
+function openNoLuck({ state, skippedId }: ReminderInput): Entry | undefined {
   const outing = lastOuting(state);
   return outing?.type === 'no_luck' && outing.id !== skippedId ? outing : undefined;
 }
@@ -74,6 +74,12 @@ function retryTrip(input: ReminderInput): Trip | null {
   const isOwn = noLuck?.loggedBy === input.memberId;
   if (!noLuck || (!isOwn && rulesAreOff(input.settings))) return null;
   return countFrom(noLuck, input.settings.retryMinutes, 'retry', isOwn);
+}
+
+/** Whether a nap began while a retry was still to come. */
+export function isRetryHeld(input: ReminderInput): boolean {
+  const nap = input.settings.pauseNap && !isLeftAlone(input) ? openSession(input.state, 'nap') : undefined;
+  return nap !== undefined && nap.occurredAt < (retryTrip(input)?.at ?? -Infinity);
 }
 
 function pastNight(trip: Trip, settings: ReminderSettings): Trip {

@@ -68,3 +68,16 @@ export function scene(given: Scene): ReminderInput {
     now: at(given.now),
   };
 }
+
+/** Around clock changes of an hour, of half an hour and at midnight, and in zones with odd offsets. */
+export const CLOCK_CHANGES = [
+  ['America/New_York', '2026-03-08T07:00Z'],
+  ['America/Chicago', '2026-11-01T07:00Z'],
+  ['Europe/Berlin', '2026-03-29T01:00Z'],
+  ['Europe/Berlin', '2026-10-25T01:00Z'],
+  ['America/Santiago', '2026-09-06T04:00Z'],
+  ['America/Santiago', '2026-04-05T03:00Z'],
+  ['Australia/Lord_Howe', '2026-10-03T15:30Z'],
+  ['Asia/Kathmandu', '2026-06-10T00:00Z'],
+  ['Pacific/Kiritimati', '2026-12-31T10:00Z'],
+] as const;

@@ -1,16 +1,13 @@
-import { MINUTE } from '@potty/core/time';
-import { expect, test } from 'vitest';
-import { at, moveToZone } from '../../core/test/reminder-scene';
+import { expect, test, vi } from 'vitest';
+import { at } from '../../core/test/reminder-scene';
 import { changeOffDuty } from '../src/lib/reminders/preferences';
-import { RemindingPhone } from './reminding-phone';
-import { syncAll, TestWorld } from './test-phones';
+import { startRemindingFamily } from './reminding-family';
+
+vi.mock('../src/lib/after-paint', () => ({ afterPaint: setImmediate }));
 
 test('a whole day and night for two members rings exactly these reminders', async () => {
-  moveToZone();
-  const world = await TestWorld.start(at('06:30'));
-  const [sam, lee] = await world.family();
-  const rings = [sam, lee].map((phone) => new RemindingPhone(phone));
-  const [samRings, leeRings] = rings;
+  const { sam: samRings, lee: leeRings, until } = await startRemindingFamily('06:30');
+  const [sam, lee] = [samRings.phone, leeRings.phone];
   const press = (phone, action) => phone.scheduler.respond(sam.dogId(), action);
   await leeRings.set({ mealFirst: true, overnightMinutes: 180 });
 
@@ -43,18 +40,10 @@ test('a whole day and night for two members rings exactly these reminders', asyn
     ['08:00+1', () => undefined],
   ];
   for (const [time, happen] of day) {
-    while (world.time < at(time)) {
-      const pending = await Promise.all(rings.map(({ scheduler }) => scheduler.pending()));
-      const stop = Math.min(at(time), ...pending.flat().map(({ fireAt }) => Math.max(fireAt, world.time + MINUTE)));
-      for (const phone of rings) await phone.scheduler.advanceTo(stop);
-      for (const phone of rings) await phone.settle();
-    }
+    await until(time);
     await happen();
-    for (const phone of rings) await phone.settle();
-    await syncAll([sam, lee].filter(({ network }) => network === 'online'));
-    for (const phone of rings) await phone.settle();
+    for (const phone of [samRings, leeRings]) await phone.settle();
   }
-  await world.stop();
 
   const heard = ({ rung }) => rung.map((text) => text.replace('Biscuit may need to go out. ', ''));
   expect(heard(samRings)).toEqual([

@@ -1,7 +1,8 @@
+import { dogStatusText } from '@potty/core/dog-status-text';
 import { formatClock } from '@potty/core/time';
 import { afterPaint } from '../src/lib/after-paint';
 import { LocalScheduler } from '../src/lib/reminders/local-scheduler';
-import { changeSettings } from '../src/lib/reminders/preferences';
+import { changeSettings, statusesOf } from '../src/lib/reminders/preferences';
 import { Reconciler } from '../src/lib/reminders/reconciler';
 import { createReminderStore } from '../src/lib/reminders/reminder-store';
 import { applyResponse } from '../src/lib/reminders/responses';
@@ -36,6 +37,18 @@ export class RemindingPhone {
     this.phone.start();
     this.launch();
     await this.reconciler.run({ renew: true });
+  }
+
+  /** Until the next launch, a ring wakes nothing. */
+  close() {
+    this.scheduler.onRing(() => {});
+  }
+
+  /** The dog's status as Home would show it now, with its words. */
+  home(dog) {
+    const { phone, store } = this;
+    const status = statusesOf(phone.state, store.getState().estimates, phone.log.now())[phone.dogId(dog)];
+    return { ...status, text: dogStatusText(status, false) };
   }
 
   /** Waits for what has been set off, and asks for nothing: a change that sets off no run shows as a wrong reminder. */

@@ -1,9 +1,12 @@
 import { dogsLabel, endedLabel } from '@potty/core/entry-rows';
 import { whenLabel } from '@potty/core/entry-time';
 import type { Names } from '@potty/core/names';
+import { isRetryHeld } from '@potty/core/reminder-trips';
 import { tapLabel } from '@potty/core/taps';
 import { formatAgo, MINUTE } from '@potty/core/time';
+import type { LogSnapshot } from '@/lib/log/snapshot';
 import type { TapReceipt } from '@/lib/log/taps';
+import { reminderInput } from '@/lib/reminders/preferences';
 
 export interface ReceiptText {
   dogs: string;
@@ -18,7 +21,11 @@ function echoText({ echo, dogIds, savedAt }: TapReceipt, names: Names): string |
   return `${names.member(echo.loggedBy)} logged ${what} ${formatAgo(savedAt - echo.occurredAt)}`;
 }
 
-export function receiptText(receipt: TapReceipt, names: Names, hour12: boolean): ReceiptText {
+export function napHoldsRetry({ action, dogIds, at }: TapReceipt, snapshot: LogSnapshot): boolean {
+  return action === 'nap_start' && dogIds.some((dogId) => isRetryHeld(reminderInput(snapshot, {}, dogId, at)));
+}
+
+export function receiptText(receipt: TapReceipt, names: Names, hour12: boolean, holdsRetry = false): ReceiptText {
   const { action, at, savedAt, dogIds, skippedDogIds, spotName, entries } = receipt;
   const endsSession = action === 'nap_end' || action === 'crate_out';
   const notes = [
@@ -26,6 +33,7 @@ export function receiptText(receipt: TapReceipt, names: Names, hour12: boolean):
     savedAt - at >= MINUTE && whenLabel(receipt, savedAt, hour12),
     spotName,
     endedLabel(entries.filter(({ implied }) => implied)),
+    holdsRetry && 'The retry waits until the nap ends',
     skippedDogIds.length > 0 && !endsSession && `Skipped ${dogsLabel(skippedDogIds, names)}, resting`,
   ];
   return { dogs: dogsLabel(dogIds, names), event: tapLabel(action), note: notes.filter(Boolean).join(' · ') };

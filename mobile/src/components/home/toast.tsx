@@ -7,13 +7,14 @@ import { TouchZone } from '@/components/controls/touch-guard';
 import { Dock, FloatingBar, Ground } from '@/components/navigation/dock';
 import { useTabBarClearance } from '@/components/controls/tab-bar-metrics';
 import { uses12HourClock } from '@/lib/clock-style';
+import { useLog } from '@/lib/hooks/use-log';
 import { useNames } from '@/lib/hooks/use-names';
 import type { TapReceipt } from '@/lib/log/taps';
 import { radius, space, themedStyles, type ColorName } from '@/theme';
 import { DogLine } from './dog-line';
 import { undo } from './home-actions';
 import { showSheet, showToast, useHomeState } from './home-state';
-import { receiptText } from './receipt-text';
+import { napHoldsRetry, receiptText } from './receipt-text';
 
 /** An error stays until it is dismissed: it is the only sign that a tap was not saved. */
 const SHOWN_FOR = { saved: 5 * SECOND, undone: 2 * SECOND, error: null };
@@ -67,7 +68,8 @@ export function Toast(): ReactNode {
   const toast = useHomeState((state) => state.toast);
   const names = useNames();
   const bottom = useToastBottom();
-  const text = toast && toast.kind !== 'error' && receiptText(toast.receipt, names, uses12HourClock());
+  const holdsRetry = useLog((snapshot) => toast?.kind === 'saved' && napHoldsRetry(toast.receipt, snapshot));
+  const text = toast && toast.kind !== 'error' && receiptText(toast.receipt, names, uses12HourClock(), holdsRetry);
   const note = text && (toast.kind === 'undone' ? 'Undone' : text.note);
   const spoken = text ? `${text.dogs}, ${text.event}. ${note}` : toast?.kind === 'error' && toast.message;
 
