@@ -1,4 +1,5 @@
-import { button, expect, openTab, test } from './support/world';
+import { at, chooseDog, finishSheet, hold, sheet, SMALL_PHONE } from './support/home';
+import { button, expect, feedRows, openTab, test } from './support/world';
 
 const rows = (page) => page.getByTestId('history-row');
 const chip = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -141,4 +142,100 @@ test('a refused entry is pending, then failed with its reason, and Retry sends i
   await expect.poll(saved).toMatchObject({ note: 'Late' });
   await button(sam, 'Back').click();
   await expect(rows(sam)).toHaveText('Pee outsideby SamLate09:41');
+});
+
+async function twoDogs(world, entries) {
+  await world.setTime(at('10:00'));
+  const { phones, ...family } = await world.family({ dogs: ['Biscuit', 'Juno'], entries, viewport: SMALL_PHONE });
+  const saved = async () =>
+    (await family.serverEntries()).map(({ dogId, type }) => `${family.dogIds.indexOf(dogId)} ${type}`).sort();
+  return { ...family, sam: phones[0], saved };
+}
+
+test('all that a tap wrote moves to the other dog, and one part can be deleted alone', async ({ world }) => {
+  const naps = [0, 1].map((dog) => ({ type: 'nap_start', at: at('09:00'), dog }));
+  const { sam, saved } = await twoDogs(world, naps);
+  await button(sam, 'Both outside').click();
+  await feedRows(sam).filter({ hasText: 'Both outside' }).click();
+  await chip(sam, 'Juno').click();
+  await button(sam, 'Save').click();
+  await expect.poll(saved).toEqual(['0 nap_start', '1 nap_end', '1 nap_start', '1 pee', '1 poop']);
+  await expect(button(sam, 'Nap end')).toBeVisible();
+
+  await openTab(sam, 'History');
+  await rows(sam).first().click();
+  await field(sam, 'Note').fill('Soft');
+  await button(sam, 'Edit one part').click();
+  await chip(sam, 'Poop outside').click();
+  await expect(chip(sam, 'Poop')).toBeChecked();
+  await expect(field(sam, 'Note')).toHaveValue('Soft');
+  await button(sam, 'Delete part').click();
+  await button(sam, 'Delete').click();
+  await expect(rows(sam).first()).toContainText('Juno · Pee outside');
+});
+
+test('an error is brought into view, and goes when it is mended', async ({ world }) => {
+  const { sam } = await twoDogs(world, [PEE]);
+  await feedRows(sam).click();
+  await chip(sam, 'Accident').click();
+  await button(sam, 'Save').click();
+  await expect(sam.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  await chip(sam, 'Kitchen').click();
+  await expect(sam.getByRole('alert').or(sam.getByRole('status'))).toHaveCount(0);
+});
+
+test('a refused time is explained until it is changed', async ({ world }) => {
+  const { sam } = await twoDogs(world, [
+    { type: 'nap_start', at: at('09:00') },
+    { type: 'nap_end', at: at('09:30') },
+  ]);
+  await feedRows(sam).first().click();
+  await field(sam, 'Time').fill('08:30');
+  await button(sam, 'Save').click();
+  await expect(sam.getByRole('alert')).toContainText("Biscuit's nap began later");
+  await field(sam, 'Time').fill('09:10');
+  await expect(sam.getByRole('alert')).toHaveCount(0);
+});
+
+test('an accident that nobody saw stays an accident until it is given to a dog', async ({ world }) => {
+  const { sam, saved } = await twoDogs(world);
+  await button(sam, 'Pee accident').click();
+  await chip(sam, 'Not sure who').click();
+  await finishSheet(sam, 'Kitchen');
+  await openTab(sam, 'History');
+  await rows(sam).click();
+  await chip(sam, 'Outside').click();
+  await expect(sam.getByRole('alert')).toContainText('only an accident');
+  await chip(sam, 'Accident').click();
+  await expect(sam.getByRole('alert')).toHaveCount(0);
+  await chip(sam, 'Juno').click();
+  await button(sam, 'Save').click();
+  await expect.poll(saved).toEqual(['1 pee']);
+});
+
+test('a sheet and the form say when a dog is deleted elsewhere, and carry on with the others', async ({ world }) => {
+  await world.setTime(at('10:00'));
+  const { phones, tokens, id, dogIds, serverEntries } = await world.family({ dogs: ['Ash', 'Biscuit', 'Juno'] });
+  const [sam] = phones;
+  const deleteDog = (dog) => world.server.call(tokens[0], 'DELETE', `/families/${id}/dogs/${dogIds[dog]}`);
+  await chooseDog(sam, 'All dogs');
+  await hold(sam, 'Meal');
+  await deleteDog(0);
+  await expect(sheet(sam)).toContainText('Ash was deleted on another phone');
+  await finishSheet(sam, 'Now');
+  await feedRows(sam).click();
+  await field(sam, 'Note').fill('Half');
+  await deleteDog(1);
+  await expect(sam.getByText('Biscuit was deleted on another phone')).toBeVisible();
+  await button(sam, 'Save').click();
+  await expect.poll(serverEntries).toMatchObject([{ dogId: dogIds[2], note: 'Half' }]);
+});
+
+test('an imported No luck names who brought it in and its author, and can be edited', async ({ world }) => {
+  const { sam, saved } = await openEntry(world, { entry: { ...PEE, type: 'no_luck', imported: { author: 'Kim' } } });
+  await expect(sam.getByText('Biscuit · No luck · imported by Sam, from Kim')).toBeVisible();
+  await expect(chip(sam, 'No luck')).toBeChecked();
+  await chip(sam, 'Pee').click();
+  await button(sam, 'Save').click();
+  await expect.poll(saved).toMatchObject({ type: 'pee', outcome: 'outside', imported: { author: 'Kim' } });
 });

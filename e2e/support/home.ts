@@ -42,3 +42,5 @@ export function pressQuickly(page, names, gap) {
     [names, gap],
   );
 }
+
+export const typeTime = (page, time) => page.getByLabel('Time', { exact: true }).fill(time);

@@ -18,18 +18,19 @@ export async function seedFamily(server, { members = ['Sam'], dogs = ['Biscuit']
   }
   const { spots } = await server.call(tokens[0], 'GET', '/sync');
 
-  /** Uploads `{ type, at, dog = 0, by = 0, spot, note }` entries; naming a spot makes one an accident. */
+  /** Uploads `{ type, at, dog = 0, by = 0, spot, note, imported }` entries; naming a spot makes one an accident. */
   const addEntries = async (entries) => {
     for (const [member, token] of tokens.entries()) {
       const uploads = entries
         .filter(({ by = 0 }) => by === member)
-        .map(({ type, at, dog = 0, spot, note }) => ({
+        .map(({ type, at, dog = 0, spot, note, imported }) => ({
           id: randomUUID(),
           dogId: dogIds[dog],
           type,
           outcome: spot ? 'accident' : ['pee', 'poop'].includes(type) ? 'outside' : 'none',
           spotId: spots.find(({ name }) => name === spot)?.id,
           note,
+          imported,
           occurredAt: new Date(at).toISOString(),
           updatedAt: new Date(at).toISOString(),
         }));

@@ -5,6 +5,7 @@ import { space, useColors, useScheme } from '@/theme';
 import { useInputStyles } from './field';
 import { PickerButton } from './picker-button';
 import { type PickerProps, systemPickerProps } from './picker-value';
+import { TouchShield } from './touch-guard';
 import { dayOf } from './wall-clock';
 
 /** iOS: the system's compact picker, which follows the 12 or 24-hour setting by itself. */
@@ -24,6 +25,7 @@ export function Picker(props: PickerProps): ReactNode {
         themeVariant={scheme}
         accentColor={colors.accent}
       />
+      <TouchShield />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { space, textStyles, useColors, useScheme } from '@/theme';
 import { useInputStyles } from './field';
 import { describeValue, type PickerProps } from './picker-value';
 import { Text } from './text';
+import { TouchShield } from './touch-guard';
 
 /** A year being typed passes through 0002, 0020 and 0202. */
 const COMPLETE = /^([1-9]\d{3}-\d\d-\d\d|\d\d:\d\d)$/;
@@ -44,6 +45,7 @@ export function Picker({ mode, label, value, onChange, max, invalid }: PickerPro
         }}
         style={{ ...COVER, ...themed }}
       />
+      <TouchShield />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTypeface } from '@/lib/fonts';
 import { space, textStyles, useColors } from '@/theme';
 import { Field, type FieldProps, useInputStyles } from './field';
+import { TouchShield } from './touch-guard';
 
 export type TextInputComponent = ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 
@@ -46,6 +47,7 @@ export function TextField({ label, error, hint, style, onFocus, onBlur, ...props
           style,
         ]}
       />
+      <TouchShield />
     </Field>
   );
 }

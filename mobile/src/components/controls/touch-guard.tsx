@@ -1,6 +1,6 @@
 /** A touch counts only for a control that stood under the finger, meaning the same, long enough to be seen. */
-import { createContext, type ReactNode, type RefObject, useContext, useLayoutEffect, useRef } from 'react';
-import type { GestureResponderEvent, View } from 'react-native';
+import { createContext, type ReactNode, type RefObject, useContext, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 const TIME_TO_SEE = 400;
 
@@ -39,17 +39,31 @@ export function noteUncovered(): void {
   uncoveredAt = performance.now();
 }
 
-const ZoneChangedAt = createContext<RefObject<number>>({ current: -Infinity });
+/** When each zone around a control last changed. */
+const Zones = createContext<readonly RefObject<number>[]>([]);
 
 /** For controls that move, or come to do something else, whenever `meaning` changes. It renders none of them again. */
 export function TouchZone({ meaning, children }: { meaning: unknown; children: ReactNode }): ReactNode {
+  const outer = useContext(Zones);
   const changedAt = useRef(-Infinity);
+  const [zones] = useState([...outer, changedAt]);
   const shown = useRef(meaning);
   useLayoutEffect(() => {
     if (shown.current !== meaning) changedAt.current = performance.now();
     shown.current = meaning;
   }, [meaning]);
-  return <ZoneChangedAt value={changedAt}>{children}</ZoneChangedAt>;
+  return <Zones value={zones}>{children}</Zones>;
+}
+
+/** Lies over a text field or a system picker, which take their touches unasked, until it could be seen. */
+export function TouchShield(): ReactNode {
+  const [isNew, setIsNew] = useState(() => lastPress !== null);
+  useEffect(() => {
+    if (!isNew) return;
+    const timer = setTimeout(() => setIsNew(false), TIME_TO_SEE);
+    return () => clearTimeout(timer);
+  }, [isNew]);
+  return isNew && <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 export interface TouchGuard {
@@ -63,7 +77,7 @@ export interface TouchGuard {
 }
 
 export function useTouchGuard(): TouchGuard {
-  const zoneChangedAt = useContext(ZoneChangedAt);
+  const zones = useContext(Zones);
   const control = useRef<View>(null);
   const shownAt = useRef(-Infinity);
   const begun = useRef<Touch | null>(null);
@@ -83,7 +97,7 @@ export function useTouchGuard(): TouchGuard {
     begun.current = null;
     if (!touch || (clicks === 0 && event?.type !== 'touchend')) return true;
 
-    const seenFor = touch.beganAt - Math.max(shownAt.current, zoneChangedAt.current, uncoveredAt);
+    const seenFor = touch.beganAt - Math.max(shownAt.current, uncoveredAt, ...zones.map((zone) => zone.current));
     if (touch.repeats || seenFor < TIME_TO_SEE) {
       // A browser follows a lifted finger with a click, which is the same touch.
       if (event?.type === 'touchend') begun.current = touch;

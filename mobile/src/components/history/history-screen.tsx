@@ -16,6 +16,7 @@ import { Screen } from '@/components/controls/screen';
 import { dayOf } from '@/components/controls/wall-clock';
 import { DogChoice } from '@/components/dogs/dog-choice';
 import { useDogFilter } from '@/components/dogs/use-dog-filter';
+import { AddMissedLink } from '@/components/home/add-missed-link';
 import { AdSlot } from '@/components/premium/ad-slot';
 import { useLog } from '@/lib/hooks/use-log';
 import { phone } from '@/lib/this-phone';
@@ -26,6 +27,7 @@ import { shareToday } from './share-today';
 
 export function HistoryScreen(): ReactNode {
   const hasDog = useLog(({ dogs, archivedDogs }) => dogs.length + archivedDogs.length > 0);
+  const hasDogOnHome = useLog(({ dogs }) => dogs.length > 0);
   const [dogId, setDogId] = useDogFilter();
   const [filter, setFilter] = useState('All');
   const [lastDay, setLastDay] = useState<string | null>(null);
@@ -52,6 +54,7 @@ export function HistoryScreen(): ReactNode {
   );
   const header = (
     <View style={styles.header}>
+      {hasDogOnHome && <AddMissedLink dogId={dogId} />}
       <LogGapNotice />
       <AdSlot />
     </View>

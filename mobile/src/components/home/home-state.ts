@@ -14,12 +14,16 @@ export interface Draft {
   at: number;
 }
 
+/** The dogs and the time that Add missed starts with. */
+export type Missed = Omit<Draft, 'action'>;
+
 export type HomeSheet =
   | { kind: 'spot'; draft: Draft }
   | { kind: 'backdate'; draft: Draft }
   | { kind: 'correct'; receipt: TapReceipt }
   | { kind: 'who'; draft: Draft; held: boolean }
   | { kind: 'round' }
+  | ({ kind: 'missed' } & Missed)
   | { kind: 'dogs' };
 
 export const useHomeState = create<{ toast: Toast | null; sheet: HomeSheet | null }>(() => ({

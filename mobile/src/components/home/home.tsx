@@ -6,6 +6,7 @@ import { useTabBarClearance } from '@/components/controls/tab-bar-metrics';
 import { AdSlot } from '@/components/premium/ad-slot';
 import { useLog } from '@/lib/hooks/use-log';
 import { size, space, themedStyles } from '@/theme';
+import { AddMissedLink } from './add-missed-link';
 import { DogSwitcher } from './dog-switcher';
 import { Feed } from './feed';
 import { Hero } from './hero';
@@ -13,7 +14,7 @@ import { HomeNotices } from './home-notices';
 import { LogGrid } from './log-grid';
 import { NoDogs } from './no-dogs';
 import { InviteTip } from './tips';
-import { Toast } from './toast';
+import { Toast, UnderToast } from './toast';
 
 export function Home(): ReactNode {
   const styles = useStyles();
@@ -28,12 +29,14 @@ export function Home(): ReactNode {
         <DogSwitcher />
         <Hero />
         <LogGrid />
+<UnderToast>
         <HomeNotices />
+<AddMissedLink />
         <Feed />
         <AfterPaint>
           <InviteTip />
           <AdSlot />
-        </AfterPaint>
+        </AfterPaint></UnderToast>
       </ScrollView>
       <AfterPaint>
         <Toast />

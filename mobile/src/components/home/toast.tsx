@@ -62,6 +62,11 @@ function SavedButtons(): ReactNode {
   );
 }
 
+/** Around what the toast may cover: a finger that is too late for Undo must not press what lay beneath it. */
+export function UnderToast({ children }: { children: ReactNode }): ReactNode {
+  return <TouchZone meaning={useHomeState(({ toast }) => toast === null)}>{children}</TouchZone>;
+}
+
 /** Stays mounted while hidden, so that a tap only has to fill in the words. */
 export function Toast(): ReactNode {
   const styles = useStyles();

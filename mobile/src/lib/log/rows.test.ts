@@ -69,6 +69,23 @@ describe('one tap is one thing', () => {
     expect(await rowsOn(sam)).toEqual(['09:00 · Juno · Poop outside', '09:00 · Biscuit · Pee outside']);
   });
 
+  test('Both outside that was only one thing keeps one entry, and its note', async () => {
+    const { sam } = await bothNapping();
+    const address = addressOf(await sam.tap('both_outside'));
+    await sam.rows.edit(address, { note: 'Soft' });
+    await sam.rows.edit(address, { type: 'poop' });
+    expect((await rowsOn(sam))[0]).toBe('09:30 · Biscuit · Poop outside · Also ended nap · Soft');
+    expect(await sam.log.read()).toHaveLength(4);
+  });
+
+  test('a note typed over that of a dog who leaves the row is kept', async () => {
+    const { sam } = await startFamily(TWO_DOGS);
+    const junos = addressOf(await sam.taps.tap({ action: 'meal', dogIds: sam.state.dogs.map(({ id }) => id) }));
+    await sam.rows.edit({ ...junos, alone: true }, { note: 'Half' });
+    await sam.rows.edit(junos, { note: 'All of it', dogIds: [sam.dogId('Biscuit')] });
+    expect(await rowsOn(sam)).toEqual(['09:00 · Biscuit · Meal · All of it']);
+  });
+
   test('a pee that turns out to be an accident no longer ends the nap', async () => {
     const { sam } = await bothNapping();
     await sam.rows.edit(addressOf(await sam.tap('pee_outside')), { outcome: 'accident', spotName: 'Bed' });
@@ -130,6 +147,23 @@ describe('one tap is one thing', () => {
     }
     expect(sam.state.spots.filter(({ deletedAt }) => deletedAt).map(({ name }) => name)).toEqual(['Kitchn']);
   });
+
+  test('Undo leaves a new spot that a later entry has', async () => {
+    const { sam } = await startFamily();
+    const first = await sam.tap('pee_accident', { spotName: 'Hall' });
+    await sam.tap('poop_accident', { spotName: 'Hall' });
+    await sam.taps.undo(first);
+    expect(sam.state.spots.filter(({ deletedAt }) => deletedAt)).toEqual([]);
+  });
+
+  test('a tap for several dogs is saved for those that are left', async () => {
+    const { sam } = await startFamily(TWO_DOGS);
+    const dogIds = sam.state.dogs.map(({ id }) => id);
+    await sam.edits.deleteDog(dogIds[0]);
+    await expect(sam.taps.tap({ action: 'water', dogIds: [dogIds[0]] })).rejects.toThrow('has been deleted');
+    await sam.taps.tap({ action: 'meal', dogIds });
+    expect(await rowsOn(sam)).toEqual(['09:00 · Juno · Meal']);
+  });
 });
 
 describe('a chosen time', () => {
@@ -147,6 +181,18 @@ describe('a chosen time', () => {
     expect((await rowsOn(sam)).slice(3)).toEqual(['10:45 · Biscuit · Nap end', '10:00 · Biscuit · Nap start']);
     expect(resting(sam)).toEqual([]);
     await sam.taps.undo(nap);
+    expect(await rowsOn(sam)).toHaveLength(3);
+  });
+
+  test('both ends of a forgotten nap move, change dogs and are deleted as one', async () => {
+    const sam = await afternoon();
+    const nap = await sam.tap('nap_start', { at: at('10:00'), until: at('10:45') });
+    const earlier = await sam.taps.replay(nap, { at: at('09:50') });
+    await sam.taps.replay(earlier, { dogIds: [sam.dogId('Juno')] });
+    expect((await rowsOn(sam)).slice(3)).toEqual(['10:45 · Juno · Nap end', '09:50 · Juno · Nap start']);
+    await sam.rows.edit(addressOf(nap), { dogIds: [sam.dogId('Biscuit')], occurredAt: at('11:00') });
+    expect((await rowsOn(sam)).slice(3)).toEqual(['11:00 · Biscuit · Nap end', '09:50 · Biscuit · Nap start']);
+    await sam.rows.delete(addressOf(nap));
     expect(await rowsOn(sam)).toHaveLength(3);
   });
 

@@ -17,7 +17,7 @@ import {
 import { DAY } from '@potty/core/time';
 import { deleteEntries, deleteSpotsNamed, householdOf, spotNamed } from './edits';
 import type { Log } from './log';
-import { findEntry } from './reads';
+import { countEntries, findEntry } from './reads';
 import { readRecent, readStatesAt } from './recent';
 import {
   addEntry,
@@ -57,7 +57,7 @@ export interface TapReceipt extends Tap {
   dogIds: string[];
   skippedDogIds: string[];
   spotName?: string;
-  /** Whether the tap added its spot, which Undo then removes. */
+  /** Whether the tap added its spot, which Undo then removes unless another entry has it. */
   addedSpot: boolean;
   entries: WrittenEntry[];
   /** Another member's entry that is probably the same event. */
@@ -192,7 +192,9 @@ export class Taps {
       // An edit since the tap may have given it other ends.
       const row = await findRow(storedLog, addressOf(receipt));
       await deleteEntries(storedLog, [...receipt.entries.map(({ id }) => id), ...(row ? idsOf(row) : [])], now);
-      if (receipt.addedSpot && receipt.spotName) deleteSpotsNamed(storedLog, receipt.spotName, now);
+      const { addedSpot, spotId, spotName } = receipt;
+      if (!addedSpot || !spotId || !spotName) return;
+      if (!(await countEntries(storedLog, {})).accidents[spotId]) deleteSpotsNamed(storedLog, spotName, now);
     });
   }
 

@@ -3,6 +3,8 @@ import { useRemainingDogs } from './deleted-dogs';
 
 interface TickedDogs {
   dogIds: string[];
+  /** With those that have been deleted since. */
+  ticked: readonly string[];
   chosen: string[];
   onPress: (dogId: string) => void;
 }
@@ -17,6 +19,7 @@ export function useTickedDogs(offered: readonly string[], atFirst: () => readonl
   const [ticked, setTicked] = useState(atFirst);
   return {
     dogIds,
+    ticked,
     chosen: dogIds.filter((id) => ticked.includes(id)),
     onPress: (id) => setTicked((ids) => toggled(ids, id)),
   };
