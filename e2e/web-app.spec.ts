@@ -85,3 +85,30 @@ test('a sitter with no app opens the invite link in a browser, and finds the cod
   const sitter = await world.phone({ path: link });
   await expect(sitter.getByLabel('Family code')).toHaveValue(code);
 });
+
+test("a phone's browser, whose pages may not show notifications, rings through the worker", async ({ world }) => {
+  const prepare = async (context) => {
+    await context.addInitScript(() => {
+      window.Notification = new Proxy(Notification, {
+        construct() {
+          throw new TypeError('Illegal constructor. Use ServiceWorkerRegistration.showNotification() instead.');
+        },
+      });
+    });
+  };
+  await world.setTime('2026-06-10T10:30Z');
+  const entries = [{ type: 'pee', dog: 1, at: '2026-06-10T10:00Z' }];
+  const [sam] = (await world.family({ dogs: ['Biscuit', 'Juno'], entries, prepare, permissions: ['notifications'] })).phones;
+  await expect.poll(() => workerIsSettled(sam)).toBe(true);
+  const [worker] = sam.context().serviceWorkers();
+  const shown = () => worker.evaluate(async () => (await self.registration.getNotifications()).map(({ body }) => body));
+
+  await world.setTime('2026-06-10T11:00:30Z');
+  await expect.poll(shown).toEqual([expect.stringContaining('Juno may need to go out')]);
+  await worker.evaluate(async () => {
+    const [notification] = await self.registration.getNotifications();
+    self.dispatchEvent(Object.assign(new Event('notificationclick'), { notification, waitUntil: (work) => work.catch(() => {}) }));
+  });
+  await expect(sam.getByTestId('hero')).toContainText('Time to go out');
+  await expect.poll(shown).toEqual([]);
+});

@@ -1,6 +1,6 @@
 /**
- * A `prepare` for a phone. Headless Chromium shows no notifications, so the page gets a `Notification` that records
- * them. `answer` is what the member replies when asked.
+ * A `prepare` for a phone. Headless Chromium shows no notifications, so those of the page and of its worker are
+ * recorded instead. `answer` is what the member replies when asked.
  */
 export function recordNotifications({ permission = 'granted', answer = 'granted' } = {}) {
   return (context) =>
@@ -19,8 +19,8 @@ export function recordNotifications({ permission = 'granted', answer = 'granted'
           shownAt = new Date();
           closed = false;
 
-          constructor(_title, { body }) {
-            this.body = body;
+          constructor(_title, options) {
+            Object.assign(this, options);
             window.notifications.push(this);
           }
 
@@ -28,6 +28,14 @@ export function recordNotifications({ permission = 'granted', answer = 'granted'
             this.closed = true;
           }
         };
+        Object.assign(ServiceWorkerRegistration.prototype, {
+          async showNotification(title, options) {
+            const tapped = new MessageEvent('message', { data: options.data });
+            const onclick = () => navigator.serviceWorker.dispatchEvent(tapped);
+            new Notification(title, { ...options, onclick, throughWorker: true });
+          },
+          getNotifications: async () => window.notifications.filter((each) => each.throughWorker && !each.closed),
+        });
       },
       { permission, answer },
     );

@@ -42,3 +42,16 @@ self.addEventListener('fetch', (event) => {
     event.waitUntil(dropOlderBuilds(event.resultingClientId));
   }
 });
+
+/** Brings the tab that was last in front back, and tells it which reminder was tapped. */
+async function openReminder(reminder) {
+  const [tab] = await self.clients.matchAll({ includeUncontrolled: true });
+  if (!tab) return self.clients.openWindow('/');
+  tab.postMessage(reminder);
+  return tab.focus();
+}
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openReminder(event.notification.data));
+});

@@ -8,46 +8,65 @@ const LONGEST_TIMER = 30 * SECOND;
 const CLAIM_FOR = 5 * MINUTE;
 
 /** Every open tab plans the same reminder; the first to take its lock rings it. */
-function inOneTab({ id }: Reminder, ring: () => void): Promise<void> {
+function inOneTab({ id }: Reminder, ring: () => Promise<void>): Promise<void> {
   return navigator.locks.request(id, { ifAvailable: true }, async (lock) => {
     if (!lock) return;
-    ring();
+    await ring();
     await new Promise((resolve) => setTimeout(resolve, CLAIM_FOR));
   });
 }
 
+/** There is none during a first visit's download, or where the browser allows none. */
+async function activeWorker(): Promise<ServiceWorkerRegistration | undefined> {
+  const registration = await navigator.serviceWorker?.getRegistration();
+  return registration?.active ? registration : undefined;
+}
+
 export function createDeviceScheduler(): ReminderScheduler {
   const waiting = new Map<string, { reminder: Reminder; timer: ReturnType<typeof setTimeout> }>();
-  const onScreen = new Map<string, { reminder: Reminder; notification: Notification }>();
+  const shownByPage = new Map<string, Notification>();
   let isSupported = isSecureContext && 'Notification' in globalThis;
   let ringListener: (() => void) | undefined;
   let responseListener: ((response: ReminderResponse) => void) | undefined;
+
+  const open = (reminder: Reminder): void => responseListener?.({ reminder, action: 'open' });
+  navigator.serviceWorker?.addEventListener('message', ({ data }: MessageEvent<Reminder>) => open(data));
 
   function cancel(id: string): void {
     clearTimeout(waiting.get(id)?.timer);
     waiting.delete(id);
   }
 
-  function dismiss(id: string): void {
-    onScreen.get(id)?.notification.close();
-    onScreen.delete(id);
+  async function onScreen(): Promise<Notification[]> {
+    const worker = isSupported ? await activeWorker() : undefined;
+    return [...shownByPage.values(), ...((await worker?.getNotifications()) ?? [])];
   }
 
-  function show(reminder: Reminder): void {
+  /** A phone's browser shows only what comes through the worker. */
+  async function show(reminder: Reminder): Promise<void> {
     const { id, kind, title, text } = reminder;
     const silent = kind === 'checkIn';
-    dismiss(id);
-    try {
-      const notification = new Notification(title, { body: text, silent, requireInteraction: !silent });
-      notification.onclick = () => {
-        focus();
-        responseListener?.({ reminder, action: 'open' });
-      };
-      onScreen.set(id, { reminder, notification });
-    } catch {
-      // Chrome on Android grants the permission but lets no page show a notification. Home then says so.
-      isSupported = false;
-    }
+    const options = {
+      body: text,
+      tag: id,
+      data: reminder,
+      icon: '/icons/192.png',
+      silent,
+      requireInteraction: !silent,
+    };
+    const worker = await activeWorker();
+    if (worker) return worker.showNotification(title, options);
+    const notification = new Notification(title, options);
+    notification.onclick = () => {
+      focus();
+      open(reminder);
+    };
+    shownByPage.set(id, notification);
+  }
+
+  async function ring(reminder: Reminder): Promise<void> {
+    // Home then says that this browser can't ring.
+    await show(reminder).catch(() => (isSupported = false));
     ringListener?.();
   }
 
@@ -56,7 +75,7 @@ export function createDeviceScheduler(): ReminderScheduler {
       () => {
         if (Date.now() < reminder.fireAt) return wait(reminder);
         waiting.delete(reminder.id);
-        if (isSupported && Notification.permission === 'granted') void inOneTab(reminder, () => show(reminder));
+        if (isSupported && Notification.permission === 'granted') void inOneTab(reminder, () => ring(reminder));
       },
       Math.min(reminder.fireAt - Date.now(), LONGEST_TIMER),
     );
@@ -69,9 +88,12 @@ export function createDeviceScheduler(): ReminderScheduler {
       wait(reminder);
     },
     cancel: async (id) => cancel(id),
-    dismiss: async (id) => dismiss(id),
+    async dismiss(id) {
+      (await onScreen()).find(({ tag }) => tag === id)?.close();
+      shownByPage.delete(id);
+    },
     pending: async () => [...waiting.values()].map(({ reminder }) => reminder),
-    delivered: async () => [...onScreen.values()].map(({ reminder }) => reminder),
+    delivered: async () => (await onScreen()).map(({ data }) => data as Reminder),
     async permissionStatus() {
       if (!isSupported) return 'unsupported';
       return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
