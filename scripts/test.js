@@ -12,7 +12,6 @@ run('npx tsc -p .');
 run('npx tsc -p mobile');
 run('npx vitest run');
 run('npx jest', inApp);
-// Catches imports that only the web accepts. Bytecode needs a compiler that Arm Linux lacks.
-run('npx expo export --platform ios --platform android --no-bytecode --output-dir ../dist/phones', inApp);
+run('node scripts/test-bundles.js');
 run('node scripts/build.js');
 run('npx playwright test');

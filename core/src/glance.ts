@@ -1,11 +1,14 @@
 /** What a widget or the status notification says. It is drawn ahead of time, so it gives clock times and never "ago". */
+import { formatWeekdayClock } from './day-clock';
 import type { DogStatus } from './dog-status';
 import { dogStatusText } from './dog-status-text';
 import { ONE_TRIP } from './limits';
 import { listNames } from './names';
-import { DAY, formatClock, MINUTE } from './time';
+import { DAY, formatClock, HOUR, MINUTE } from './time';
 
-const RANK = { justWent: 0, due: 1, unplanned: Number.MAX_SAFE_INTEGER };
+const RANK = { justWent: 0, due: 1, unplanned: Number.MAX_SAFE_INTEGER - 1, houseTrained: Number.MAX_SAFE_INTEGER };
+/** Further from now than this, a clock time alone could be taken for another day's. */
+const PLAIN_CLOCK_WITHIN = 12 * HOUR;
 
 export interface DogGlance {
   dogId: string;
@@ -25,10 +28,18 @@ export interface Glance {
   others: string;
 }
 
+function rankOf({ due, plan, lastPotty, houseTrained, now }: DogStatus): number {
+  if (houseTrained) return RANK.houseTrained;
+  if (lastPotty && now - lastPotty.occurredAt < SAME_TRIP) return RANK.justWent;
+  return due ? RANK.due : (plan?.fireAt ?? RANK.unplanned);
+}
+
 export function dogGlance(dogId: string, name: string, status: DogStatus, hour12: boolean): DogGlance {
   const { due, plan, lastPotty, now } = status;
   const text = dogStatusText(status, hour12);
-  const waiting = plan ? `Reminder ${formatClock(plan.fireAt, hour12)}` : text.short;
+  const clock = (at: number): string =>
+    Math.abs(at - now) < PLAIN_CLOCK_WITHIN ? formatClock(at, hour12) : formatWeekdayClock(at, now, hour12);
+  const waiting = plan ? `Reminder ${clock(plan.fireAt)}` : text.short;
   // A dog that has just peed keeps its row, since a poop often follows.
   const justWent = lastPotty !== null && now - lastPotty.occurredAt < ONE_TRIP;
   return {
@@ -36,8 +47,8 @@ export function dogGlance(dogId: string, name: string, status: DogStatus, hour12
     name,
     due,
     headline: due ? text.headline : waiting,
-    lastPotty: lastPotty ? `Last potty ${formatClock(lastPotty.occurredAt, hour12)}` : '',
-    rank: justWent ? RANK.justWent : due ? RANK.due : (plan?.fireAt ?? RANK.unplanned),
+    lastPotty: lastPotty ? `Last potty ${clock(lastPotty.occurredAt)}` : '',
+    rank: rankOf(status),
   };
 }
 

@@ -1,4 +1,5 @@
 const { AndroidConfig, withAppDelegate, withEntitlementsPlist, withGradleProperties } = require('expo/config-plugins');
+const { withNightAlarms } = require('./with-night-alarms');
 
 /** AsyncStorage on Android stops at 6 MB unless told otherwise, and a log has no limit on entries. */
 function withRoomForTheLog(config) {
@@ -37,4 +38,4 @@ function withJavaScriptAtLaunch(config) {
   });
 }
 
-module.exports = (config) => withJavaScriptAtLaunch(withoutPush(withRoomForTheLog(config)));
+module.exports = (config) => withNightAlarms(withJavaScriptAtLaunch(withoutPush(withRoomForTheLog(config))));

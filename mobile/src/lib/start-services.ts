@@ -4,11 +4,13 @@ import { keepAppOffline } from './offline-app';
 import { queryClient, queryKeys } from './query-client';
 import { startReminders } from './reminders/start-reminders';
 import { backOff } from './sync/back-off';
+import { uploadOnLeaving } from './sync/upload-on-leaving';
 import { phone } from './this-phone';
 
 /** Starts what runs behind the screens, once the first of them has been drawn. Returns the way to stop it. */
 export function startServices(): () => void {
   const stopPremium = keepPremiumCurrent();
+  const stopUploading = uploadOnLeaving(phone);
   const started = new Promise<void>(afterPaint).then(async () => {
     keepAppOffline();
     startReminders();
@@ -23,6 +25,7 @@ export function startServices(): () => void {
   });
   return () => {
     stopPremium();
+    stopUploading();
     void started.then((stop) => stop());
   };
 }

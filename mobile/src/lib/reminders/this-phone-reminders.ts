@@ -30,17 +30,23 @@ export async function syncAndReplan(): Promise<void> {
   await reconciler.run();
 }
 
-async function finishPress(saving: Promise<unknown>): Promise<void> {
-  await saving.catch((error: unknown) => reminderStore.setState({ actionError: messageOf(error) }));
+async function handlePress(save: () => Promise<unknown>): Promise<void> {
+  reminderStore.setState({ actionError: null });
+  try {
+    // Calls the server only if storage came up empty.
+    await phone.account.resume();
+    await save();
+  } catch (error) {
+    reminderStore.setState({ actionError: messageOf(error) });
+  }
   await syncAndReplan();
 }
 
 export function respond(response: ReminderResponse): Promise<void> {
-  return finishPress(applyResponse(phone, scheduler, response));
+  return handlePress(() => applyResponse(phone, scheduler, response));
 }
 
 /** For the buttons of Android's widget and status notification. */
 export function logPress(press: ButtonPress): Promise<void> {
-  reminderStore.setState({ actionError: null });
-  return finishPress(phone.taps.tap(press));
+  return handlePress(() => phone.taps.tap(press));
 }

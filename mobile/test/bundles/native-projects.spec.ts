@@ -3,7 +3,7 @@ import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { EXPO_ENV, root } from '../../scripts/run.js';
+import { EXPO_ENV, root } from '../../../scripts/run.js';
 
 const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
 let project, ios, manifest, application;
@@ -64,6 +64,21 @@ test('Android asks only for what the app uses', () => {
 test('Android has the notification icon and room for years of entries', () => {
   expect(application['meta-data'].map(nameOf)).toContain('expo.modules.notifications.default_notification_icon');
   expect(generated('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=512');
+});
+
+test('Android marks a night ring as an alarm, in a receiver that no other app can call', () => {
+  const receiver = application.receiver.find((each) => JSON.stringify(each).includes('NOTIFICATION_EVENT'));
+  expect(receiver.$['android:exported']).toBe('false');
+  const source = generated(`android/app/src/main/java/${nameOf(receiver).replaceAll('.', '/')}.kt`);
+  expect(source).toContain('CATEGORY_ALARM');
+  // Nothing here compiles Kotlin, so this at least notices when the library renames what it overrides.
+  const service = join(root, 'node_modules/expo-notifications/android/src/main/java/expo/modules/notifications/service');
+  expect(readFileSync(join(service, 'NotificationsService.kt'), 'utf8')).toContain(
+    'open fun getPresentationDelegate(context: Context): PresentationDelegate',
+  );
+  expect(readFileSync(join(service, 'delegates/ExpoPresentationDelegate.kt'), 'utf8')).toContain(
+    'open suspend fun createNotification(notification: Notification, notificationBehavior: NotificationBehaviorRecord?)',
+  );
 });
 
 test('both have the widget, and no other app can press the Android one', () => {
