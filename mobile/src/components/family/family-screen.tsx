@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import DogIcon from 'lucide-react-native/icons/dog';
+import FileUp from 'lucide-react-native/icons/file-up';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
@@ -40,6 +41,12 @@ export function FamilyScreen(): ReactNode {
           title="Family & Code"
           detail={members.length > 1 ? someOf(members) : 'Invite someone to log with you'}
           onPress={() => router.navigate('/family-code')}
+        />
+        <ListRow
+          icon={FileUp}
+          title="Import"
+          detail="From a spreadsheet or an export"
+          onPress={() => router.navigate('/import')}
         />
         <ListRow
           icon={Settings}

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { subscription } from '@/lib/billing/premium';
@@ -8,6 +9,7 @@ import { renderApp, seedFamily } from '../../../test/render-app';
 import { shareFile } from './share-file';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const SLOW = { timeout: 60_000 };
 
@@ -49,4 +51,21 @@ test('an export removes the one before it', async () => {
   await shareFile({ ...json, name: 'first.json' }, async () => {});
   await shareFile({ ...json, name: 'second.json' }, async () => {});
   expect(shareAsync.mock.calls.slice(-2).map(([uri]) => new File(uri).exists)).toEqual([false, true]);
+});
+
+test("Import reads the picker's copy of a file, and saves it only when told to", async () => {
+  await seedFamily();
+  const copy = new File(Paths.cache, 'picked.csv');
+  copy.write('\uFEFFdate;time;type;note\n2020-06-10;7:05 PM;Meal;Crème 🐶');
+  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ name: 'June.csv', uri: copy.uri }] });
+  renderApp('/import');
+  fireEvent.press(await screen.findByText('Choose file', {}, SLOW));
+  await waitFor(() => expect(getDocumentAsync).toHaveBeenCalledTimes(1), SLOW);
+  fireEvent.press(screen.getByText('Choose file'));
+  await screen.findByText('1 entry to add', {}, SLOW);
+  expect(await phone.log.read({ types: ['meal'] })).toEqual([]);
+  fireEvent.press(screen.getByRole('button', { name: 'Import' }));
+  await screen.findByText('Imported 1 entry.', {}, SLOW);
+  expect(await phone.log.read({ types: ['meal'] })).toMatchObject([{ note: 'Crème 🐶' }]);
 });
