@@ -77,7 +77,9 @@ test('Add missed takes five lines in 12 actions, and moves no button', async ({ 
   const saved = async () => (await serverEntries()).map((entry) => `${entry.occurredAt.slice(11)} ${entry.type}`);
   await expect
     .poll(saved)
-    .toEqual(['pee', 'meal', 'nap_start', 'nap_end', 'walk'].map((type, i) => `${Object.keys(note)[i]}:00.000Z ${type}`));
+    .toEqual(
+      ['pee', 'meal', 'nap_start', 'nap_end', 'walk'].map((type, i) => `${Object.keys(note)[i]}:00.000Z ${type}`),
+    );
   expect(places.size).toBe(1);
   expect(await sam.getByTestId('log-grid').boundingBox()).toEqual(grid);
 });

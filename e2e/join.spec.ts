@@ -1,7 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { findChromium, QUIET_BROWSER } from '../scripts/chromium.js';
-import { writeBackup, restoreBackup } from '../server/src/database/backup';
-import { button, expect, feedRows, test } from './support/world';
+import { button, expect, test } from './support/world';
 
 const codeField = (page) => page.getByLabel('Family code');
 const expectHome = (page) => expect(page.getByTestId('dog-switcher')).toContainText('Biscuit', { timeout: 30_000 });

@@ -98,7 +98,8 @@ test("a phone's browser, whose pages may not show notifications, rings through t
   };
   await world.setTime('2026-06-10T10:30Z');
   const entries = [{ type: 'pee', dog: 1, at: '2026-06-10T10:00Z' }];
-  const [sam] = (await world.family({ dogs: ['Biscuit', 'Juno'], entries, prepare, permissions: ['notifications'] })).phones;
+  const [sam] = (await world.family({ dogs: ['Biscuit', 'Juno'], entries, prepare, permissions: ['notifications'] }))
+    .phones;
   await expect.poll(() => workerIsSettled(sam)).toBe(true);
   const [worker] = sam.context().serviceWorkers();
   const shown = () => worker.evaluate(async () => (await self.registration.getNotifications()).map(({ body }) => body));
@@ -107,7 +108,9 @@ test("a phone's browser, whose pages may not show notifications, rings through t
   await expect.poll(shown).toEqual([expect.stringContaining('Juno may need to go out')]);
   await worker.evaluate(async () => {
     const [notification] = await self.registration.getNotifications();
-    self.dispatchEvent(Object.assign(new Event('notificationclick'), { notification, waitUntil: (work) => work.catch(() => {}) }));
+    self.dispatchEvent(
+      Object.assign(new Event('notificationclick'), { notification, waitUntil: (work) => work.catch(() => {}) }),
+    );
   });
   await expect(sam.getByTestId('hero')).toContainText('Time to go out');
   await expect.poll(shown).toEqual([]);

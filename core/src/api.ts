@@ -95,7 +95,7 @@ const serverStamp = { serverId: z.string(), epoch: z.string(), position: z.strin
 
 export const membershipReply = z.object({ family: familyReply, member: memberReply, ...serverStamp });
 export const codeReply = z.object({ code: z.string() });
-export const receiptReply = z.object({ position: z.string() });
+export const receiptReply = z.object({ epoch: z.string(), position: z.string() });
 
 export const errorReply = z.object({
   code: z.string(),

@@ -30,7 +30,8 @@ export interface Glance {
 
 function rankOf({ due, plan, lastPotty, houseTrained, now }: DogStatus): number {
   if (houseTrained) return RANK.houseTrained;
-  if (lastPotty && now - lastPotty.occurredAt < SAME_TRIP) return RANK.justWent;
+  // A dog that has just peed keeps its row, since a poop often follows.
+  if (lastPotty && now - lastPotty.occurredAt < ONE_TRIP) return RANK.justWent;
   return due ? RANK.due : (plan?.fireAt ?? RANK.unplanned);
 }
 
@@ -40,8 +41,6 @@ export function dogGlance(dogId: string, name: string, status: DogStatus, hour12
   const clock = (at: number): string =>
     Math.abs(at - now) < PLAIN_CLOCK_WITHIN ? formatClock(at, hour12) : formatWeekdayClock(at, now, hour12);
   const waiting = plan ? `Reminder ${clock(plan.fireAt)}` : text.short;
-  // A dog that has just peed keeps its row, since a poop often follows.
-  const justWent = lastPotty !== null && now - lastPotty.occurredAt < ONE_TRIP;
   return {
     dogId,
     name,

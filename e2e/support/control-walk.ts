@@ -15,7 +15,9 @@ export function lookAtScreen() {
     const name = node.dataset.testid ?? group ?? node.ariaLabel ?? node.innerText.split('\n')[0];
     return `${node.role === 'tab' ? '' : scene} › ${node.role ?? 'button'} ${name}`.replace(/\d+/g, '#');
   };
-  window.controls = new Map(controls.filter((node) => node.role !== 'radio' || !isOn(node)).map((node) => [keyOf(node), node]));
+  window.controls = new Map(
+    controls.filter((node) => node.role !== 'radio' || !isOn(node)).map((node) => [keyOf(node), node]),
+  );
   return {
     keys: [...window.controls.keys()],
     // Each family has its own code and links.

@@ -6,9 +6,14 @@ const LATER_NAMES = [
   ['"houseTrained"', '"neutered"'],
 ];
 
-function translate(body, [from, to]) {
-  if (!body) return body;
-  return JSON.parse(LATER_NAMES.reduce((text, names) => text.replaceAll(names[from], names[to]), JSON.stringify(body)));
+/** Wraps `deliver` so that phones see the second of each pair of names where the server has the first. */
+export function translate(deliver, pairs) {
+  const rename = (body, from, to) =>
+    body && JSON.parse(pairs.reduce((text, names) => text.replaceAll(names[from], names[to]), JSON.stringify(body)));
+  return async (request) => {
+    const response = await deliver({ ...request, body: rename(request.body, 1, 0) });
+    return { ...response, body: rename(response.body, 0, 1) };
+  };
 }
 
 /** It also has toys, a kind of record that is kept in the returned map. */
@@ -19,8 +24,8 @@ export function facesLaterServer(phone) {
       toys.set(request.body.id, request.body);
       return { status: 200, body: request.body };
     }
-    const response = await phone.world.deliver({ ...request, body: translate(request.body, [1, 0]) });
-    const body = translate(response.body, [0, 1]);
+    const response = await translate((sent) => phone.world.deliver(sent), LATER_NAMES)(request);
+    const { body } = response;
     return { ...response, body: body?.cursor ? { ...body, toys: [...toys.values()], tips: ['Be patient'] } : body };
   };
   return toys;

@@ -1,6 +1,7 @@
 /** The app's real log and sync, on memory, against the real server on an in-memory database. */
 import { randomUUID } from 'node:crypto';
 import { MAX_BATCH_ENTRIES } from '@potty/core/limits';
+import { POSITION_HEADER } from '@potty/core/rollback';
 import { MINUTE } from '@potty/core/time';
 import { buildServer } from '../../server/src/app';
 import { openDatabase } from '../../server/src/database/open';
@@ -164,10 +165,11 @@ export class TestWorld {
     this.time += minutes * 60_000;
   }
 
-  async deliver({ method, path, token, body }) {
-    const headers = { authorization: `Bearer ${token}` };
+  async deliver({ method, path, token, position = '', body }) {
+    const headers = { authorization: `Bearer ${token}`, [POSITION_HEADER]: position };
     const reply = await this.app.inject({ method, url: path, headers, payload: body });
-    return { status: reply.statusCode, body: reply.body && reply.json(), retryAfter: reply.headers['retry-after'] };
+    const { 'retry-after': retryAfter, [POSITION_HEADER]: newPosition } = reply.headers;
+    return { status: reply.statusCode, body: reply.body && reply.json(), retryAfter, position: newPosition };
   }
 
   /** Puts past entries on the server in the name of the phone's member, ten of each dog in turn. */

@@ -2,6 +2,7 @@ import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import fastifyWebsocket from '@fastify/websocket';
 import { MAX_SMALL_BODY_BYTES } from '@potty/core/limits';
+import { POSITION_HEADER } from '@potty/core/rollback';
 import { DAY, MINUTE, SECOND } from '@potty/core/time';
 import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import type { Context } from './context';
@@ -111,7 +112,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   // Any origin may call: access comes from a token that a page must hold itself, never from a cookie.
   app.register(fastifyCors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['retry-after'],
+    exposedHeaders: ['retry-after', POSITION_HEADER],
     maxAge: DAY / SECOND,
     strictPreflight: false,
   });

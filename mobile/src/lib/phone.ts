@@ -34,8 +34,9 @@ export function createPhone({ storage, identity, transport, clock, newId }: Phon
   const openApi: OpenApi = async () => {
     // Loaded on first use: Home never waits for the network's code.
     const [{ ApiClient }, token] = await Promise.all([import('./api/api-client'), identity.read()]);
-    return token === null ? null : new ApiClient(transport, token);
+    return token === null ? null : new ApiClient(transport, token, lastPosition);
   };
+  const lastPosition = (): Promise<string | undefined> => log.inspect(({ household }) => household?.position);
   const log = new Log(storage, identity, clock);
   const sync = new Sync(log, clock, openApi);
   const account = new Account({ log, sync, identity, openApi, newId });

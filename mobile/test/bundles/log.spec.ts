@@ -83,6 +83,8 @@ describe.each(PLATFORMS)('%s', (platform) => {
     await phone.press(/^Export/);
     await phone.press('Subscribe');
     await phone.press('Export CSV');
-    await expect.poll(() => phone.shared[1]).toEqual({ uri: expect.stringMatching(/\.csv$/), text: expect.stringContaining('Biscuit') });
+    await expect
+      .poll(() => phone.shared[1])
+      .toEqual({ uri: expect.stringMatching(/\.csv$/), text: expect.stringContaining('Biscuit') });
   });
 });

@@ -72,7 +72,10 @@ test('Android marks a night ring as an alarm, in a receiver that no other app ca
   const source = generated(`android/app/src/main/java/${nameOf(receiver).replaceAll('.', '/')}.kt`);
   expect(source).toContain('CATEGORY_ALARM');
   // Nothing here compiles Kotlin, so this at least notices when the library renames what it overrides.
-  const service = join(root, 'node_modules/expo-notifications/android/src/main/java/expo/modules/notifications/service');
+  const service = join(
+    root,
+    'node_modules/expo-notifications/android/src/main/java/expo/modules/notifications/service',
+  );
   expect(readFileSync(join(service, 'NotificationsService.kt'), 'utf8')).toContain(
     'open fun getPresentationDelegate(context: Context): PresentationDelegate',
   );

@@ -4,7 +4,8 @@ import { afterAPee, clockOf, PLATFORMS, testFamily, today, tomorrow } from './ri
 const ALARM_USAGE = 4;
 const LOW_IMPORTANCE = 4;
 const rang = ({ notifications }) => notifications.delivered.map(({ at }) => clockOf(at));
-const planned = ({ notifications }) => [...notifications.pending.values()].map(({ trigger }) => clockOf(trigger.timestamp));
+const planned = ({ notifications }) =>
+  [...notifications.pending.values()].map(({ trigger }) => clockOf(trigger.timestamp));
 
 describe.each(PLATFORMS)('%s', (platform) => {
   test('a night with two locked phones wakes only the member who asked', async () => {
@@ -32,7 +33,10 @@ describe.each(PLATFORMS)('%s', (platform) => {
     await family.waitUntil(tomorrow('06:00'));
 
     expect(rang(sam)).toEqual(['00:45', '01:07', '03:52']);
-    const wakes = platform === 'ios' ? { content: { sound: true, interruptionLevel: 'timeSensitive' } } : { channel: { audioAttributes: { usage: ALARM_USAGE } } };
+    const wakes =
+      platform === 'ios'
+        ? { content: { sound: true, interruptionLevel: 'timeSensitive' } }
+        : { channel: { audioAttributes: { usage: ALARM_USAGE } } };
     expect(sam.notifications.delivered).toMatchObject([wakes, wakes, wakes]);
     expect(rang(lee)).toEqual([]);
   });
@@ -44,7 +48,9 @@ describe.each(PLATFORMS)('%s', (platform) => {
     await phone.lock();
     await family.waitUntil(today('15:00'));
     const channel = platform === 'ios' ? undefined : { importance: LOW_IMPORTANCE, sound: null, enableVibrate: false };
-    expect(phone.notifications.delivered).toMatchObject([{ channel, content: { sound: false, interruptionLevel: 'passive' } }]);
+    expect(phone.notifications.delivered).toMatchObject([
+      { channel, content: { sound: false, interruptionLevel: 'passive' } },
+    ]);
   });
 
   test("with the app killed, a notification's button logs once, uploads first and plans the next ring", async () => {
@@ -118,10 +124,12 @@ describe('android', () => {
     expect(onScreen.size).toBe(0);
     await phone.open('puppypottylog://settings');
     await phone.press('Status notification');
-    await expect.poll(() => onScreen.get('status')).toMatchObject({
-      channel: { importance: LOW_IMPORTANCE, sound: null },
-      content: { title: 'Biscuit · Reminder 11:00', body: 'Last potty 10:00', sticky: true },
-    });
+    await expect
+      .poll(() => onScreen.get('status'))
+      .toMatchObject({
+        channel: { importance: LOW_IMPORTANCE, sound: null },
+        content: { title: 'Biscuit · Reminder 11:00', body: 'Last potty 10:00', sticky: true },
+      });
     phone.kill();
 
     await family.waitUntil(today('10:20'));

@@ -28,7 +28,9 @@ describe.each(PLATFORMS)('%s', (platform) => {
 
   test('with several dogs it names all who are due, and a press moves no row', async () => {
     const family = await testFamily({ dogs: ['Ash', 'Bo', 'Cleo', 'Dot'] });
-    await family.addEntries([0, 1, 2, 3].map((dog) => ({ type: 'pee', dog, at: today(dog === 0 ? '09:30' : '08:30') })));
+    await family.addEntries(
+      [0, 1, 2, 3].map((dog) => ({ type: 'pee', dog, at: today(dog === 0 ? '09:30' : '08:30') })),
+    );
     const phone = await family.phoneOnHome(platform);
     const { widget } = phone;
     await expect.poll(() => widget.text).toMatch(/^Bo \| Time to go out .* Cleo \| Time to go out .* Also due: Dot$/);
@@ -62,7 +64,9 @@ test("a link without this phone's secret logs nothing, on either system", async 
   const { family, phone } = await afterAPee('ios', { members: ['Sam', 'Lee'] });
   const android = await family.phoneOnHome('android', 1);
   const { destination } = phone.widget.button('Poop outside for Biscuit');
-  const forged = ['secret=guess&', 'secret=&', 'secret=undefined&', ''].map((secret) => destination.replace(/secret=.*?&/, secret));
+  const forged = ['secret=guess&', 'secret=&', 'secret=undefined&', ''].map((secret) =>
+    destination.replace(/secret=.*?&/, secret),
+  );
   for (const link of forged) await phone.open(link);
   for (const link of [...forged, destination]) await android.open(link);
   await phone.lock();

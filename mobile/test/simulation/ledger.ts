@@ -29,8 +29,11 @@ class Story {
   allowed(field, isKept) {
     const [first, ...edits] = this.writes.get(field);
     const kept = edits.filter(({ holders }) => isKept(holders));
-    const isReplaced = (edit) => kept.some((other) => other.by === edit.by && edits.indexOf(other) > edits.indexOf(edit));
-    return [...(kept.length > 0 ? [] : [first]), ...edits.filter((edit) => !isReplaced(edit))].map(({ value }) => value);
+    const isReplaced = (edit) =>
+      kept.some((other) => other.by === edit.by && edits.indexOf(other) > edits.indexOf(edit));
+    return [...(kept.length > 0 ? [] : [first]), ...edits.filter((edit) => !isReplaced(edit))].map(
+      ({ value }) => value,
+    );
   }
 
   faults(found, isKept, unjudged = []) {

@@ -43,12 +43,14 @@ class Simulation {
     this.members = new Members(this.world, this.phones);
     const [creator] = this.phones;
     await creator.account.create(creator.name);
-    for (const name of ['Biscuit', 'Max']) this.ledger.addDog(creator.name, await creator.edits.addDog({ ...DOG, name }));
+    for (const name of ['Biscuit', 'Max'])
+      this.ledger.addDog(creator.name, await creator.edits.addDog({ ...DOG, name }));
     await creator.sync.now();
     if (earlyBackup) await this.backUp();
     for (const entry of await this.world.addHistory(creator, history)) this.ledger.add(creator.name, entry);
     await creator.sync.now();
-    for (const phone of this.phones.slice(1)) await phone.account.join(creator.state.membership.family.code, phone.name);
+    for (const phone of this.phones.slice(1))
+      await phone.account.join(creator.state.membership.family.code, phone.name);
     if (!earlyBackup) await this.backUp();
     this.phones.forEach((phone, i) => {
       phone.skew = skews[i];

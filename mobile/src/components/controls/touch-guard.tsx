@@ -1,5 +1,14 @@
 /** A touch counts only for a control that stood under the finger, meaning the same, long enough to be seen. */
-import { createContext, type ReactNode, type RefObject, useContext, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  type RefObject,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 const TIME_TO_SEE = 400;

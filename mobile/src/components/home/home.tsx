@@ -29,14 +29,15 @@ export function Home(): ReactNode {
         <DogSwitcher />
         <Hero />
         <LogGrid />
-<UnderToast>
-        <HomeNotices />
-<AddMissedLink />
-        <Feed />
-        <AfterPaint>
-          <InviteTip />
-          <AdSlot />
-        </AfterPaint></UnderToast>
+        <UnderToast>
+          <HomeNotices />
+          <AddMissedLink />
+          <Feed />
+          <AfterPaint>
+            <InviteTip />
+            <AdSlot />
+          </AfterPaint>
+        </UnderToast>
       </ScrollView>
       <AfterPaint>
         <Toast />

@@ -9,19 +9,38 @@ import type { RosterVersion } from '../log/change';
 import { UpdateNeededError } from '../update-needed';
 import { ApiError, NoAddressError, UnreachableError } from './errors';
 import { syncPage, type SyncPage } from './sync-page';
-import type { ApiRequest, Transport } from './transport';
+import type { ApiRequest, ApiResponse, Transport } from './transport';
 
 /** No proxy or hotel Wi-Fi answers so. */
 const fromOwnServer = z.object({ serverId: z.string() });
+
+interface SavedRecord {
+  stored: RosterVersion;
+  position?: string;
+}
+
+function read<Reply>(reply: z.ZodType<Reply>, { body }: ApiResponse): Reply {
+  const parsed = reply.safeParse(body);
+  if (parsed.success) return parsed.data;
+  if (!fromOwnServer.safeParse(body).success) throw new UnreachableError(parsed.error);
+  throw new UpdateNeededError("This version can't read the server's answers.", parsed.error);
+}
 
 export class ApiClient {
   constructor(
     private readonly transport: Transport,
     readonly token: string,
+    private readonly lastPosition?: () => Promise<string | undefined>,
   ) {}
 
-  createFamily(displayName: string): Promise<schemas.MembershipReply> {
-    return this.call(schemas.membershipReply, 'POST', '/families', { displayName });
+  /** `members` are those of a log that moves here. */
+  createFamily(displayName: string, members?: readonly Member[]): Promise<schemas.MembershipReply> {
+    const movedMembers = members?.map((member) => ({ ...member, joinedAt: iso(member.joinedAt) }));
+    return this.call(schemas.membershipReply, 'POST', '/families', { displayName, movedMembers });
+  }
+
+  handBack(receipt?: string): Promise<z.output<typeof schemas.receiptReply>> {
+    return this.call(schemas.receiptReply, 'POST', '/families/receipt', { receipt });
   }
 
   joinFamily(code: string, displayName: string): Promise<schemas.MembershipReply> {
@@ -66,13 +85,11 @@ export class ApiClient {
   }
 
   /** A record that was added and deleted offline must still reach the server: entries may refer to it. */
-  async saveRecord(familyId: string, { kind, record }: RosterVersion): Promise<RosterVersion> {
-    const [reply, path] = [replySchema(kind), `/families/${familyId}/${kind}s/${record.id}`];
-    const saved = await this.call(reply, 'PUT', path, toWire(kind, record));
-    return {
-      kind,
-      record: record.deletedAt === null ? saved : await this.call(reply, 'DELETE', path),
-    } as RosterVersion;
+  async saveRecord(familyId: string, { kind, record }: RosterVersion): Promise<SavedRecord> {
+    const path = `/families/${familyId}/${kind}s/${record.id}`;
+    const saved = await this.send('PUT', path, toWire(kind, record));
+    const last = record.deletedAt === null ? saved : await this.send('DELETE', path);
+    return { stored: { kind, record: read(replySchema(kind), last) } as RosterVersion, position: last.position };
   }
 
   /** With `sentAt`, the server saves nothing unless that is its time too. */
@@ -93,15 +110,15 @@ export class ApiClient {
     path: string,
     body?: unknown,
   ): Promise<Reply> {
-    const response = await this.transport({ method, path, token: this.token, body }).catch((error: unknown) => {
+    return read(reply, await this.send(method, path, body));
+  }
+
+  private async send(method: ApiRequest['method'], path: string, body?: unknown): Promise<ApiResponse> {
+    const request = { method, path, token: this.token, position: await this.lastPosition?.(), body };
+    const response = await this.transport(request).catch((error: unknown) => {
       throw error instanceof NoAddressError ? error : new UnreachableError(error);
     });
-    if (response.status < 300) {
-      const parsed = reply.safeParse(response.body);
-      if (parsed.success) return parsed.data;
-      if (!fromOwnServer.safeParse(response.body).success) throw new UnreachableError(parsed.error);
-      throw new UpdateNeededError("This version can't read the server's answers.", parsed.error);
-    }
+    if (response.status < 300) return response;
     const { data: error } = schemas.errorReply.safeParse(response.body);
     if (!error || (response.status === 401 && !error.serverId)) throw new UnreachableError();
     if (error.code === 'update_needed') throw new UpdateNeededError('The server no longer works with this version.');

@@ -26,6 +26,11 @@ export class ApiError extends Error {
 
   /** The server understood the request and will not take it; sending it again later is unlikely to help. */
   get isRefusal(): boolean {
-    return this.status < 500 && ![401, 408, 429].includes(this.status);
+    return this.status < 500 && ![401, 408, 429].includes(this.status) && !isRollback(this);
   }
+}
+
+/** The server has lost changes that this phone saw. */
+export function isRollback(error: unknown): boolean {
+  return error instanceof ApiError && error.reply.code === 'rolled_back';
 }

@@ -7,6 +7,10 @@ import type { Membership } from './snapshot';
 /** The family as the server last described it. */
 export interface Household extends Membership {
   hasSynced: boolean;
+  /** The last moment of the family's history that this phone saw. A server that lacks it has gone back in time. */
+  position?: string;
+  /** The server's sealed account of the members and the code, to hand back on that day. */
+  receipt?: string;
   /** Null while this phone's clock agrees with the server's. `checkedAt` is by the phone's. */
   clocks: (ClockDifference & { checkedAt: number }) | null;
   members: Member[];

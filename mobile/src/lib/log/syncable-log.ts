@@ -53,10 +53,14 @@ export class SyncableLog {
 
   /** Takes up a membership. A log that is already here comes along. */
   async enter(membership: Omit<Household, 'hasSynced' | 'clocks' | 'roster'>): Promise<void> {
+    const { hasSynced = false, clocks = null, members = [], family, position, receipt } = this.household ?? {};
+    const isSameFamily = family?.id === membership.family.id;
+    if (isSameFamily && this.household?.memberId === membership.memberId) return;
     await this.putBack();
-    const { hasSynced = false, clocks = null, members = [] } = this.household ?? {};
     const allMembers = replaceById(members, membership.members);
-    this.storedLog.household = { ...membership, members: allMembers, roster: {}, hasSynced, clocks };
+    // What this phone saw of the family may be more than the server remembers.
+    const seen = isSameFamily && { position, receipt };
+    this.storedLog.household = { ...membership, ...seen, members: allMembers, roster: {}, hasSynced, clocks };
   }
 
   rosterToSend(): RosterChange[] {

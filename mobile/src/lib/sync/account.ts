@@ -1,10 +1,10 @@
 /** Entering, running and leaving a family. These need the server, and throw `ApiError` or `UnreachableError`. */
 import type { PhonesReply } from '@potty/core/access-api';
 import type { MembershipReply } from '@potty/core/api';
+import { MAX_MOVED_MEMBERS } from '@potty/core/rollback';
 import type { ApiClient } from '../api/api-client';
-import { ApiError, UnreachableError } from '../api/errors';
+import { ApiError, isRollback, UnreachableError } from '../api/errors';
 import type { Identity } from '../identity/identity';
-import { replaceById } from '../log/household';
 import type { Log } from '../log/log';
 import type { Membership } from '../log/snapshot';
 import type { OpenApi, Sync } from './sync';
@@ -19,16 +19,20 @@ interface Parts {
 
 type MembershipCall = (api: ApiClient) => Promise<MembershipReply>;
 
-function isRemoval(error: unknown): boolean {
+function isRemoval(error: unknown): error is ApiError {
   return error instanceof ApiError && error.reply.code === 'removed';
 }
 
 export class Account {
   constructor(private readonly parts: Parts) {}
 
-  /** A phone that was asked for the code (`needs-code`) brings its log along, here and in `join`. */
+  /** A phone that the server has lost brings its log along, here and in `join`. */
   create(displayName: string): Promise<void> {
-    return this.enterAnew((api) => api.createFamily(displayName));
+    return this.enterAnew((api) => {
+      const { membership, members } = this.parts.log.store.getState();
+      const presentFirst = [...members].sort((a, b) => Number(a.removed) - Number(b.removed));
+      return api.createFamily(displayName, membership ? presentFirst.slice(0, MAX_MOVED_MEMBERS) : undefined);
+    });
   }
 
   /** An unknown code is an `ApiError` with the status 404. */
@@ -58,35 +62,29 @@ export class Account {
     }
   }
 
-  async rename(displayName: string): Promise<void> {
-    const member = await (await this.api()).renameMember(this.membership().memberId, displayName);
-    await this.parts.log.forSync((log) =>
-      log.updateHousehold({ members: replaceById(log.household?.members ?? [], [member]) }),
-    );
+  rename(displayName: string): Promise<unknown> {
+    return this.changeFamily((api) => api.renameMember(this.membership().memberId, displayName));
   }
 
-  async regenerateCode(): Promise<void> {
-    const { code } = await (await this.api()).regenerateCode(this.membership().family.id);
-    await this.parts.log.forSync((log) => log.updateHousehold({ family: { ...this.membership().family, code } }));
+  regenerateCode(): Promise<unknown> {
+    return this.changeFamily((api) => api.regenerateCode(this.membership().family.id));
   }
 
   /** For the creator. It also changes the code. */
-  async removeMember(id: string): Promise<void> {
-    await (await this.api()).removeMember(id);
-    await this.parts.sync.now();
+  removeMember(id: string): Promise<void> {
+    return this.changeFamily((api) => api.removeMember(id));
   }
 
-  async makeCreator(memberId: string): Promise<void> {
-    const family = await (await this.api()).makeCreator(this.membership().family.id, memberId);
-    await this.parts.log.forSync((log) => log.updateHousehold({ family }));
+  makeCreator(memberId: string): Promise<unknown> {
+    return this.changeFamily((api) => api.makeCreator(this.membership().family.id, memberId));
   }
 
-  async phones(): Promise<PhonesReply> {
-    return (await this.api()).phones(this.membership().family.id);
+  phones(): Promise<PhonesReply> {
+    return this.asMember((api) => api.phones(this.membership().family.id));
   }
 
-  async newRecoverySecret(): Promise<string> {
-    return (await this.api()).newRecoverySecret();
+  newRecoverySecret(): Promise<string> {
+    return this.changeFamily((api) => api.newRecoverySecret());
   }
 
   /** Uploads what it can, and returns how many changes would still be lost by leaving. */
@@ -101,7 +99,7 @@ export class Account {
     const { memberId } = this.membership();
     this.parts.sync.leavingMemberId = memberId;
     try {
-      await (await this.api()).leave(memberId, unlessLast);
+      await this.asMember((api) => api.leave(memberId, unlessLast));
     } catch (error) {
       if (!(error instanceof ApiError && error.status === 401)) throw error;
     }
@@ -122,11 +120,10 @@ export class Account {
   private async enter(call: MembershipCall): Promise<void> {
     const { log, sync } = this.parts;
     await log.open();
-    const { family, member, serverId, epoch } = await this.withToken(call);
-    await log.forSync(async (syncable) => {
-      if (syncable.household?.memberId === member.id) return;
-      await syncable.enter({ serverId, epoch, family, memberId: member.id, members: [member] });
-    });
+    const { family, member, serverId, epoch, position } = await this.withToken(call);
+    await log.forSync((syncable) =>
+      syncable.enter({ serverId, epoch, position, family, memberId: member.id, members: [member] }),
+    );
     sync.report('online');
     // The first page is enough for Home. The rest of a long history, or a retry, follows in the background.
     await new Promise<void>((resolve) => {
@@ -140,17 +137,39 @@ export class Account {
 
   private async withToken(call: MembershipCall): Promise<MembershipReply> {
     const { log, identity, newId } = this.parts;
-    if (!(await identity.read())) {
-      // No epoch knows the new token, so a 401 for it asks for the code and cannot erase a log that is here.
-      await log.forSync((syncable) => void (syncable.household && syncable.updateHousehold({ epoch: '' })));
-      // Stored before it is used, so that a lost reply cannot strand a membership.
-      await identity.write(newId());
-    }
+    // Stored before it is used, so that a lost reply cannot strand a membership.
+    if (!(await identity.read())) await identity.write(newId());
     const api = await this.api();
     return call(api).catch(async (error: unknown) => {
-      // The token, and whatever is left of the log, belong to a membership that has ended.
-      if (isRemoval(error) && (await identity.read()) === api.token) await log.erase();
+      if (isRemoval(error) && (await identity.read()) === api.token) {
+        // The token's membership has ended. So has the log's, unless that is from another server.
+        const serverId = log.store.getState().membership?.serverId ?? error.reply.serverId;
+        await (serverId === error.reply.serverId ? log.erase() : identity.forget());
+      }
       throw error;
+    });
+  }
+
+  /** Done only once this phone holds a receipt for the change, so that no rollback can undo what the member was told. */
+  private async changeFamily<Reply>(call: (api: ApiClient) => Promise<Reply>): Promise<Reply> {
+    const reply = await this.asMember(call);
+    await this.catchUp();
+    return reply;
+  }
+
+  private async asMember<Reply>(call: (api: ApiClient) => Promise<Reply>): Promise<Reply> {
+    const api = await this.api();
+    return call(api).catch(async (error: unknown) => {
+      if (!isRollback(error)) throw error;
+      await this.catchUp();
+      return call(api);
+    });
+  }
+
+  /** An upload that is told to slow down has still fetched its page. */
+  private async catchUp(): Promise<void> {
+    await this.parts.sync.now().catch((error: unknown) => {
+      if (!(error instanceof ApiError && error.status === 429)) throw error;
     });
   }
 

@@ -1,7 +1,6 @@
 import type { BatchReply } from '@potty/core/api';
-import type { Family } from '@potty/core/records';
 import type { ApiClient } from '../api/api-client';
-import { ApiError } from '../api/errors';
+import { ApiError, isRollback } from '../api/errors';
 import type { Change, ServerVersion } from '../log/change';
 import type { Household } from '../log/household';
 import type { Clock, Log } from '../log/log';
@@ -14,6 +13,10 @@ export interface Progress {
   done: number;
   total: number;
 }
+
+/** What a reply says of the database that gave it. */
+type Stamp = Pick<Household, 'serverId' | 'epoch' | 'position' | 'receipt'> &
+  Partial<Pick<Household, 'memberId' | 'family'>>;
 
 /** The address now leads to a server with another database. */
 export class OtherServerError extends Error {}
@@ -38,10 +41,20 @@ export class SyncRun {
     this.dueChanges = new DueChanges(lastHeard);
   }
 
-  async run(): Promise<void> {
+  run(): Promise<void> {
+    return this.uploadAndFetch().catch((error: unknown) =>
+      isRollback(error) ? this.handBack() : Promise.reject(error),
+    );
+  }
+
+  private async uploadAndFetch(): Promise<void> {
     let due = await this.nextDue();
     do {
-      await this.upload(due);
+      await this.upload(due).catch(async (error: unknown) => {
+        // A long upload that is asked to slow down must not keep the others' taps away.
+        if (error instanceof ApiError && error.status === 429) await this.fetchPage();
+        throw error;
+      });
       await this.fetchPage();
       due = await this.nextDue();
     } while (!this.caughtUp || due.roster.length + due.entries.length > 0);
@@ -55,8 +68,11 @@ export class SyncRun {
   private async upload(due: Due): Promise<void> {
     for (const change of due.roster) {
       await this.unlessRefused([change], async () => {
-        const stored = await this.api.saveRecord(this.household.family.id, change);
-        await this.apply((log) => log.acknowledge([change], [stored]));
+        const { stored, position } = await this.api.saveRecord(this.household.family.id, change);
+        await this.apply((log) => {
+          if (position) log.updateHousehold({ position });
+          return log.acknowledge([change], [stored]);
+        });
       });
     }
     if (due.entries.length > 0) await this.uploadBatch(due);
@@ -107,22 +123,41 @@ export class SyncRun {
   }
 
   /** Makes a call, and takes its reply only if it came from the database that this log mirrors. */
-  private async exchange<Reply extends { serverId: string; epoch: string; memberId?: string; family?: Family }>(
+  private async exchange<Reply extends Stamp>(
     call: () => Promise<Reply>,
     take: (log: SyncableLog, reply: Reply) => Promise<void>,
   ): Promise<void> {
     const reply = await call();
     if (reply.serverId !== this.household.serverId) throw new OtherServerError();
     // The member is another when the phone joined again and never saw the reply.
-    const { epoch, memberId = this.household.memberId, family = this.household.family } = reply;
+    const { epoch, position, receipt, family, memberId = this.household.memberId } = reply;
+    const seen = { position, ...(receipt && { receipt }) };
     if (epoch !== this.household.epoch || memberId !== this.household.memberId) {
-      await this.apply(async (log) => {
-        await log.putBack();
-        log.updateHousehold({ epoch, memberId, family });
-      });
-      throw new RunOvertakenError();
+      return this.startAgain({ ...seen, epoch, memberId, ...(family && { family }) });
     }
-    await this.apply((log) => take(log, reply));
+    await this.apply((log) => {
+      log.updateHousehold(seen);
+      return take(log, reply);
+    });
+  }
+
+  /** The receipt brings back the members and the code. The rest of what the server lost is then uploaded again. */
+  private async handBack(): Promise<never> {
+    const receipt = await this.apply((log) => log.household?.receipt);
+    const fresh = await this.api.handBack(receipt).catch((error: unknown) => {
+      // The database is from before it had the secret that signed this position.
+      if (error instanceof ApiError && error.status === 403) return { position: undefined };
+      throw error;
+    });
+    return this.startAgain(fresh);
+  }
+
+  private async startAgain(changes: Partial<Household>): Promise<never> {
+    await this.apply(async (log) => {
+      await log.putBack();
+      log.updateHousehold(changes);
+    });
+    throw new RunOvertakenError();
   }
 
   private async unlessRefused(changes: readonly Change[], send: () => Promise<void>): Promise<void> {

@@ -16,7 +16,7 @@ export type Connection =
   | 'update-needed'
   /** The server has another database than the one this phone joined. The log is kept. */
   | 'other-server'
-  /** The server was restored from a backup that doesn't know this member. The log is kept. */
+  /** The server doesn't know this member, and may have gone back in time. The log is kept. */
   | 'needs-code'
   /** The member was removed, and the log has been erased. */
   | 'removed';
@@ -88,10 +88,10 @@ export class Sync {
     throw error;
   }
 
-  /** Only the family's own server, with its memory intact, can clear a phone. */
+  /** Only the family's own server saying `removed` clears a phone, which may hold the only copy. */
   private async turnedAway(household: Household, { reply }: ApiError): Promise<void> {
     if (reply.serverId !== household.serverId) return this.report('other-server');
-    if (reply.code !== 'removed' && reply.epoch !== household.epoch) return this.report('needs-code');
+    if (reply.code !== 'removed') return this.report('needs-code');
     await this.log.erase();
     this.report(household.memberId === this.leavingMemberId ? 'online' : 'removed');
   }

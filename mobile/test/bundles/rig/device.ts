@@ -81,7 +81,9 @@ export class Device {
     const app = this.startProcess();
     const executionInfo = { eventId: randomUUID(), taskName: this.registeredTasks[kind] };
     const { ExpoTaskManager } = app.global.expo.modules;
-    await app.runTask(executionInfo.eventId, () => ExpoTaskManager.emit(ExpoTaskManager.EVENT_NAME, { data, executionInfo }));
+    await app.runTask(executionInfo.eventId, () =>
+      ExpoTaskManager.emit(ExpoTaskManager.EVENT_NAME, { data, executionInfo }),
+    );
   }
 
   /** Waits until the app has no native call under way. */

@@ -52,7 +52,8 @@ export class Notifications {
   modules(app) {
     return {
       ExpoNotificationScheduler: app.later({
-        scheduleNotificationAsync: (identifier, content, trigger) => this.#schedule({ identifier, content, trigger, setAt: this.device.now() }),
+        scheduleNotificationAsync: (identifier, content, trigger) =>
+          this.#schedule({ identifier, content, trigger, setAt: this.device.now() }),
         cancelScheduledNotificationAsync: (id) => void this.pending.delete(id),
         getAllScheduledNotificationsAsync: () =>
           [...this.pending.values()].map((each) => this.#serialized(each).request),

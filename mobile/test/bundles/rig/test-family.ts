@@ -14,7 +14,8 @@ export async function testFamily(options) {
     expect(family.phones.flatMap(({ faults }) => faults)).toEqual([]);
   });
   /** "10:00 pee" for each entry on the server. */
-  const logged = async () => (await family.serverEntries()).map(({ occurredAt, type }) => `${clockOf(occurredAt)} ${type}`);
+  const logged = async () =>
+    (await family.serverEntries()).map(({ occurredAt, type }) => `${clockOf(occurredAt)} ${type}`);
   return { ...family, logged };
 }
 

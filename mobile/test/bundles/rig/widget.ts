@@ -10,15 +10,25 @@ let iosRuntime;
 /** The script that expo-widgets gives its extension, where an app's layout runs with nothing else of the app. */
 function widgetExtension() {
   const folder = `${root}node_modules/expo-widgets/bundle`;
-  const stubs = ['expo', 'expo-modules-core', 'react', 'react-native'].map((name) => [name, `${folder}/${name}-stub.ts`]);
+  const stubs = ['expo', 'expo-modules-core', 'react', 'react-native'].map((name) => [
+    name,
+    `${folder}/${name}-stub.ts`,
+  ]);
   const alias = { 'react/jsx-runtime': `${folder}/jsx-runtime-stub.ts`, ...Object.fromEntries(stubs) };
-  iosRuntime ??= buildSync({ entryPoints: [`${folder}/index.ts`], bundle: true, write: false, jsx: 'automatic', alias });
+  iosRuntime ??= buildSync({
+    entryPoints: [`${folder}/index.ts`],
+    bundle: true,
+    write: false,
+    jsx: 'automatic',
+    alias,
+  });
   const extension = vm.createContext({ __DEV__: false });
   vm.runInContext(iosRuntime.outputFiles[0].text, extension);
   return extension;
 }
 
-const partsOf = (node) => (node?.props ? [node.props, ...[node.children ?? node.props.children].flat().flatMap(partsOf)] : []);
+const partsOf = (node) =>
+  node?.props ? [node.props, ...[node.children ?? node.props.children].flat().flatMap(partsOf)] : [];
 
 /** The app's widget on the home screen. It keeps what was last drawn, whatever becomes of the app's process. */
 export class Widget {
@@ -51,7 +61,9 @@ export class Widget {
   }
 
   get text() {
-    return this.parts().flatMap(({ text }) => text ?? []).join(' | ');
+    return this.parts()
+      .flatMap(({ text }) => text ?? [])
+      .join(' | ');
   }
 
   button(name) {
@@ -65,6 +77,8 @@ export class Widget {
     const click = { widgetAction: 'WIDGET_CLICK', clickAction, clickActionData: JSON.stringify(clickActionData) };
     const app = this.device.startProcess();
     const id = randomUUID();
-    await app.runTask(id, () => app.call('AppRegistry', 'startHeadlessTask', id, 'RNWidgetBackgroundTask', { ...ON_HOME_SCREEN, ...click }));
+    await app.runTask(id, () =>
+      app.call('AppRegistry', 'startHeadlessTask', id, 'RNWidgetBackgroundTask', { ...ON_HOME_SCREEN, ...click }),
+    );
   }
 }

@@ -39,7 +39,12 @@ function Buttons({ onPress }: { onPress: (action: TapAction) => void }): ReactNo
             onPress={() => onPress(action)}
             style={[styles.button, row.length === 3 && styles.third, isOutside(action) && styles.outside]}
           >
-            <Text variant="captionStrong" color={isOutside(action) ? 'onMain' : 'text'} centered maxFontSizeMultiplier={1.6}>
+            <Text
+              variant="captionStrong"
+              color={isOutside(action) ? 'onMain' : 'text'}
+              centered
+              maxFontSizeMultiplier={1.6}
+            >
               {tapLabel(action)}
             </Text>
           </QuickTappable>
@@ -81,7 +86,9 @@ function MissedLines(missed: Missed): ReactNode {
       <View style={question ? styles.hidden : styles.spaced}>
         <ChosenTimeField label="When" value={at} onChange={setAt} />
         {!question && (
-          <Buttons onPress={(action) => add({ action, at, dogIds: dogs.chosen, skipOthers: Boolean(sessionOf(action)) })} />
+          <Buttons
+            onPress={(action) => add({ action, at, dogIds: dogs.chosen, skipOthers: Boolean(sessionOf(action)) })}
+          />
         )}
       </View>
       {question && (
