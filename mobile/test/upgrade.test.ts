@@ -60,7 +60,7 @@ test('an edit that the phone fetched before its update hides no earlier edit of 
   const api = await sam.openApi();
   const save = (changes, time) =>
     api.saveRecord(dog.familyId, { kind: 'dog', record: revise('dog', dog, changes, time) });
-  const { fieldTimes, ...renamed } = (await save({ name: 'Bix' }, sam.world.time)).record;
+  const { fieldTimes, ...renamed } = (await save({ name: 'Bix' }, sam.world.time)).stored.record;
   sam.storage.values.set('household', JSON.stringify({ ...values.household, dogs: [renamed] }));
   await save({ color: '#AA0000' }, sam.world.time - 1);
   await sam.edits.retryFailed();

@@ -23,6 +23,8 @@ onBothDatabases((newStorage) => {
       ['POST', sam.path('code')],
       ['PATCH', `/members/${sam.memberId}`, { displayName: 'Changed' }],
       ['DELETE', `/members/${sam.memberId}`],
+      ['GET', sam.path('phones')],
+      ['PUT', sam.path('creator'), { memberId: sam.memberId }],
       ['GET', sam.path('dogs')],
       ['PUT', sam.path(`dogs/${dogId}`), sam.dog({ name: 'Changed' })],
       ['DELETE', sam.path(`dogs/${dogId}`)],
@@ -34,6 +36,7 @@ onBothDatabases((newStorage) => {
       ...aboutTheFamily,
       ['POST', '/entries/batch', { entries: [{ ...entry, deleted: true }] }],
       ['GET', '/sync'],
+      ['POST', '/recovery-link'],
       ['POST', '/hub/ticket'],
       ['POST', '/hub/negotiate'],
       ['GET', '/hub'],
@@ -41,6 +44,7 @@ onBothDatabases((newStorage) => {
     const forNewcomers: typeof aboutTheFamily = [
       ['POST', '/families', { displayName: 'Kim' }],
       ['POST', '/families/join', { code: family.code, displayName: 'Kim' }],
+      ['POST', '/families/recover', { secret: '0'.repeat(32) }],
     ];
     const routes = { aboutTheFamily, forMembers, forNewcomers };
     return { server, log, sam, lee, dogId, spotId, entry, routes, identity: { serverId, epoch } };

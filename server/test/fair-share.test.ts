@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { randomUUID } from 'node:crypto';
 import { MAX_BODY_BYTES } from '@potty/core/limits';
 import { SECOND } from '@potty/core/time';
@@ -109,6 +110,8 @@ it("refuses a family's calls past the length of its line", async () => {
   const { read } = server.database;
   let release = () => {};
   const held = new Promise<void>((resolve) => (release = resolve));
+  // The last call of the set-up keeps its place in the line until it has rested.
+  await sleep(200);
   vi.spyOn(server.database, 'read').mockImplementationOnce((work) => held.then(() => read(work)));
   let refused = 0;
   const statuses = tally(MAX_CALLS_IN_LINE + 5, () => sam.call('GET', '/sync').finally(() => refused++));

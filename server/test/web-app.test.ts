@@ -63,7 +63,7 @@ it('lets a page on another origin call the API and read its errors', async () =>
   });
   expect(await app.inject({ url: '/sync', headers: { origin } })).toMatchObject({
     statusCode: 401,
-    headers: { 'access-control-allow-origin': '*', 'access-control-expose-headers': 'retry-after' },
+    headers: { 'access-control-allow-origin': '*', 'access-control-expose-headers': 'retry-after, potty-position' },
   });
 });
 

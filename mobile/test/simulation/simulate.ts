@@ -136,6 +136,7 @@ class Simulation {
     for (const phone of this.phones) {
       await this.members.sync(phone).catch((error) => this.members.unwanted.has(phone) || Promise.reject(error));
     }
+    await syncAll(this.phones);
     this.stayers = this.phones.filter(({ state, connection }) => state.membership && connection === 'online');
     if (this.stayers.some(({ state }) => state.clocks && state.clocks.wrong !== 'device')) {
       for (const phone of this.phones) phone.skew = 0;

@@ -76,7 +76,7 @@ export class ReceiptMerge {
       .where('removed', '=', 0)
       .where('changedAt', '>=', completeFrom(receipt))
       .execute();
-    for (const member of present.filter(({ id }) => this.listed.get(id)?.removed !== 0)) {
+    for (const member of present.filter(({ id }) => this.isStranger(id))) {
       const outside = { removed: 1, tokenHash: null, recoveryHash: null, awaitedDevice: deviceHashOf(member) } as const;
       this.stored.set(member.id, await updateMember(change, member, outside));
     }
@@ -89,7 +89,7 @@ export class ReceiptMerge {
     const { change } = this;
     const { id, displayName, namedAt, joinedAt, seniority } = listed;
     let row = this.stored.get(id) ?? (await addMember(change, { id, displayName, namedAt, joinedAt, seniority }));
-    if (row.removedBy && !listed.removedBy && this.mayBeIntruder(row.removedBy)) {
+    if (row.removedBy && row.removedBy !== listed.removedBy && this.mayBeIntruder(row.removedBy)) {
       await retireSecrets(change, [removalOf(row)]);
       row = await updateMember(change, row, { removed: flag(!row.tokenHash), removedBy: null });
     }
@@ -99,7 +99,13 @@ export class ReceiptMerge {
 
   /** An intruder can join again under another name, and hand the creator's role to that. */
   private mayBeIntruder(memberId: string): boolean {
-    return this.intruderIds.has(memberId) || (this.intruderIds.size > 0 && !this.listed.has(memberId));
+    return this.intruderIds.has(memberId) || (this.intruderIds.size > 0 && this.isStranger(memberId));
+  }
+
+  /** The receipt has them neither in the family nor removed from it. */
+  private isStranger(memberId: string): boolean {
+    const listed = this.listed.get(memberId);
+    return !listed || (listed.removed === 1 && !listed.removedBy);
   }
 
   /** For a member whose token the database lacks. The receipt keeps their place, but only the code lets them in. */

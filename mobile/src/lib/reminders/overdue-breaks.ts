@@ -29,7 +29,9 @@ export class OverdueBreaks {
   find(statuses: Record<string, DogStatus>): string[] {
     return Object.entries(statuses).flatMap(([dogId, status]) => {
       const before = this.known.get(dogId) ?? { status, rangAt: 0 };
-      const rangAt = Math.max(before.rangAt, lastRingBy(status.now, before.status));
+      // A break that came before a deleted potty has rung already.
+      const answered = lastRingBy(outingAt(before.status), status);
+      const rangAt = Math.max(before.rangAt, answered, lastRingBy(status.now, before.status));
       const isOverdue = outingAt(status) !== outingAt(before.status) && isSilentTooLong(status, rangAt);
       this.known.set(dogId, { status, rangAt: isOverdue ? status.now : rangAt });
       return isOverdue ? [dogId] : [];

@@ -25,7 +25,7 @@ export class DueChanges {
     const roster = log.rosterToSend().filter(isUntried);
     const due: Due = { roster: roster.filter(this.isBelievable), entries: [], needsClockCheck: false };
     // An entry may need the dog or the spot that has to wait.
-    if (roster.some((change) => !change.putBack && !this.isBelievable(change))) return due;
+    if (roster.some((change) => !(change.putBack && this.hasHeard) && !this.isBelievable(change))) return due;
 
     // A phone that has just woken may have only seconds, so its first request is the upload, not asking the time.
     const mayTrustOwnClock = !this.hasHeard && (log.household?.clocks?.wrong ?? 'device') === 'device';

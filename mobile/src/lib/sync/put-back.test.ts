@@ -15,7 +15,7 @@ async function story(phone) {
 
 const codeOf = (phone) => phone.state.membership.family.code;
 const idOf = (phone) => phone.state.membership.memberId;
-const presentNames = ({ state }) => state.members.filter(({ removed }) => !removed).map((one) => one.displayName);
+const presentNames = ({ state }) => state.members.flatMap((one) => (one.removed ? [] : one.displayName)).sort();
 
 async function joined(world, code, name) {
   const phone = new TestPhone(world);
@@ -79,7 +79,7 @@ describe.each(Object.entries(WAYS_BACK))('after %s', (_name, backUp) => {
     await lee.account.join(code, 'Lee').catch(() => {});
     lee.network = 'online';
     await syncAll([lee, sam]);
-    expect([await story(sam), presentNames(sam)]).toEqual([before, ['Sam', 'Lee']]);
+    expect([await story(sam), presentNames(sam)]).toEqual([before, ['Lee', 'Sam']]);
     await expectInStep(lee);
   });
 
@@ -109,7 +109,7 @@ describe.each(Object.entries(WAYS_BACK))('after %s', (_name, backUp) => {
     await lee.restart();
     await syncAll([kim, lee]);
     expect([kim.connection, kim.storage.values.size]).toEqual(['removed', 0]);
-    expect([presentNames(lee), codeOf(lee)]).toEqual([['Samantha', 'Lee'], codeOf(sam)]);
+    expect([presentNames(lee), codeOf(lee)]).toEqual([['Lee', 'Samantha'], codeOf(sam)]);
     await expect(kim.account.join(code, 'Kim')).rejects.toMatchObject({ status: 404 });
   });
 
@@ -229,7 +229,7 @@ describe("when the server's data is gone for good", () => {
     await sam.account.join(codeOf(lee), 'Sam');
     await syncAll([sam, lee]);
     expect(await story(lee)).toEqual(['Biscuit water by Sam', 'Biscuit meal by Sam', 'Biscuit walk by Kim']);
-    expect([presentNames(lee), { id: idOf(sam), spots: sam.state.spots.length }]).toEqual([['Sam', 'Lee'], before]);
+    expect([presentNames(lee), { id: idOf(sam), spots: sam.state.spots.length }]).toEqual([['Lee', 'Sam'], before]);
     for (const phone of [sam, lee]) await expectInStep(phone);
   });
 
