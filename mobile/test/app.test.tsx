@@ -65,6 +65,7 @@ describe('every route renders', () => {
     'entry/[id]': ['/entry/first', 'Note'],
     export: ['/export', 'CSV'],
     'family-code': ['/family-code', 'K7M2QX'],
+    import: ['/import', 'Choose file'],
     join: ['/join', 'Family code'],
     onboarding: ['/onboarding', 'Create family'],
     paywall: ['/paywall', /Premium/],
@@ -75,7 +76,9 @@ describe('every route renders', () => {
   };
 
   test('and this list has them all', () => {
-    const files = readdirSync('app', { recursive: true }).filter((file) => /(?<!_layout)\.tsx$/.test(file));
+    const files = readdirSync('app', { recursive: true }).filter((file) =>
+      /(?<!_layout|\+native-intent)\.tsx$/.test(file),
+    );
     expect(files.map((file) => file.replace('.tsx', '')).sort()).toEqual(Object.keys(ROUTES).sort());
   });
 

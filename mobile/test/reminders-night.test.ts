@@ -73,6 +73,7 @@ describe('the overnight break', () => {
     await sam.set({ overnightMinutes: 180 });
     const answer = await play('pee_outside 21:45, pee_outside 00:50+1');
     await until('00:50+1');
+    await sam.relaunch();
     await sam.phone.taps.undo(answer);
     await until('06:00+1');
     expect(heard(sam)).toBe('00:45 03:45');

@@ -13,15 +13,17 @@ export async function seedFamily(dogNames = ['Biscuit']) {
       memberId: 'Sam',
       family: { id: familyId, code: 'K7M2QX', createdAt: 1, createdBy: 'Sam' },
       members: ['Sam', 'Lee'].map((id) => ({ id, familyId, displayName: id, joinedAt: 1, removed: false })),
-      dogs: dogNames.map((name, i) => {
-        const times = { createdAt: i + 1, updatedAt: 1, deletedAt: null };
-        return { id: `dog-${i}`, familyId, name, birthDate: null, color: '#147AA3', ...times };
-      }),
-      spots: [{ id: 'kitchen', familyId, name: 'Kitchen', sortOrder: 0, updatedAt: 1, deletedAt: null }],
+      roster: {
+        dog: dogNames.map((name, i) => {
+          const times = { createdAt: i + 1, updatedAt: 1, deletedAt: null };
+          return { id: `dog-${i}`, familyId, name, birthDate: null, color: '#147AA3', ...times };
+        }),
+        spot: [{ id: 'kitchen', familyId, name: 'Kitchen', sortOrder: 0, updatedAt: 1, deletedAt: null }],
+      },
       hasSynced: true,
-      clockOffset: 0,
+      clocks: null,
     };
-    storedLog.entriesChanged = true;
+    storedLog.cursor = { since: 1, hasMore: false, caughtUpAt: phone.log.now() };
   });
   return phone.log.store.getState().dogs;
 }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { SECOND } from '@potty/core/time';
+import { DAY, SECOND } from '@potty/core/time';
 import { expect } from 'vitest';
 import { openDatabase } from '../../../server/src/database/open';
 import { rollBack, takeBackup, takeSnapshot } from '../../../server/test/backups';
@@ -26,6 +26,8 @@ function seededIds() {
     return hex.replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
   };
 }
+
+const isPuttingBack = ({ storage }) => [...storage.values.values()].some((text) => text.includes('"putBack":true'));
 
 class Simulation {
   network = new Network();
@@ -143,6 +145,11 @@ class Simulation {
     }
     for (const phone of this.stayers) if (phone.state.failures.length > 0) await phone.edits.retryFailed();
     await syncAll(this.stayers);
+    if ([...this.ledger.entries.values()].some(({ wasInFuture }) => wasInFuture) && this.stayers.some(isPuttingBack)) {
+      // An entry that the server once took from the future is put back when its time has come.
+      this.world.time += 5 * DAY;
+      await syncAll(this.stayers);
+    }
     this.members.observe();
   }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { recoverBody } from '@potty/core/access-api';
 import { createFamilyBody, joinFamilyBody, type membershipReply, type MovedMember } from '@potty/core/api';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import type { Context } from '../context';
 import type { FamilyRow, MemberRow, Queries } from '../database/tables';
@@ -9,6 +9,7 @@ import { familyOf, holderOf, tokenHashOf } from '../http/auth';
 import { ApiError, parse } from '../http/errors';
 import { NEW_FAMILIES, writeWithinLimit, WRONG_CODES, WRONG_CODES_OF_DEVICE, type Limit } from '../http/rate-limits';
 import { serverStamp, showFamily, showMember } from '../http/replies';
+import { positionOf, requireNothingLost } from '../rollback/positions';
 import { regenerateCode, unusedCode } from './codes';
 import { changeFamily, FamilyChange, lockFamily } from './family-change';
 import { addMember, admitMember, familiesAwaiting, makeCreator } from './member-rows';
@@ -125,17 +126,21 @@ export function newcomerRoutes(app: FastifyInstance, context: Context): void {
     return { family: showFamily(family), member: showMember(member), ...serverStamp(context, family) };
   }
 
-  app.post('/families', { bodyLimit: MAX_MOVING_BYTES }, async (request) => {
+  /** A phone that comes back first hands in its receipt, which keeps its place. */
+  const onRequest = (request: FastifyRequest): Promise<void> =>
+    requireNothingLost(context.database.queries, positionOf(context.identity, request));
+
+  app.post('/families', { onRequest, bodyLimit: MAX_MOVING_BYTES }, async (request) => {
     const newcomer = { tokenHash: tokenHashOf(request), address: request.ip, ...parse(createFamilyBody, request.body) };
     return show(await againIfRaced(() => createFamily(context, newcomer)));
   });
 
-  app.post('/families/join', async (request) => {
+  app.post('/families/join', { onRequest }, async (request) => {
     const newcomer = { tokenHash: tokenHashOf(request), address: request.ip, ...parse(joinFamilyBody, request.body) };
     return show(await againIfRaced(() => joinFamily(context, newcomer, newcomer.code)));
   });
 
-  app.post('/families/recover', async (request) => {
+  app.post('/families/recover', { onRequest }, async (request) => {
     const { secret } = parse(recoverBody, request.body);
     return show(await againIfRaced(() => recoverMember(context, tokenHashOf(request), secret)));
   });

@@ -10,7 +10,7 @@ import { showMember } from '../http/replies';
 import { regenerateCode } from './codes';
 import { endFamily } from './erasing';
 import { changeFamily, type FamilyChange } from './family-change';
-import { findHeir, makeCreator, updateMember } from './member-rows';
+import { deviceHashOf, findHeir, makeCreator, updateMember } from './member-rows';
 import { findRow } from './rows';
 
 const memberParams = z.object({ memberId: id });
@@ -35,10 +35,19 @@ async function leave(change: FamilyChange, memberId: string, unlessLast: boolean
   } else if (change.family.createdBy === memberId) makeCreator(change, heir.id);
 }
 
+/** A phone that a rollback lost may have joined afresh before anyone brought back its first membership. */
+async function sameDevice({ trx, family }: FamilyChange, { awaitedDevice }: MemberRow): Promise<MemberRow[]> {
+  if (!awaitedDevice) return [];
+  const present = trx.selectFrom('members').selectAll().where('familyId', '=', family.id).where('removed', '=', 0);
+  return (await present.execute()).filter((one) => one.id !== family.createdBy && deviceHashOf(one) === awaitedDevice);
+}
+
 async function remove(change: FamilyChange, memberId: string): Promise<void> {
   const member = await requireMember(change, memberId);
   if (member.removedBy) return;
-  await endMembership(change, member, change.family.createdBy);
+  for (const one of [member, ...(await sameDevice(change, member))]) {
+    await endMembership(change, one, change.family.createdBy);
+  }
   // Otherwise they could join again at once.
   await regenerateCode(change);
 }

@@ -29,7 +29,7 @@ function read<Reply>(reply: z.ZodType<Reply>, { body }: ApiResponse): Reply {
 export class ApiClient {
   constructor(
     private readonly transport: Transport,
-    readonly token: string,
+    private readonly token: string,
     private readonly lastPosition?: () => Promise<string | undefined>,
   ) {}
 

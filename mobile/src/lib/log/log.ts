@@ -58,6 +58,11 @@ export class Log {
     });
   }
 
+  /** Whether the phone has a token but none of its family's log, as after storage came up empty. */
+  isMissing(): Promise<boolean> {
+    return this.inspect(async ({ household }) => !household?.hasSynced && (await this.identity.read()) !== null);
+  }
+
   updatePreferences(update: (current: Preferences) => Partial<Preferences>): Promise<void> {
     return this.transact((storedLog) => {
       storedLog.preferences = { ...storedLog.preferences, ...update(storedLog.preferences) };

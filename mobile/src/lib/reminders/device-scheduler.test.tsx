@@ -137,7 +137,10 @@ test('a nap cancels it, and a potty dismisses a delivered one', async () => {
   await pee(juno);
   await phone.taps.tap({ action: 'nap_start', dogIds: [juno] });
   await settle();
-  expect([...system.pending.values()]).toEqual([pendingFor(biscuit)]);
+  expect([...system.pending.values()]).toMatchObject([
+    pendingFor(biscuit),
+    { content: { body: 'Is Juno still napping?', sound: false } },
+  ]);
   deliver(biscuit);
   system.shown.set('group-summary', { request: { identifier: 'group-summary', content: {} } });
   await reconciler.run();

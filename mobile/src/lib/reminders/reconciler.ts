@@ -89,6 +89,8 @@ export class Reconciler {
       scheduler.permissionStatus(),
     ]);
     this.publish({ permission });
+    // Until it has been fetched again, what the system holds is the best plan there is.
+    if (await log.isMissing()) return;
 
     const snapshot = log.store.getState();
     const { clockOffset } = snapshot;

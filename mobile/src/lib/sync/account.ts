@@ -80,7 +80,7 @@ export class Account {
   }
 
   phones(): Promise<PhonesReply> {
-    return this.asMember((api) => api.phones(this.membership().family.id));
+    return this.pastRollback((api) => api.phones(this.membership().family.id));
   }
 
   newRecoverySecret(): Promise<string> {
@@ -99,7 +99,7 @@ export class Account {
     const { memberId } = this.membership();
     this.parts.sync.leavingMemberId = memberId;
     try {
-      await this.asMember((api) => api.leave(memberId, unlessLast));
+      await this.pastRollback((api) => api.leave(memberId, unlessLast));
     } catch (error) {
       if (!(error instanceof ApiError && error.status === 401)) throw error;
     }
@@ -139,9 +139,9 @@ export class Account {
     const { log, identity, newId } = this.parts;
     // Stored before it is used, so that a lost reply cannot strand a membership.
     if (!(await identity.read())) await identity.write(newId());
-    const api = await this.api();
-    return call(api).catch(async (error: unknown) => {
-      if (isRemoval(error) && (await identity.read()) === api.token) {
+    const token = await identity.read();
+    return this.pastRollback(call).catch(async (error: unknown) => {
+      if (isRemoval(error) && (await identity.read()) === token) {
         // The token's membership has ended. So has the log's, unless that is from another server.
         const serverId = log.store.getState().membership?.serverId ?? error.reply.serverId;
         await (serverId === error.reply.serverId ? log.erase() : identity.forget());
@@ -152,12 +152,13 @@ export class Account {
 
   /** Done only once this phone holds a receipt for the change, so that no rollback can undo what the member was told. */
   private async changeFamily<Reply>(call: (api: ApiClient) => Promise<Reply>): Promise<Reply> {
-    const reply = await this.asMember(call);
+    const reply = await this.pastRollback(call);
     await this.catchUp();
     return reply;
   }
 
-  private async asMember<Reply>(call: (api: ApiClient) => Promise<Reply>): Promise<Reply> {
+  /** A server that has gone back in time takes no call from this phone until a sync has told it so. */
+  private async pastRollback<Reply>(call: (api: ApiClient) => Promise<Reply>): Promise<Reply> {
     const api = await this.api();
     return call(api).catch(async (error: unknown) => {
       if (!isRollback(error)) throw error;

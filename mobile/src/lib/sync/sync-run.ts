@@ -93,8 +93,8 @@ export class SyncRun {
     sent.forEach((change, position) => {
       const { status = 'refused', error } = results[position] ?? {};
       if (status !== 'refused') judged.push(change);
-      // It may be the server's clock that is wrong, so the entry waits instead of failing.
-      else if (error?.code === 'future_time' && log.household?.clocks) this.dueChanges.skip(change);
+      // The server's clock may be wrong, or may once have been. So the entry waits instead of failing.
+      else if (error?.code === 'future_time' && (change.putBack || log.household?.clocks)) this.dueChanges.skip(change);
       else this.refuse(log, change, error?.message ?? 'The server did not answer for this entry');
     });
     const stored = results.flatMap(({ entry }): ServerVersion[] => (entry ? [{ kind: 'entry', record: entry }] : []));

@@ -19,7 +19,9 @@ function bundleIn(folder, platform) {
 /** One run of a release bundle in a JavaScript world of its own, until it is killed. */
 export class AppProcess {
   global = vm.createContext(vm.constants.DONT_CONTEXTIFY);
-  screen = new Screen();
+  /** Native code makes its values in the app's own world, and libraries check that. */
+  own = (value) => this.global.JSON.parse(JSON.stringify(value));
+  screen = new Screen(this.own);
   state = 'background';
   isAlive = true;
   /** Metro's ids of the modules that have run, in order. */
@@ -54,6 +56,8 @@ export class AppProcess {
       RN$Bridgeless: true,
       RN$registerCallableModule: (name, load) => (this.#callable[name] = load),
       RN$LegacyInterop_UIManager_getConstants: () => ({}),
+      RN$LegacyInterop_UIManager_getConstantsForViewManager: () => ({}),
+      RN$LegacyInterop_UIManager_getDefaultEventTypes: () => ({}),
       RN$handleException: (error) => (fault(error), true),
       HermesInternal: { hasPromise: () => true, enablePromiseRejectionTracker() {} },
       nativeModuleProxy: turboModules,

@@ -54,7 +54,7 @@ export function reactNativeModules(app) {
     ...animationModules(app),
     PlatformConstants: constants({ Version: 35, osVersion: '26.0', reactNativeVersion: REACT_NATIVE }),
     SourceCode: constants({ scriptURL: 'file:///app/main.jsbundle' }),
-    DeviceInfo: constants({ Dimensions: { window: WINDOW, screen: WINDOW } }),
+    DeviceInfo: constants(app.own({ Dimensions: { window: WINDOW, screen: WINDOW } })),
     I18nManager: constants({ isRTL: false }),
     StatusBarManager: constants({ HEIGHT: 47 }),
     AppState: inert({

@@ -21,6 +21,10 @@ export class Screen {
   #roots = [];
   #dispatch;
 
+  constructor(own) {
+    this.own = own;
+  }
+
   fabric = inert({
     createNode: (tag, type, _root, props, handle) => {
       const view = { tag, type, props: props ?? {}, handle, children: [] };
@@ -59,7 +63,7 @@ export class Screen {
   }
 
   send(view, event, payload) {
-    this.#dispatch(view.handle, event, { target: view.tag, ...payload });
+    this.#dispatch(view.handle, event, this.own({ target: view.tag, ...payload }));
   }
 
   touch(view, timestamp) {

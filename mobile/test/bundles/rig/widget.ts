@@ -14,7 +14,12 @@ function widgetExtension() {
     name,
     `${folder}/${name}-stub.ts`,
   ]);
-  const alias = { 'react/jsx-runtime': `${folder}/jsx-runtime-stub.ts`, ...Object.fromEntries(stubs) };
+  const alias = {
+    'react/jsx-runtime': `${folder}/jsx-runtime-stub.ts`,
+    // The library's own build leaves React Native's inner files empty.
+    'react-native/Libraries/Components/TextInput/TextInputState': 'data:text/javascript,export default {}',
+    ...Object.fromEntries(stubs),
+  };
   iosRuntime ??= buildSync({
     entryPoints: [`${folder}/index.ts`],
     bundle: true,
