@@ -26,6 +26,7 @@ export function LateRingNotice(): ReactNode {
   return (
     <Notice
       tone="attention"
+      urgency="failure"
       icon={AlarmClock}
       decline={{ label: 'Not now', onPress: dismiss }}
       action={{ label: 'Open settings', onPress: openSetting }}

@@ -56,7 +56,10 @@ async function moveBack(storedLog: StoredLog, entries: LoggedEntry[], shift: num
   const { memberId } = householdOf(storedLog);
   const moving = new Set(entries);
   const nearby = await readEntries(storedLog, { from: Math.min(now, times[0]) + shift });
-  const lastStaying = nearby.find((entry) => entry.loggedBy === memberId && !moving.has(entry))?.occurredAt ?? 0;
+  const staying = nearby.filter((entry) => entry.loggedBy === memberId && !moving.has(entry));
+  // Following one that is itself in the future would get them refused.
+  const lastStaying =
+    staying.find(({ occurredAt }) => occurredAt + times.length <= now + MAX_CLOCK_LEAD)?.occurredAt ?? 0;
   for (const entry of entries) {
     const place = times.indexOf(entry.occurredAt) + 1;
     const corrected = Math.min(entry.occurredAt + shift, now - times.length + place);

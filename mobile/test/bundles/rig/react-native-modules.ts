@@ -30,8 +30,8 @@ function asyncStorage(app) {
 }
 
 /** Animations run on another thread, which this rig lacks: what is handed to it is dropped. */
-function animationModules({ global }) {
-  const thread = new Proxy({}, { get: (_, name) => () => (/FeatureFlag/.test(name) ? false : {}) });
+function animationModules({ global, own }) {
+  const thread = new Proxy({}, { get: (_, name) => () => (/FeatureFlag/.test(name) ? false : own({})) });
   const installs = (proxy) => inert({ installTurboModule: () => Boolean((global[proxy] = thread)) });
   return {
     WorkletsModule: installs('__workletsModuleProxy'),

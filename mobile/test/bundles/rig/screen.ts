@@ -2,6 +2,9 @@ import { inert } from './react-native-modules';
 
 const SAFE_AREA = { insets: { top: 47, bottom: 34, left: 0, right: 0 } };
 
+/** Reanimated tells a native object by its claim to have any property, and then passes it on as it is. */
+const hostObject = (node) => new Proxy(node, { has: () => true });
+
 const textOf = (node) => (node.type === 'RCTRawText' ? node.props.text : node.children.map(textOf).join(''));
 const isHidden = ({ props }) =>
   props.accessibilityElementsHidden ||
@@ -29,11 +32,12 @@ export class Screen {
     createNode: (tag, type, _root, props, handle) => {
       const view = { tag, type, props: props ?? {}, handle, children: [] };
       if (type === 'RNCSafeAreaProvider') setImmediate(() => this.send(view, 'topInsetsChange', SAFE_AREA));
-      return view;
+      return hostObject(view);
     },
-    cloneNodeWithNewProps: (node, props) => ({ ...node, props: { ...node.props, ...props } }),
-    cloneNodeWithNewChildren: (node) => ({ ...node, children: [] }),
-    cloneNodeWithNewChildrenAndProps: (node, props) => ({ ...node, props: { ...node.props, ...props }, children: [] }),
+    cloneNodeWithNewProps: (node, props) => hostObject({ ...node, props: { ...node.props, ...props } }),
+    cloneNodeWithNewChildren: (node) => hostObject({ ...node, children: [] }),
+    cloneNodeWithNewChildrenAndProps: (node, props) =>
+      hostObject({ ...node, props: { ...node.props, ...props }, children: [] }),
     appendChild: (parent, child) => parent.children.push(child),
     createChildSet: () => [],
     appendChildToSet: (set, child) => set.push(child),

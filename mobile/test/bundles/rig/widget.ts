@@ -1,32 +1,37 @@
 import { randomUUID } from 'node:crypto';
+import { basename } from 'node:path';
 import vm from 'node:vm';
-import { buildSync } from 'esbuild';
+import { build } from 'esbuild';
 import { root } from '../../../../scripts/run.js';
 
 const NAME = 'PottyWidget';
 const ON_HOME_SCREEN = { widgetName: NAME, widgetId: 1, width: 320, height: 150 };
-let iosRuntime;
+const FOLDER = `${root}node_modules/expo-widgets/bundle`;
+
+/** As in the library's own Metro build, these packages become its stubs, and what a stub lacks is undefined. */
+const stubs = {
+  name: 'stubs',
+  setup({ onResolve, onLoad }) {
+    const filter = /^(expo|expo-modules-core|react|react\/jsx-runtime|react-native|react-native[-/].*)$/;
+    onResolve({ filter }, ({ path }) => ({ path, namespace: 'stub' }));
+    onLoad({ filter, namespace: 'stub' }, ({ path }) => ({
+      contents: /^react-native./.test(path)
+        ? 'module.exports = {}'
+        : `module.exports = require('./${basename(path)}-stub')`,
+      resolveDir: FOLDER,
+    }));
+  },
+};
+const iosRuntime = await build({
+  entryPoints: [`${FOLDER}/index.ts`],
+  bundle: true,
+  write: false,
+  jsx: 'automatic',
+  plugins: [stubs],
+});
 
 /** The script that expo-widgets gives its extension, where an app's layout runs with nothing else of the app. */
 function widgetExtension() {
-  const folder = `${root}node_modules/expo-widgets/bundle`;
-  const stubs = ['expo', 'expo-modules-core', 'react', 'react-native'].map((name) => [
-    name,
-    `${folder}/${name}-stub.ts`,
-  ]);
-  const alias = {
-    'react/jsx-runtime': `${folder}/jsx-runtime-stub.ts`,
-    // The library's own build leaves React Native's inner files empty.
-    'react-native/Libraries/Components/TextInput/TextInputState': 'data:text/javascript,export default {}',
-    ...Object.fromEntries(stubs),
-  };
-  iosRuntime ??= buildSync({
-    entryPoints: [`${folder}/index.ts`],
-    bundle: true,
-    write: false,
-    jsx: 'automatic',
-    alias,
-  });
   const extension = vm.createContext({ __DEV__: false });
   vm.runInContext(iosRuntime.outputFiles[0].text, extension);
   return extension;
