@@ -27,6 +27,8 @@ test('a dog gets an unused colour and shows its age; a missing name and an impos
   await button(sam, 'Save').click();
   await expect(sam.getByRole('alert')).toHaveText([/Check the year/]);
   await sam.getByLabel('Birth date').fill('2026-03-25');
+  // Save has just moved up, and counts only once it could be seen.
+  await sam.waitForTimeout(500);
   await button(sam, 'Save').dblclick();
   await expect(dogRows(sam)).toHaveText([/Biscuit/, /Juno/, /juno \(2\)11 weeks old/]);
 });

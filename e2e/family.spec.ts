@@ -125,6 +125,7 @@ test('leaving says how many entries would be lost, and uploads them first when i
   const lee = phones[1];
   world.server.intercept = ({ url }) => url === '/entries/batch' && { status: 503, body: {} };
   await button(lee, 'Both outside').click();
+  await button(lee, 'Meal').click();
   await expect(feedRows(lee)).toHaveCount(2);
   await open(lee, 'Settings');
   await button(lee, 'Leave family').click();
@@ -136,7 +137,7 @@ test('leaving says how many entries would be lost, and uploads them first when i
   await expect(lee.getByRole('dialog')).not.toContainText('would be lost');
   await answer(lee, 'Leave');
   await expect(button(lee, 'Create family')).toBeVisible();
-  expect(await serverEntries()).toHaveLength(2);
+  expect(await serverEntries()).toHaveLength(3);
 });
 
 test('the last member is told that leaving deletes the family', async ({ world }) => {

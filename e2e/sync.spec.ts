@@ -82,10 +82,10 @@ test("two tabs don't overwrite each other's entries", async ({ world }) => {
   await expect(button(second, 'Meal')).toBeVisible();
   await first.context().setOffline(true);
   await Promise.all([pressQuickly(first, ['Meal', 'Water'], 0), pressQuickly(second, ['Walk', 'Both outside'], 0)]);
-  for (const tab of [first, second]) await expect(feedRows(tab)).toHaveCount(5);
+  for (const tab of [first, second]) await expect(feedRows(tab)).toHaveCount(4);
 
   await first.context().setOffline(false);
-  for (const tab of [first, second]) await expect(feedRows(tab)).toHaveText(Array(5).fill(/by Sam$/));
+  for (const tab of [first, second]) await expect(feedRows(tab)).toHaveText(Array(4).fill(/by Sam$/));
   expect((await serverEntries()).map((entry) => entry.type).sort()).toEqual(['meal', 'pee', 'poop', 'walk', 'water']);
 });
 

@@ -28,6 +28,8 @@ export function recordNotifications({ permission = 'granted', answer = 'granted'
             this.closed = true;
           }
         };
+        // The blank page before the app has no workers.
+        if (!isSecureContext) return;
         Object.assign(ServiceWorkerRegistration.prototype, {
           async showNotification(title, options) {
             const tapped = new MessageEvent('message', { data: options.data });

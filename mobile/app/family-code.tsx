@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/components/navigation/lazy-screen';
-
-export default lazyScreen(async () => (await import('@/components/family/family-code-screen')).FamilyCodeScreen);
+export { FamilyCodeScreen as default } from '@/components/app/later-screens';

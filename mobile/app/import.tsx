@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/components/navigation/lazy-screen';
-
-export default lazyScreen(async () => (await import('@/components/import/import-screen')).ImportScreen);
+export { ImportScreen as default } from '@/components/app/later-screens';

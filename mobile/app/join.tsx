@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/components/navigation/lazy-screen';
-
-export default lazyScreen(async () => (await import('@/components/onboarding/join-screen')).JoinScreen);
+export { JoinScreen as default } from '@/components/app/later-screens';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/components/navigation/lazy-screen';
-
-export default lazyScreen(async () => (await import('@/components/onboarding/onboarding-screen')).OnboardingScreen);
+export { OnboardingScreen as default } from '@/components/app/later-screens';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/components/navigation/lazy-screen';
-
-export default lazyScreen(async () => (await import('@/components/premium/paywall-screen')).PaywallScreen);
+export { PaywallScreen as default } from '@/components/app/later-screens';

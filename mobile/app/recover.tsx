@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/components/navigation/lazy-screen';
-
-export default lazyScreen(async () => (await import('@/components/recovery/recover-screen')).RecoverScreen);
+export { RecoverScreen as default } from '@/components/app/later-screens';

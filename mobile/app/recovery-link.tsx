@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/components/navigation/lazy-screen';
-
-export default lazyScreen(async () => (await import('@/components/recovery/recovery-link-screen')).RecoveryLinkScreen);
+export { RecoveryLinkScreen as default } from '@/components/app/later-screens';

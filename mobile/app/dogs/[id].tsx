@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/components/navigation/lazy-screen';
-
-export default lazyScreen(async () => (await import('@/components/dogs/edit-dog-screen')).EditDogScreen);
+export { EditDogScreen as default } from '@/components/app/later-screens';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/components/navigation/lazy-screen';
-
-export default lazyScreen(async () => (await import('@/components/dogs/add-dog-screen')).AddDogScreen);
+export { AddDogScreen as default } from '@/components/app/later-screens';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/components/navigation/lazy-screen';
-
-export default lazyScreen(async () => (await import('@/components/entry/edit-entry-screen')).EditEntryScreen);
+export { EditEntryScreen as default } from '@/components/app/later-screens';

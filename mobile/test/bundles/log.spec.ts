@@ -71,6 +71,7 @@ describe.each(PLATFORMS)('%s', (platform) => {
   test("the system's picker sets the night, and the share sheet gets today's log and an export", async () => {
     const { phone } = await afterAPee(platform);
     await phone.open();
+    await phone.press('Family');
     await phone.press(/^Reminders/);
     await phone.pick('Night starts', Date.parse(today('10:30')));
     await expect.poll(() => new Date(phone.notifications.nextDue).toJSON()).toBe('2026-06-11T06:30:00.000Z');

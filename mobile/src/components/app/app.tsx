@@ -17,6 +17,7 @@ const MEMBER_ROUTES = [
   'entry/[id]',
   'export',
   'family-code',
+  'import',
   'paywall',
   'recovery-link',
   'reminders',

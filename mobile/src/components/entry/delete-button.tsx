@@ -1,5 +1,6 @@
 import { eventLabel } from '@potty/core/entry-rows';
 import { listNames, type Names } from '@potty/core/names';
+import { compareText } from '@potty/core/order';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/controls/button';
@@ -12,7 +13,7 @@ import { phone } from '@/lib/this-phone';
 const MOST_NAMED = 4;
 
 function lossOf(row: LoggedRow, names: Names): string {
-  const dogs = listNames(row.dogIds.map(names.dog), MOST_NAMED);
+  const dogs = listNames(row.dogIds.map(names.dog).sort(compareText), MOST_NAMED);
   const others = entriesOf(row).filter((entry) => !row.parts.includes(entry));
   const also = others.length > 0 ? `, with its ${eventLabel(others)},` : '';
   return `This removes “${eventLabel(row.parts)}” (${dogs})${also} from every phone in the family. It can't be undone.`;

@@ -1,12 +1,12 @@
 import { Navigator } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ComponentType, Fragment, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /**
  * The current screen of the enclosing `Navigator`. Each mounts on its first visit, then keeps its state while hidden.
  * In a browser react-native-screens does the same, but runs the whole animation library at launch.
  */
-export function Scenes(): ReactNode {
+export function Scenes({ Frame = Fragment }: { Frame?: ComponentType<{ children: ReactNode }> }): ReactNode {
   const { state, descriptors, NavigationContent } = Navigator.useContext();
   const current = state.routes[state.index];
   const [visited, setVisited] = useState([current?.key]);
@@ -17,7 +17,7 @@ export function Scenes(): ReactNode {
         .filter((route) => visited.includes(route.key))
         .map((route) => (
           <View key={route.key} style={route === current ? styles.shown : styles.hidden}>
-            {descriptors[route.key]?.render()}
+            <Frame>{descriptors[route.key]?.render()}</Frame>
           </View>
         ))}
     </NavigationContent>

@@ -8,9 +8,7 @@ import { TabBar } from './tab-bar';
 export function Tabs(): ReactNode {
   return (
     <Navigator router={TabRouter} initialRouteName="index" routerOptions={{ backBehavior: 'initialRoute' }}>
-      <InLocalTime>
-        <Scenes />
-      </InLocalTime>
+      <Scenes Frame={InLocalTime} />
       <CurrentTabBar />
     </Navigator>
   );

@@ -11,6 +11,13 @@ export type Attempt = (request: ApiRequest, signal: AbortSignal, onProgress: () 
 /** These make a new secret each time, so the first reply might name one that the second try has replaced. */
 const isUnrepeatable = ({ path }: ApiRequest): boolean => /\/(code|recovery-link)$/.test(path);
 
+/** A browser holds a GET back until an identical one has been answered. */
+function numbered(request: ApiRequest, earlierTries: number): ApiRequest {
+  const { method, path } = request;
+  if (method !== 'GET' || earlierTries === 0) return request;
+  return { ...request, path: `${path}${path.includes('?') ? '&' : '?'}try=${earlierTries + 1}` };
+}
+
 /**
  * A request sent just as the network changed can hang until it times out. So while one shows no progress, it is sent
  * again beside itself, and the first reply counts. The first try stays open, since the network may only be slow.
@@ -19,6 +26,7 @@ export function withSecondTries(attempt: Attempt): Transport {
   return async (request) => {
     const patience = LONGEST_SILENCE + JSON.stringify(request.body ?? '').length / SLOWEST_UPLOAD;
     const ended = new AbortController();
+    let tries = 0;
     let timer: ReturnType<typeof setTimeout> | undefined;
     try {
       return await new Promise<ApiResponse>((resolve, reject) => {
@@ -29,7 +37,7 @@ export function withSecondTries(attempt: Attempt): Transport {
         }
         function send(onFailure: (error: unknown) => void): void {
           waitAnew();
-          attempt(request, ended.signal, waitAnew).then(resolve, onFailure);
+          attempt(numbered(request, tries++), ended.signal, waitAnew).then(resolve, onFailure);
         }
         send(reject);
       });

@@ -14,6 +14,7 @@ export function uploadOnLeaving({ log, sync }: Phone): () => void {
   const appState = AppState.addEventListener('change', upload);
   // The tap may reach storage only after the app has left.
   const stopWatching = log.onChange(upload);
+  upload();
   return () => {
     appState.remove();
     stopWatching();

@@ -4,7 +4,6 @@ export function inert(members = {}) {
   return new Proxy(members, { get: (known, name) => (name in known || !isMethod(name) ? known[name] : () => {}) });
 }
 
-const constants = (values, members) => inert({ getConstants: () => values, ...members });
 const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const REACT_NATIVE = { major: 0, minor: 86, patch: 3 };
 
@@ -46,6 +45,7 @@ export function reactNativeModules(app) {
   const { device } = app;
   /** Android's picker is a dialog, which stays open until the test answers it. */
   const dialog = inert({ open: (options) => new Promise((answer) => (device.dialog = { options, answer })) });
+  const constants = (values) => inert({ getConstants: () => app.own(values) });
   const shareText = (message) => device.shared.push({ text: message });
   const linking = inert(
     app.later({ getInitialURL: () => app.launchUrl ?? null, openSettings: () => device.opened.push('app settings') }),
@@ -54,7 +54,7 @@ export function reactNativeModules(app) {
     ...animationModules(app),
     PlatformConstants: constants({ Version: 35, osVersion: '26.0', reactNativeVersion: REACT_NATIVE }),
     SourceCode: constants({ scriptURL: 'file:///app/main.jsbundle' }),
-    DeviceInfo: constants(app.own({ Dimensions: { window: WINDOW, screen: WINDOW } })),
+    DeviceInfo: constants({ Dimensions: { window: WINDOW, screen: WINDOW } }),
     I18nManager: constants({ isRTL: false }),
     StatusBarManager: constants({ HEIGHT: 47 }),
     AppState: inert({
