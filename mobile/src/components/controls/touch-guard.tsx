@@ -50,6 +50,7 @@ export function noteUncovered(): void {
 
 /** When each zone around a control last changed. */
 const Zones = createContext<readonly RefObject<number>[]>([]);
+const NearestMeaning = createContext<unknown>(undefined);
 
 /** For controls that move, or come to do something else, whenever `meaning` changes. It renders none of them again. */
 export function TouchZone({ meaning, children }: { meaning: unknown; children: ReactNode }): ReactNode {
@@ -61,17 +62,23 @@ export function TouchZone({ meaning, children }: { meaning: unknown; children: R
     if (shown.current !== meaning) changedAt.current = performance.now();
     shown.current = meaning;
   }, [meaning]);
-  return <Zones value={zones}>{children}</Zones>;
+  return (
+    <Zones value={zones}>
+      <NearestMeaning value={meaning}>{children}</NearestMeaning>
+    </Zones>
+  );
 }
 
 /** Lies over a text field or a system picker, which take their touches unasked, until it could be seen. */
 export function TouchShield(): ReactNode {
-  const [isNew, setIsNew] = useState(() => lastPress !== null);
+  const meaning = useContext(NearestMeaning);
+  const [seen, setSeen] = useState(() => (lastPress ? null : { meaning }));
+  const isNew = !seen || seen.meaning !== meaning;
   useEffect(() => {
     if (!isNew) return;
-    const timer = setTimeout(() => setIsNew(false), TIME_TO_SEE);
+    const timer = setTimeout(() => setSeen({ meaning }), TIME_TO_SEE);
     return () => clearTimeout(timer);
-  }, [isNew]);
+  }, [isNew, meaning]);
   return isNew && <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 

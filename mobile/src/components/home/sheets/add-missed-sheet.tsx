@@ -7,6 +7,7 @@ import { ErrorNotice } from '@/components/controls/error-notice';
 import { QuickTappable } from '@/components/controls/quick-tappable';
 import { Sheet } from '@/components/controls/sheet';
 import { Text } from '@/components/controls/text';
+import { TouchZone } from '@/components/controls/touch-guard';
 import { haptics } from '@/lib/haptics';
 import { useLog } from '@/lib/hooks/use-log';
 import type { TapReceipt, TapRequest } from '@/lib/log/taps';
@@ -84,7 +85,9 @@ function MissedLines(missed: Missed): ReactNode {
       )}
       {/* Only hidden, so that it remembers a date that was picked. */}
       <View style={question ? styles.hidden : styles.spaced}>
-        <ChosenTimeField label="When" value={at} onChange={setAt} />
+        <TouchZone meaning={question}>
+          <ChosenTimeField label="When" value={at} onChange={setAt} />
+        </TouchZone>
         {!question && (
           <Buttons
             onPress={(action) => add({ action, at, dogIds: dogs.chosen, skipOthers: Boolean(sessionOf(action)) })}
