@@ -259,3 +259,11 @@ test("Home logs with nothing but the page's own scripts", async ({ world }) => {
   await button(sam, 'Pee outside').tap();
   await expect(feedRows(sam)).toHaveText([/Pee outside.*Pending/]);
 });
+
+test('with all dogs, the toast names the dog that someone else has just logged', async ({ world }) => {
+  const entries = [{ type: 'pee', at: at('09:59'), by: 1, dog: 1 }];
+  const [sam] = (await world.family({ ...both, dogs: ['Biscuit', 'Juno'], entries })).phones;
+  await sam.getByRole('radio', { name: /^All dogs/ }).click();
+  await button(sam, 'Pee outside').click();
+  await expect(toast(sam)).toContainText('Lee logged this for Juno 1 min ago');
+});

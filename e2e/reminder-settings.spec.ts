@@ -69,6 +69,7 @@ test('each dog has its own settings, which can be copied, and rings once', async
   await button(page, 'Copy from Juno').click();
   await expect(pottyMinutes(page)).toHaveValue('90');
   await expect(preview(page)).toContainText(/Biscuit.*11:30/);
+  await button(page, 'Copy from Juno').click();
   await button(page, 'Undo').click();
   await expect(preview(page)).toContainText(/Biscuit.*11:00/);
 

@@ -27,7 +27,7 @@ interface NoticeProps {
   tone?: keyof typeof TONES;
   icon?: Icon;
   action?: NoticeAction;
-  /** The way to say no, before `action`. */
+  /** The way to say no. It goes under `action`, which then stays clear of a small phone's tab bar. */
   decline?: NoticeAction;
   /** Its place in a `NoticeSlot`. Unless given, `danger` is a failure and the rest are news. */
   urgency?: Urgency;
@@ -54,8 +54,8 @@ export function Notice({ children, tone = 'info', icon, action, decline, urgency
         </Text>
       </View>
       <View style={styles.actions}>
-        {decline && <Button kind="link" {...decline} />}
         {action && <Button kind="link" {...action} />}
+        {decline && <Button kind="link" {...decline} />}
       </View>
     </View>
   );
@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   words: { flex: 1 },
-  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.sm },
+  actions: { flexShrink: 1, alignItems: 'flex-end' },
 });
