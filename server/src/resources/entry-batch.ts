@@ -7,7 +7,7 @@ import type * as z from 'zod';
 import { fromRow, toRow, type RowOf } from '../database/record-rows';
 import { flag, type DroppedEntryRow, type EntryRow } from '../database/tables';
 import { showEntry } from '../http/replies';
-import { Authors } from '../rollback/authors';
+import { authorOfRevived, Authors } from '../rollback/authors';
 import type { Signer } from '../rollback/signer';
 import { storeEntries } from './entry-rows';
 import { dropLeftovers } from './erasing';
@@ -103,7 +103,7 @@ export class EntryBatch {
     const entry = {
       ...sent,
       familyId: this.change.family.id,
-      ...(dropped ? { loggedBy: dropped.loggedBy } : await this.authors.of(sent)),
+      ...(dropped ? authorOfRevived(sent, dropped.loggedBy) : await this.authors.of(sent)),
       serial: dropped?.serial ?? this.change.takeSerial(),
     };
     return this.result('saved', this.keep(entry, dropped !== undefined));

@@ -20,6 +20,15 @@ export function authorship({ familyId, id, loggedBy }: { familyId: string; id: s
   return `author ${familyId}.${id}.${loggedBy}`;
 }
 
+/** Of an entry that went with its dog the server kept only who uploaded it, which may have been for someone else. */
+export function authorOfRevived(
+  { firstLoggedBy, imported }: Claim,
+  loggedBy: string,
+): Pick<Entry, 'loggedBy' | 'imported'> {
+  if (!firstLoggedBy || firstLoggedBy.id === loggedBy) return { loggedBy };
+  return { loggedBy, imported: imported ?? { author: firstLoggedBy.displayName } };
+}
+
 /** Decides who logged an entry that is new to the database. */
 export class Authors {
   private readonly members = new Map<string, MemberRow | undefined>();

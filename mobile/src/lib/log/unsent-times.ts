@@ -84,7 +84,8 @@ export async function mendTimes(
   const wasUncorrected = known && known.wrong !== 'device';
   const shift = wasUncorrected ? (clocks ?? known).serverLead : correctionOf(clocks) - correctionOf(known);
   const miscorrected = (shift === 0 ? [] : ownEntriesAfter(storedLog, steadySince - 1)).filter(
-    ({ serial, imported }) => serial === null && !imported,
+    // Putting a log back takes the serials, but not the proof that the server once had an entry.
+    ({ serial, authorProof, imported }) => serial === null && !authorProof && !imported,
   );
   if (shift < 0) {
     const late = new Set([...miscorrected, ...ownEntriesAfter(storedLog, serverTime + MINUTE)]);
