@@ -9,7 +9,7 @@ import { phone } from './this-phone';
 
 /** Starts what runs behind the screens, once the first of them has been drawn. Returns the way to stop it. */
 export function startServices(): () => void {
-  const stopPremium = keepPremiumCurrent();
+  const premium = new Promise<void>(afterPaint).then(() => keepPremiumCurrent());
   const stopUploading = uploadOnLeaving(phone);
   const started = new Promise<void>(afterPaint).then(async () => {
     keepAppOffline();
@@ -24,8 +24,7 @@ export function startServices(): () => void {
     return keepInSync(phone, queryClient);
   });
   return () => {
-    stopPremium();
     stopUploading();
-    void started.then((stop) => stop());
+    for (const service of [premium, started]) void service.then((stop) => stop());
   };
 }

@@ -59,6 +59,7 @@ export class Ledger {
     const story = new Story(author, entry, ENTRY_FIELDS);
     this.entries.set(entry.id, Object.assign(story, { sticker: entry.sticker }));
     story.wasInFuture = entry.occurredAt > this.world.time;
+    story.reallyAt = this.world.time;
   }
 
   addDog(author, dog) {
@@ -100,8 +101,11 @@ export class Ledger {
   entryFaults(entry, found, names, isKept) {
     const dogs = entry.writes.get('dogId').map(({ value }) => this.dogs.get(value));
     const mayHaveLostItsDog = dogs.some((dog) => dog.allowed('deleted', isKept).includes(true));
-    // The app itself moves a time that a fast clock put in the future.
-    const faults = mayHaveLostItsDog ? [] : entry.faults(found, isKept, entry.wasInFuture ? ['occurredAt'] : []);
+    // The app itself moves a time that a fast clock put in the future, and may mend any wrong clock's to the true one.
+    const isMended = entry.writes.get('occurredAt').length === 1 && found?.occurredAt === entry.reallyAt;
+    const faults = mayHaveLostItsDog
+      ? []
+      : entry.faults(found, isKept, entry.wasInFuture || isMended ? ['occurredAt'] : []);
     if (!found) return faults;
     if (entry.sticker) return found.sticker?.author === entry.sticker.author ? faults : [...faults, 'lost its sticker'];
     const author = (this.hasMoved && found.sticker?.author) || names.get(found.loggedBy);

@@ -1,3 +1,4 @@
+import { SECOND } from '@potty/core/time';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -8,6 +9,10 @@ import { useLog } from '@/lib/hooks/use-log';
 import { queryClient } from '@/lib/query-client';
 import { startServices } from '@/lib/start-services';
 import { phone } from '@/lib/this-phone';
+import { prepareLikelyScreens } from './later-screens';
+
+/** Launch, a first tap and the sheets' preparation are over by then. */
+const QUIET_AFTER = 2.5 * SECOND;
 
 const MEMBER_ROUTES = [
   '(tabs)',
@@ -30,6 +35,10 @@ export function App(): ReactNode {
   const [unreadable, setUnreadable] = useState<Error | null>(null);
   useEffect(() => void phone.log.open().catch(setUnreadable), []);
   useEffect(() => (ready ? startServices() : undefined), [ready]);
+  useEffect(() => {
+    const timer = setTimeout(() => prepareLikelyScreens(), QUIET_AFTER);
+    return () => clearTimeout(timer);
+  }, []);
 
   // A log that can't be read is not an empty one: Onboarding must not offer to start afresh.
   if (unreadable) throw unreadable;

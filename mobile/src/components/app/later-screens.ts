@@ -12,3 +12,5 @@ export { RecoverScreen } from '@/components/recovery/recover-screen';
 export { RecoveryLinkScreen } from '@/components/recovery/recovery-link-screen';
 export { RemindersScreen } from '@/components/reminders/reminders-screen';
 export { SettingsScreen } from '@/components/settings/settings-screen';
+
+export function prepareLikelyScreens(): void {}

@@ -29,3 +29,8 @@ export const RemindersScreen = lazyScreen(
 export const SettingsScreen = lazyScreen(
   async () => (await import('@/components/settings/settings-screen')).SettingsScreen,
 );
+
+/** Entry Edit is a tap away on Home. If this fails, opening it tries again. */
+export function prepareLikelyScreens(): void {
+  EditEntryScreen.prepare().catch(() => undefined);
+}

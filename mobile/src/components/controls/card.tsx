@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, memo, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { radius, space, themedStyles } from '@/theme';
 
@@ -13,9 +13,9 @@ export function Card({ danger, style, ...props }: CardProps): ReactNode {
   return <View {...props} style={[styles.card, styles.padded, danger && styles.danger, style]} />;
 }
 
-const Hairline = memo(function Hairline(): ReactNode {
+function Hairline(): ReactNode {
   return <View style={useStyles().hairline} />;
-});
+}
 
 /** A card of rows with a hairline between each two. The rows bring their own padding. */
 export function RowGroup({ children, style, ...props }: ViewProps): ReactNode {

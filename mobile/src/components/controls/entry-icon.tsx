@@ -10,7 +10,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { type ColorName, size as sizes, useColors } from '@/theme';
 import type { Icon, IconProps } from './icon';
 import { Path, Svg } from './svg';
@@ -54,7 +54,7 @@ interface EntryIconProps {
   size?: number;
 }
 
-export const EntryIcon = memo(function EntryIcon({
+export function EntryIcon({
   type,
   outcome = 'none',
   color = OUTCOME_INKS[outcome] ?? 'quiet',
@@ -63,4 +63,4 @@ export const EntryIcon = memo(function EntryIcon({
   // A later version may have more types and outcomes.
   const Glyph = ENTRY_ICONS[type] ?? PawPrint;
   return <Glyph aria-hidden size={size} color={useColors()[color]} />;
-});
+}

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '@/components/controls/field';
 import { Tappable } from '@/components/controls/tappable';
@@ -18,7 +18,7 @@ interface ColorChoiceProps {
   onChange: (color: string) => void;
 }
 
-export const ColorChoice = memo(function ColorChoice({ value, onChange }: ColorChoiceProps): ReactNode {
+export function ColorChoice({ value, onChange }: ColorChoiceProps): ReactNode {
   return (
     <Field label={LABEL}>
       <View role="radiogroup" aria-label={LABEL} style={styles.swatches}>
@@ -42,7 +42,7 @@ export const ColorChoice = memo(function ColorChoice({ value, onChange }: ColorC
       </View>
     </Field>
   );
-});
+}
 
 const styles = StyleSheet.create({
   swatches: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Avatar } from '@/components/controls/avatar';
 import { ChoiceChips } from '@/components/controls/choice-chips';
 import { useLog } from '@/lib/hooks/use-log';
@@ -16,7 +16,7 @@ interface DogChoiceProps {
 }
 
 /** A chip for each dog. A family with one dog has nothing to choose, and sees nothing. */
-export const DogChoice = memo(function DogChoice({ offerAll, withArchived, ...chips }: DogChoiceProps): ReactNode {
+export function DogChoice({ offerAll, withArchived, ...chips }: DogChoiceProps): ReactNode {
   const onHome = useLog((snapshot) => snapshot.dogs);
   const archivedDogs = useLog((snapshot) => snapshot.archivedDogs);
   const dogs = withArchived ? [...onHome, ...archivedDogs] : onHome;
@@ -34,4 +34,4 @@ export const DogChoice = memo(function DogChoice({ offerAll, withArchived, ...ch
       options={offerAll ? [{ value: undefined, label: 'All dogs' }, ...options] : options}
     />
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/controls/text';
 import type { ColorName } from '@/theme';
@@ -11,7 +11,7 @@ interface DogLineProps extends NameStyle {
 }
 
 /** "Biscuit · Meal" on one line. A long name gives way, so that the words after it stay. */
-export const DogLine = memo(function DogLine({ dog, words, wordsColor, ...text }: DogLineProps): ReactNode {
+export function DogLine({ dog, words, wordsColor, ...text }: DogLineProps): ReactNode {
   return (
     <View style={styles.line}>
       <DogName name={dog} {...text} />
@@ -20,7 +20,7 @@ export const DogLine = memo(function DogLine({ dog, words, wordsColor, ...text }
       </Text>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },

@@ -1,6 +1,6 @@
 import type { EntryType } from '@potty/core/records';
 import { formatDuration, HOUR } from '@potty/core/time';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EntryIcon } from '@/components/controls/entry-icon';
 import { Text } from '@/components/controls/text';
@@ -20,7 +20,7 @@ interface TimeSinceProps {
   variant: TextVariant;
 }
 
-const TimeSince = memo(function TimeSince({ type, since, variant }: TimeSinceProps): ReactNode {
+function TimeSince({ type, since, variant }: TimeSinceProps): ReactNode {
   const styles = useStyles();
   const label = since ? `Last ${type} ${since} ago` : `No ${type} logged yet`;
   return (
@@ -31,7 +31,7 @@ const TimeSince = memo(function TimeSince({ type, since, variant }: TimeSincePro
       </Text>
     </View>
   );
-});
+}
 
 function TimesSince({ dogId, now }: { dogId: string; now: number }): ReactNode {
   const styles = useStyles();
@@ -48,14 +48,14 @@ function TimesSince({ dogId, now }: { dogId: string; now: number }): ReactNode {
   );
 }
 
-const ProgressBar = memo(function ProgressBar({ percent }: { percent: number }): ReactNode {
+function ProgressBar({ percent }: { percent: number }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.track}>
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   );
-});
+}
 
 /** The hero's last rows: a question or an action when there is one, and otherwise the running times. */
 export function HeroFooter({ dogId, status, text }: HeroFooterProps): ReactNode {

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/controls/icon-button';
 import { radius, space, useColors } from '@/theme';
@@ -30,7 +30,7 @@ interface BackdropProps {
   dogId?: string;
 }
 
-const Backdrop = memo(function Backdrop({ due }: { due: boolean }): ReactNode {
+function Backdrop({ due }: { due: boolean }): ReactNode {
   const colors = useColors();
   const circle = { backgroundColor: due ? colors.attentionEdge : colors.accentEdge };
   return (
@@ -44,9 +44,9 @@ const Backdrop = memo(function Backdrop({ due }: { due: boolean }): ReactNode {
       <View style={[styles.circle, styles.small, circle]} />
     </LinearGradient>
   );
-});
+}
 
-const BellButton = memo(function BellButton({ due, silent, dogId }: BackdropProps): ReactNode {
+function BellButton({ due, silent, dogId }: BackdropProps): ReactNode {
   return (
     <IconButton
       icon={silent ? BellOff : Bell}
@@ -56,7 +56,7 @@ const BellButton = memo(function BellButton({ due, silent, dogId }: BackdropProp
       style={styles.bell}
     />
   );
-});
+}
 
 export function HeroFrame({ children, ...bell }: BackdropProps & { children: ReactNode }): ReactNode {
   const { height } = useHeroSize();

@@ -24,4 +24,6 @@ export function Scenes({ Frame = Fragment }: { Frame?: ComponentType<{ children:
   );
 }
 
-const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });
+/** Unlike `display: none`, this keeps the screen's layout, so going back to it only has to paint. */
+const HIDDEN: object = { position: 'absolute', inset: 0, contentVisibility: 'hidden', pointerEvents: 'none' };
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: HIDDEN });

@@ -1,5 +1,4 @@
 import { namesOf, type Names } from '@potty/core/names';
-import { useMemo } from 'react';
 import { useLog } from './use-log';
 
 export function useNames(): Names {
@@ -7,5 +6,5 @@ export function useNames(): Names {
   const archivedDogs = useLog((snapshot) => snapshot.archivedDogs);
   const spots = useLog((snapshot) => snapshot.spots);
   const members = useLog((snapshot) => snapshot.members);
-  return useMemo(() => namesOf({ dogs, archivedDogs, spots, members }), [dogs, archivedDogs, spots, members]);
+  return namesOf({ dogs, archivedDogs, spots, members });
 }
