@@ -20,6 +20,8 @@ function unlessRefused(error) {
 async function noteChanges(phone, ledger, action) {
   const before = new Map((await phone.log.read()).map((entry) => [entry.id, entry]));
   await action();
+  // The app may die in a write that follows the action.
+  await phone.log.open().catch(() => phone.restart());
   for (const entry of await phone.log.read()) {
     if (!ledger.entries.has(entry.id)) ledger.add(phone.name, entry);
     else if (entry !== before.get(entry.id)) ledger.edit(phone.name, before.get(entry.id), entry);

@@ -1,13 +1,14 @@
 import { seedFamily } from '../../../../e2e/support/seed-family';
 import { TestServer } from '../../../../e2e/support/test-server';
 import { Device } from './device';
+import { buildWidgetExtension } from './widget';
 
 /** The real server, with a family whose phones share its clock. That clock moves only when told to. */
 export async function startFamily({ time = '2026-06-10T10:00Z', bundles, ...people } = {}) {
   let instant = new Date(time).getTime();
   const clock = { now: () => instant, advance: (milliseconds) => (instant += milliseconds) };
   const server = Object.assign(new TestServer(), { now: clock.now, webRoot: undefined });
-  await server.start();
+  await Promise.all([server.start(), buildWidgetExtension()]);
   const family = await seedFamily(server, people);
   const phones = [];
 

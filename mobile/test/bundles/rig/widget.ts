@@ -22,13 +22,17 @@ const stubs = {
     }));
   },
 };
-const iosRuntime = await build({
-  entryPoints: [`${FOLDER}/index.ts`],
-  bundle: true,
-  write: false,
-  jsx: 'automatic',
-  plugins: [stubs],
-});
+let iosRuntime;
+
+export async function buildWidgetExtension() {
+  iosRuntime ??= await build({
+    entryPoints: [`${FOLDER}/index.ts`],
+    bundle: true,
+    write: false,
+    jsx: 'automatic',
+    plugins: [stubs],
+  });
+}
 
 /** The script that expo-widgets gives its extension, where an app's layout runs with nothing else of the app. */
 function widgetExtension() {
