@@ -8,6 +8,10 @@ const rollBack = { kind: 'rollBack', phone: 0, backup: 0 };
 const run = (skews, steps, earlyBackup = false) => ({ skews, steps, earlyBackup, history: 0 });
 
 export const HARD_RUNS = {
+  'a tap from before the clock was set back keeps its time': run(
+    [-HOUR, 0],
+    [sync(0), tap(0), setClock(0, -2 * DAY), { kind: 'dieAfter', phone: 0, writes: 1 }, tap(0)],
+  ),
   'an edited entry that is put back is not taken for a tap from the wrong clock': run(
     [40 * SECOND, -HOUR, -HOUR, 40 * SECOND],
     [

@@ -44,10 +44,11 @@ export class CorrectedClock {
     return time + this.offset;
   }
 
-  /** With the time of this reading, by which the next launch can tell that the clock was set back. */
+  /** With the latest time read so far, by which the next launch can tell that the clock was set back. */
   checked(household: Household | null): Household | null {
     if (this.offset === 0 || !household?.clocks) return household;
-    return { ...household, clocks: { ...household.clocks, checkedAt: this.lastTime } };
+    const checkedAt = Math.max(household.clocks.checkedAt, this.lastTime);
+    return { ...household, clocks: { ...household.clocks, checkedAt } };
   }
 
   /** Sleep looks like a jump forwards, so for a slow clock only a jump by the correction counts. */

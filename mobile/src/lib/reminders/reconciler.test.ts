@@ -223,6 +223,10 @@ test('launch clears reminders of a family that was left while the app was closed
   await samRings.settle();
   sam.storage.values.clear();
   await samRings.relaunch();
+  // With its token, the phone has only lost its copy of the log.
+  expect(await samRings.times()).toEqual(['Biscuit 11:00']);
+  sam.token = null;
+  await samRings.relaunch();
   expect(await samRings.times()).toEqual([]);
 });
 
