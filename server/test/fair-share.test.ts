@@ -93,6 +93,16 @@ it('gives one address no more by starting more families', async () => {
   expect(saved).toBe(ADDRESS_UPLOADS.atOnce / MAX_BODY_BYTES);
 });
 
+it('refuses half a million nested brackets unparsed, and does not count those in text', async () => {
+  const { sam, dogId } = await household(await startServer({ memory: true }));
+  const entries = Array.from({ length: 500 }, () => sam.entry(dogId, { note: '"[{\\'.repeat(50) }));
+  expect((await sam.upload(...entries)).map(({ status }) => status)).toEqual(Array(500).fill('saved'));
+  const body = '['.repeat(500_000) + ']'.repeat(500_000);
+  const headers = { authorization: `Bearer ${sam.token}` };
+  const reply = await sam.server.send({ method: 'POST', url: '/entries/batch', headers, body });
+  expect([reply.status, reply.body.message]).toEqual([400, 'A body can have at most 10000 arrays and objects']);
+});
+
 it('counts a body of unknown length by what it turns out to be', async () => {
   const server = await startServer({ memory: true });
   const { sam } = await household(server);

@@ -2,7 +2,8 @@
 import { SECOND } from '@potty/core/time';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Allowance, type Rate } from './allowance';
-import { invalid, rateLimited } from './errors';
+import { rateLimited } from './errors';
+import { parseBody } from './json-body';
 import { networkOf } from './rate-limits';
 import { Turns } from './turns';
 
@@ -13,15 +14,6 @@ export const ADDRESS_UPLOADS: Rate = { atOnce: 80 * MB, perMinute: 20 * MB };
 /** However short its body, a write costs a row. */
 const BYTES_PER_WRITE = 512;
 export const MAX_CALLS_IN_LINE = 200;
-
-/** Every body is JSON, whatever its declared type: clients label an empty one in all sorts of ways. */
-function parseBody(bytes: Buffer | undefined): unknown {
-  try {
-    return bytes?.length ? JSON.parse(bytes.toString()) : undefined;
-  } catch {
-    throw invalid('The body is not valid JSON');
-  }
-}
 
 /** The most that a request can send. A body of unknown length may run up to its route's limit. */
 function announcedBytes({ headers, routeOptions }: FastifyRequest): number {

@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context';
 import { ApiError, describeProblem, parse } from '../http/errors';
+import { mapInSteps } from '../http/in-steps';
 import { serverStamp } from '../http/replies';
 import { EntryBatch, refused, type EntryResult } from './entry-batch';
 import { changeFamily } from './family-change';
@@ -21,7 +22,7 @@ export function entryRoutes(app: FastifyInstance, context: Context): void {
       if (Math.abs(sentAt - context.now()) > SENT_AT_TOLERANCE) {
         throw new ApiError(409, 'wrong_clock', "This device's clock and the server's differ");
       }
-      const checked = entries.map((entry) => entryUpload.safeParse(entry));
+      const checked = await mapInSteps(entries, (entry) => entryUpload.safeParse(entry));
 
       return changeFamily(context, caller, async (change) => {
         const batch = new EntryBatch(

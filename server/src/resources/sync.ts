@@ -2,9 +2,9 @@ import { syncQuery, type syncReply } from '@potty/core/api';
 import type { FastifyInstance } from 'fastify';
 import type * as z from 'zod';
 import type { Context } from '../context';
-import type { Queries } from '../database/tables';
 import { familyOf, type Caller } from '../http/auth';
 import { parse } from '../http/errors';
+import { mapInSteps } from '../http/in-steps';
 import { iso, serverStamp, showEntry, showFamily, showMember, showRecord } from '../http/replies';
 import { issueReceipt } from '../rollback/receipts';
 import { BEFORE_EVERYTHING } from './rows';
@@ -12,24 +12,27 @@ import { readPageRows } from './sync-page';
 
 type Page = z.input<typeof syncReply>;
 
-async function readPage(context: Context, trx: Queries, caller: Caller, since: number): Promise<Page> {
+async function readPage(context: Context, caller: Caller, since: number): Promise<Page> {
   const { signer } = context.identity;
-  const family = await familyOf(trx, caller);
-  const { cursor, hasMore, total, members, roster, entries } = await readPageRows(
-    { trx, family },
-    caller.memberId,
-    since,
+  const { family, receipt, cursor, hasMore, total, members, roster, entries } = await context.database.read(
+    async (trx) => {
+      const family = await familyOf(trx, caller);
+      const receipt = family.rosterChangedAt > since ? await issueReceipt(trx, signer, family) : undefined;
+      return { family, receipt, ...(await readPageRows({ trx, family }, caller.memberId, since)) };
+    },
   );
+  const lists: Record<string, unknown[]> = {};
+  for (const { kind, rows } of roster) lists[`${kind}s`] = await mapInSteps(rows, (row) => showRecord(kind, row));
   return {
     cursor: iso(cursor),
     hasMore,
     total,
     memberId: caller.memberId,
     family: showFamily(family),
-    receipt: family.rosterChangedAt > since ? await issueReceipt(trx, signer, family) : undefined,
-    members: members.map(showMember),
-    ...Object.fromEntries(roster.map(({ kind, rows }) => [`${kind}s`, rows.map((row) => showRecord(kind, row))])),
-    entries: entries.map((row) => showEntry(signer, row)),
+    receipt,
+    members: await mapInSteps(members, showMember),
+    ...lists,
+    entries: await mapInSteps(entries, (row) => showEntry(signer, row)),
     ...serverStamp(context, family),
   };
 }
@@ -38,6 +41,6 @@ export function syncRoutes(app: FastifyInstance, context: Context): void {
   app.get('/sync', async ({ query, caller }): Promise<Page> => {
     const { since = BEFORE_EVERYTHING, deviceTime } = parse(syncQuery, query);
     const wrongClock = deviceTime === undefined ? undefined : context.phoneClocks.compare(caller, deviceTime);
-    return { ...(await context.database.read((trx) => readPage(context, trx, caller, since))), wrongClock };
+    return { ...(await readPage(context, caller, since)), wrongClock };
   });
 }
