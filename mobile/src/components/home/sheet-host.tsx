@@ -1,5 +1,5 @@
 import { SECOND } from '@potty/core/time';
-import { useEffect, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { Coverable } from '@/components/controls/modal';
 import { reportFailure } from './home-actions';
 import { showSheet, useHomeState } from './home-state';
@@ -21,7 +21,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     const prepare = (loaded: Layer): void => {
       setLayer(loaded);
-      if (!sheet) setFrame((current) => ({ ...current, prepared: true }));
+      // As a transition, so that a tap meanwhile goes first.
+      if (!sheet) startTransition(() => setFrame((current) => ({ ...current, prepared: true })));
     };
     const onFailure = (): void => {
       if (!sheet) return;
