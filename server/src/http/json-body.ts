@@ -1,6 +1,6 @@
 import { invalid } from './errors';
 
-/** A full batch has about 2,000. Parsing half a million takes a quarter of a second, and hundreds of megabytes. */
+/** A full batch has about 2,000. Parsing the half million that fit in 1 MB would hold up other families. */
 const MAX_LISTS_AND_OBJECTS = 10_000;
 const [QUOTE, BACKSLASH, BRACKET, BRACE] = Buffer.from('"\\[{');
 

@@ -34,3 +34,7 @@ export class ApiError extends Error {
 export function isRollback(error: unknown): boolean {
   return error instanceof ApiError && error.reply.code === 'rolled_back';
 }
+
+export function hasStatus(error: unknown, status: number): error is ApiError {
+  return error instanceof ApiError && error.status === status;
+}

@@ -3,7 +3,7 @@ import type { PhonesReply } from '@potty/core/access-api';
 import type { MembershipReply } from '@potty/core/api';
 import { MAX_MOVED_MEMBERS } from '@potty/core/rollback';
 import type { ApiClient } from '../api/api-client';
-import { ApiError, isRollback, UnreachableError } from '../api/errors';
+import { ApiError, hasStatus, isRollback, UnreachableError } from '../api/errors';
 import type { Identity } from '../identity/identity';
 import type { Log } from '../log/log';
 import type { Membership } from '../log/snapshot';
@@ -58,7 +58,7 @@ export class Account {
         return { ...page, member };
       });
     } catch (error) {
-      if (!(error instanceof ApiError && error.status === 401)) throw error;
+      if (!hasStatus(error, 401)) throw error;
     }
   }
 
@@ -101,7 +101,7 @@ export class Account {
     try {
       await this.pastRollback((api) => api.leave(memberId, unlessLast));
     } catch (error) {
-      if (!(error instanceof ApiError && error.status === 401)) throw error;
+      if (!hasStatus(error, 401)) throw error;
     }
     await this.startOver();
   }
@@ -137,9 +137,9 @@ export class Account {
 
   private async withToken(call: MembershipCall): Promise<MembershipReply> {
     const { log, identity, newId } = this.parts;
+    let token = await identity.read();
     // Stored before it is used, so that a lost reply cannot strand a membership.
-    if (!(await identity.read())) await identity.write(newId());
-    const token = await identity.read();
+    if (!token) await identity.write((token = newId()));
     return this.pastRollback(call).catch(async (error: unknown) => {
       if (isRemoval(error) && (await identity.read()) === token) {
         // The token's membership has ended. So has the log's, unless that is from another server.
@@ -170,7 +170,7 @@ export class Account {
   /** An upload that is told to slow down has still fetched its page. */
   private async catchUp(): Promise<void> {
     await this.parts.sync.now().catch((error: unknown) => {
-      if (!(error instanceof ApiError && error.status === 429)) throw error;
+      if (!hasStatus(error, 429)) throw error;
     });
   }
 

@@ -1,6 +1,6 @@
 import type { BatchReply } from '@potty/core/api';
 import type { ApiClient } from '../api/api-client';
-import { ApiError, isRollback } from '../api/errors';
+import { ApiError, hasStatus, isRollback } from '../api/errors';
 import type { Change, ServerVersion } from '../log/change';
 import type { Household } from '../log/household';
 import type { Clock, Log } from '../log/log';
@@ -52,7 +52,7 @@ export class SyncRun {
     do {
       await this.upload(due).catch(async (error: unknown) => {
         // A long upload that is asked to slow down must not keep the others' taps away.
-        if (error instanceof ApiError && error.status === 429) await this.fetchPage();
+        if (hasStatus(error, 429)) await this.fetchPage();
         throw error;
       });
       await this.fetchPage();
@@ -146,7 +146,7 @@ export class SyncRun {
     const receipt = await this.apply((log) => log.household?.receipt);
     const fresh = await this.api.handBack(receipt).catch((error: unknown) => {
       // The database is from before it had the secret that signed this position.
-      if (error instanceof ApiError && error.status === 403) return { position: undefined };
+      if (hasStatus(error, 403)) return { position: undefined };
       throw error;
     });
     return this.startAgain(fresh);

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/api-client';
-import { ApiError } from '../api/errors';
+import { hasStatus, type ApiError } from '../api/errors';
 import type { Household } from '../log/household';
 import type { Clock, Log } from '../log/log';
 import { SaveError } from '../storage/storage';
@@ -74,7 +74,7 @@ export class Sync {
       const isOutdated = memberId !== household.memberId || epoch !== household.epoch;
       if (error instanceof RunOvertakenError || isOutdated) return this.runOnce();
       if (error instanceof OtherServerError) return this.report('other-server');
-      if (error instanceof ApiError && error.status === 401) return this.turnedAway(household, error);
+      if (hasStatus(error, 401)) return this.turnedAway(household, error);
       throw error;
     }
   }
@@ -83,7 +83,7 @@ export class Sync {
     if (error instanceof UpdateNeededError) this.report('update-needed');
     else if (error instanceof SaveError) this.report('storage-full');
     // Being asked to slow down, as a large import is, is not being offline.
-    else if (error instanceof ApiError && error.status === 429) this.report('online', this.store.getState().progress);
+    else if (hasStatus(error, 429)) this.report('online', this.store.getState().progress);
     else this.report('offline');
     throw error;
   }
