@@ -3,6 +3,7 @@ import { v5 as uuidOf } from 'uuid';
 import { readName } from './import-row';
 import { BEFORE_ANY_EDIT } from './merge';
 import type { Names } from './names';
+import { createdAfter } from './order';
 import { type Dog, NOT_SURE_WHO, type Spot } from './records';
 import { distinctSpots, spotKey } from './spots';
 
@@ -63,7 +64,7 @@ export class ImportNames {
     while (deleted.some((dog) => dog.id === derivedId('dog', key, generation))) generation++;
     const id = this.dogIds.get(key) ?? derivedId('dog', key, generation);
     if (!this.dogIds.has(key) && !dogs.some((dog) => dog.id === id)) {
-      const createdAt = now + this.newDogs.length;
+      const createdAt = createdAfter(this.newDogs.length > 0 ? this.newDogs.slice(-1) : dogs, now);
       this.newDogs.push({
         id,
         familyId,

@@ -1,4 +1,4 @@
-import { compareText } from './order';
+import { firstAddedFirst } from './order';
 import { NOT_SURE_WHO, type Dog, type Member, type Spot } from './records';
 
 /** The names to show for the ids in an entry. No two dogs get the same one, nor do two members. */
@@ -47,9 +47,7 @@ function memberNames(members: readonly Member[]): Map<string, string> {
 
 export function namesOf(family: Named): Names {
   // Archiving one Max must not hand its name to the other.
-  const oldestFirst = [...family.dogs, ...(family.archivedDogs ?? [])].sort(
-    (a, b) => a.createdAt - b.createdAt || compareText(a.id, b.id),
-  );
+  const oldestFirst = [...family.dogs, ...(family.archivedDogs ?? [])].sort(firstAddedFirst);
   const dogs = numberNamesakes([{ id: NOT_SURE_WHO, name: 'Not sure who' }, ...oldestFirst]);
   const spots = new Map(family.spots.map((spot) => [spot.id, spot.name]));
   const members = memberNames(family.members);

@@ -1,4 +1,4 @@
-import type { Entry, EntryType } from './records';
+import type { Dog, Entry, EntryType } from './records';
 
 /** At one instant a dog first ends a session, then wakes, eats, pees, poops, and only then settles again. */
 const RANK_AT_ONE_INSTANT: Record<EntryType, number> = {
@@ -33,4 +33,13 @@ export function oldestFirst(a: Ordered, b: Ordered): number {
 
 export function newestFirst(a: Ordered, b: Ordered): number {
   return oldestFirst(b, a);
+}
+
+export function firstAddedFirst(a: Dog, b: Dog): number {
+  return a.createdAt - b.createdAt || compareText(a.id, b.id);
+}
+
+/** The `createdAt` that lists a new dog after `dogs`, even when the clock is behind the one that added them. */
+export function createdAfter(dogs: readonly Pick<Dog, 'createdAt'>[], now: number): number {
+  return dogs.reduce((time, dog) => Math.max(time, dog.createdAt + 1), now);
 }

@@ -2,6 +2,7 @@
 import { FUTURE_TIME_MESSAGE } from '@potty/core/entry-time';
 import { findEntryProblem, fitToType, needsSpot } from '@potty/core/entry-rules';
 import { revise } from '@potty/core/merge';
+import { createdAfter } from '@potty/core/order';
 import { NOT_SURE_WHO, type Dog, type EntryFacts, type Spot } from '@potty/core/records';
 import { distinctSpots, spotKey } from '@potty/core/spots';
 import type { Household } from './household';
@@ -91,7 +92,7 @@ export class Edits {
   addDog(details: DogDetails, litterMate?: Dog): Promise<Dog> {
     return this.log.change((storedLog) => {
       const now = this.log.now();
-      const createdAt = Math.max(now, ...storedLog.dogs().map((dog) => dog.createdAt + 1));
+      const createdAt = createdAfter(storedLog.dogs(), now);
       const familyId = householdOf(storedLog).family.id;
       const record: Dog = { ...details, id: this.newId(), familyId, createdAt, updatedAt: now, deletedAt: null };
       if (litterMate?.routine) record.routine = litterMate.routine;

@@ -151,6 +151,21 @@ test('two offline phones import one file, and the family has it once, with the e
   }
 });
 
+test.each([
+  ['in the same millisecond', 0],
+  ['on a phone whose clock is behind', -2000],
+])('dogs imported %s come after those that the family has', async (_when, skew) => {
+  const { world } = await startFamily();
+  let made = 0;
+  // Ids that sort after any other, since an id settles a tie.
+  world.newId = () => `ffffffff-ffff-4fff-8fff-${String(made++).padStart(12, '0')}`;
+  const phones = await world.family({ dogs: ['Biscuit', 'Max'] });
+  phones[1].skew = skew;
+  await importInto(phones[1], `${SHEET}\n2026-06-01,9:30,Meal,Ash`);
+  await syncAll(phones);
+  for (const { state } of phones) expect(state.dogs.map(({ name }) => name)).toEqual(['Biscuit', 'Max', 'Juno', 'Ash']);
+});
+
 test('an export brings back a dog that was deleted, once', async () => {
   const { phones, sam, lee } = await startFamily();
   await importInto(sam, SHEET);

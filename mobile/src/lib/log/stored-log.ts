@@ -1,5 +1,5 @@
 import type { Records, RosterKind } from '@potty/core/kinds';
-import { compareText } from '@potty/core/order';
+import { firstAddedFirst } from '@potty/core/order';
 import { NOT_SURE_WHO, type Dog, type Spot } from '@potty/core/records';
 import type { Identity } from '../identity/identity';
 import { SaveError, StaleStorageError, type Storage, type StorageWrite } from '../storage/storage';
@@ -82,7 +82,7 @@ export class StoredLog {
   liveDogs(): Dog[] {
     return this.dogs()
       .filter((dog) => dog.deletedAt === null)
-      .sort((a, b) => a.createdAt - b.createdAt || compareText(a.id, b.id));
+      .sort(firstAddedFirst);
   }
 
   dogsOnHome(): Dog[] {
