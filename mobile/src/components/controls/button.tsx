@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { type ColorName, radius, size, space, themedStyles, useColors } from '@/theme';
 import type { Icon } from './icon';
+import { QuickTappable } from './quick-tappable';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 
@@ -13,6 +14,8 @@ export interface ButtonProps extends Omit<TappableProps, 'children'> {
   icon?: Icon;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
+  /** Acts as the finger lifts, and leaves the focus where it is. */
+  quick?: boolean;
   maxFontSizeMultiplier?: number;
 }
 
@@ -21,6 +24,7 @@ export function Button({
   kind = 'main',
   icon: Glyph,
   busy,
+  quick,
   disabled,
   maxFontSizeMultiplier,
   style,
@@ -28,8 +32,9 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const ink = useColors()[INKS[kind]];
+  const Frame = quick ? QuickTappable : Tappable;
   return (
-    <Tappable
+    <Frame
       aria-busy={busy}
       disabled={disabled || busy}
       {...props}
@@ -49,7 +54,7 @@ export function Button({
       >
         {label}
       </Text>
-    </Tappable>
+    </Frame>
   );
 }
 

@@ -17,14 +17,8 @@ export function FormTextField<Values extends FieldValues, Parsed>({
   ...props
 }: FormTextFieldProps<Values, Parsed>): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  return (
-    <TextField
-      {...props}
-      ref={field.ref}
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
-      error={fieldState.error?.message}
-    />
-  );
+  // The compiler would take `field` for a ref, and skip this component.
+  const { ref, value, onChange, onBlur } = field;
+  const error = fieldState.error?.message;
+  return <TextField {...props} ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={error} />;
 }

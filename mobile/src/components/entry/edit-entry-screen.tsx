@@ -1,4 +1,5 @@
 import { entryRows } from '@potty/core/entry-rows';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -23,7 +24,9 @@ function EditRow({ id }: { id: string }): ReactNode {
   const [opened, setOpened] = useState(() => recentRow(id));
   // Should this entry or its dog be deleted elsewhere, the rest of the row is still there to edit.
   const ids = opened?.parts.map((part) => part.id) ?? [id];
-  const { data: row = opened, error } = useLogQuery(['row', id], () => phone.rows.find({ ids }));
+  // Storage mostly has the row as it was opened, and then the form is not drawn again.
+  const read = async (): Promise<LoggedRow | null> => replaceEqualDeep(opened, await phone.rows.find({ ids }));
+  const { data: row = opened, error } = useLogQuery(['row', id], read);
   if (row && !opened) setOpened(row);
   const deletedDogs = useDeletedDogsText(opened?.dogIds ?? []);
   const [isDeleted, setIsDeleted] = useState(false);

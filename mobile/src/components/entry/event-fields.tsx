@@ -28,18 +28,18 @@ export function useEvent(control: EntryFieldProps['control']): Pick<EntryFacts, 
   return shownEvent({ type, outcome, spotId: null });
 }
 
+/** The entry's own spot is on offer even if it has been removed, and takes the place of its twin. */
+function useSpotOptions(ownId: string | null): Options {
+  const names = useNames();
+  const spots = useLog((snapshot) => snapshot.spots);
+  const ids = [...distinctSpots(spots).map(({ id }) => id), ...(ownId ? [ownId] : [])];
+  const byKey = new Map(ids.map((id) => [spotKey(names.spot(id)), { value: id, label: names.spot(id) }]));
+  return [...byKey.values(), { value: NEW_SPOT, label: 'Another spot' }];
+}
+
 function SpotField({ control, before }: EntryFieldProps): ReactNode {
   const { field, fieldState } = useController({ control, name: 'spotId' });
-  const names = useNames();
-  const spotIds = distinctSpots(useLog((snapshot) => snapshot.spots)).map(({ id }) => id);
-  // The entry's own spot is on offer even if it has been removed, and takes the place of its twin.
-  const byKey = new Map(
-    [...spotIds, ...(before.spotId ? [before.spotId] : [])].map((id) => [
-      spotKey(names.spot(id)),
-      { value: id, label: names.spot(id) },
-    ]),
-  );
-  const options = [...byKey.values(), { value: NEW_SPOT, label: 'Another spot' }];
+  const options = useSpotOptions(before.spotId);
   return (
     <>
       <Field label="Spot" error={fieldState.error?.message}>

@@ -51,7 +51,7 @@ export function SaveBar({ form, save, onInvalid, onSaved }: SaveBarProps): React
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       <ErrorNotice error={failure} />
-      <Button label="Save" onPress={submit} />
+      <Button quick label="Save" onPress={submit} />
     </View>
   );
 }

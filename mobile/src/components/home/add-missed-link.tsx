@@ -13,7 +13,7 @@ export function AddMissedLink({ dogId }: { dogId?: string }): ReactNode {
     const dogIds = dogId ? [dogId] : shownDogIds(phone.log.store.getState());
     showSheet({ kind: 'missed', dogIds, at: phone.log.now() });
   };
-  return <Button kind="link" icon={Plus} label="Add missed" onPress={open} style={styles.link} />;
+  return <Button quick kind="link" icon={Plus} label="Add missed" onPress={open} style={styles.link} />;
 }
 
 // On the left, away from the toast's Undo.

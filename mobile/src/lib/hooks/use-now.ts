@@ -7,7 +7,7 @@ import { phone } from '../this-phone';
 const TICK = 5 * SECOND;
 const WINTER_AND_SUMMER = [0, 6].map((month) => Date.UTC(new Date().getUTCFullYear(), month));
 
-function subscribe(onTick: () => void): () => void {
+function startTicking(onTick: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   const wait = (): void => {
     timer = setTimeout(tick, TICK - (phone.log.now() % TICK));
@@ -21,6 +21,19 @@ function subscribe(onTick: () => void): () => void {
   return () => {
     clearTimeout(timer);
     appState.remove();
+  };
+}
+
+const listeners = new Set<() => void>();
+let stopTicking: () => void;
+
+/** All who tell the time share one timer, so that a tick is drawn once. */
+function subscribe(listener: () => void): () => void {
+  if (listeners.size === 0) stopTicking = startTicking(() => listeners.forEach((tell) => tell()));
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) stopTicking();
   };
 }
 

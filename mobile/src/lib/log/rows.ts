@@ -81,7 +81,10 @@ export async function findRow(storedLog: StoredLog, { ids, alone }: RowAddress):
     const sameInstant = await readEntries(storedLog, { from: entry.occurredAt, to: entry.occurredAt + 1 });
     const rows = entryRows(sameInstant.filter((other) => tapKey(other) === tapKey(entry)));
     const row = rows.find((candidate) => idsOf(candidate).includes(id));
-    if (row) return alone ? rowOfOne(entry) : { ...row, otherEnd: await findOtherEnd(storedLog, row) };
+    if (!row) continue;
+    if (alone) return rowOfOne(entry);
+    const otherEnd = await findOtherEnd(storedLog, row);
+    return otherEnd ? { ...row, otherEnd } : row;
   }
   return null;
 }
