@@ -57,6 +57,18 @@ test('a link can be pasted, and one that is cut short or replaced says so', asyn
   await expect(page.getByTestId('dog-switcher')).toContainText('Biscuit');
 });
 
+test('a replacement whose reply is lost does not leave the old link looking good', async ({ world }) => {
+  const { tokens } = await world.seedFamily();
+  await world.server.call(tokens[0], 'POST', '/recovery-link');
+  const sam = await world.phone({ token: tokens[0], path: '/recovery-link' });
+  await expect(sam.getByText('You have a link')).toBeVisible();
+  await sam.route('**/recovery-link', (route) => route.fetch().then(() => route.abort()));
+  await button(sam, 'Replace link').click();
+  await answer(sam, 'Replace');
+  await expect(sam.getByRole('alert')).toContainText('an earlier link may have stopped working');
+  await expect(sam.getByText('You have a link')).toHaveCount(0);
+});
+
 test("after 30 days of the creator's silence the heir takes the role, and can hand it on", async ({ world }) => {
   await world.setTime('2026-06-10T10:00Z');
   const { tokens } = await world.seedFamily({ members: ['Sam', 'Lee', 'Kim'] });

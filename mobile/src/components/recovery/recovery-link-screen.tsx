@@ -12,10 +12,14 @@ import { Notice } from '@/components/controls/notice';
 import { Screen } from '@/components/controls/screen';
 import { Text } from '@/components/controls/text';
 import { usePhones } from '@/components/family/use-phones';
+import { UnreachableError } from '@/lib/api/errors';
 import { serverUrl } from '@/lib/api/server-url';
 import { copyText } from '@/lib/sharing/copy-text';
 import { shareText } from '@/lib/sharing/share-text';
 import { phone } from '@/lib/this-phone';
+
+/** The request may have got through, and only its reply been lost. */
+const REPLY_LOST = 'The connection dropped, and an earlier link may have stopped working. Connect and make a new one.';
 
 function askToReplace(): Promise<boolean> {
   const message = 'The link that you have now will stop working.';
@@ -25,7 +29,10 @@ function askToReplace(): Promise<boolean> {
 /** Asks the server afresh, so that a saved link is never replaced without the question. */
 async function makeLink(): Promise<string | null> {
   if ((await phone.account.phones()).hasRecoveryLink && !(await askToReplace())) return null;
-  return recoveryLink(serverUrl(), await phone.account.newRecoverySecret());
+  const secret = await phone.account.newRecoverySecret().catch((cause: unknown) => {
+    throw cause instanceof UnreachableError ? new Error(REPLY_LOST, { cause }) : cause;
+  });
+  return recoveryLink(serverUrl(), secret);
 }
 
 function NewLink({ link }: { link: string }): ReactNode {
@@ -59,7 +66,9 @@ export function RecoveryLinkScreen(): ReactNode {
         <NewLink link={making.data} />
       ) : (
         <>
-          {hasLink && <Notice tone="good">You have a link. If it is lost or someone has seen it, replace it.</Notice>}
+          {hasLink && !making.isError && (
+            <Notice tone="good">You have a link. If it is lost or someone has seen it, replace it.</Notice>
+          )}
           <ErrorNotice error={making.error} />
           <Button
             kind={hasLink ? 'plain' : 'main'}

@@ -7,6 +7,11 @@ export class UnreachableError extends Error {
   }
 }
 
+/** The server took a change to the family, and the sync that fetches its receipt did not get through. */
+export class UnconfirmedError extends UnreachableError {
+  override message = 'The server made this change, but then the connection dropped. It will show once you are online.';
+}
+
 /** A fault of the build, which no connection can cure. */
 export class NoAddressError extends Error {
   constructor() {

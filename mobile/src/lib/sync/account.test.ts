@@ -51,6 +51,34 @@ test("removal erases the phone and changes the code, and the member's entries ke
   await expectInStep(lee);
 });
 
+/** The network lasts for one more request. */
+function dropAfterNextCall(phone) {
+  phone.intercept = (_request, deliver) => {
+    Object.assign(phone, { intercept: null, network: 'offline' });
+    return deliver();
+  };
+}
+
+test('a change to the family says that it was made when the network drops just after it', async () => {
+  const { phones, sam, lee } = await startFamily();
+  dropAfterNextCall(sam);
+  await expect(sam.account.rename('Samira')).rejects.toThrow('The server made this change');
+  await expect(sam.account.rename('Sammy')).rejects.toThrow("Can't reach the server");
+  sam.network = 'online';
+  await syncAll(phones);
+  expect(lee.state.members.find(({ id }) => id === sam.state.membership.memberId).displayName).toBe('Samira');
+});
+
+test('a new recovery link reaches the member when the network drops just after it was made', async () => {
+  const { world, sam } = await startFamily();
+  const { memberId } = sam.state.membership;
+  dropAfterNextCall(sam);
+  const secret = await sam.account.newRecoverySecret();
+  const newPhone = new TestPhone(world);
+  await newPhone.account.recover(secret);
+  expect(newPhone.state.membership.memberId).toBe(memberId);
+});
+
 test('an erase that the app dies in is finished by the next launch', async () => {
   const { sam, lee } = await startFamily();
   await lee.tap('meal');

@@ -3,7 +3,7 @@ import type { PhonesReply } from '@potty/core/access-api';
 import type { MembershipReply } from '@potty/core/api';
 import { MAX_MOVED_MEMBERS } from '@potty/core/rollback';
 import type { ApiClient } from '../api/api-client';
-import { ApiError, hasStatus, isRollback, UnreachableError } from '../api/errors';
+import { ApiError, hasStatus, isRollback, UnconfirmedError, UnreachableError } from '../api/errors';
 import type { Identity } from '../identity/identity';
 import type { Log } from '../log/log';
 import type { Membership } from '../log/snapshot';
@@ -83,8 +83,11 @@ export class Account {
     return this.pastRollback((api) => api.phones(this.membership().family.id));
   }
 
-  newRecoverySecret(): Promise<string> {
-    return this.changeFamily((api) => api.newRecoverySecret());
+  async newRecoverySecret(): Promise<string> {
+    const secret = await this.pastRollback((api) => api.newRecoverySecret());
+    // The old link is dead by now, so the member gets the new one even if its receipt must wait for a later sync.
+    await this.catchUp().catch(() => undefined);
+    return secret;
   }
 
   /** Uploads what it can, and returns how many changes would still be lost by leaving. */
@@ -153,7 +156,9 @@ export class Account {
   /** Done only once this phone holds a receipt for the change, so that no rollback can undo what the member was told. */
   private async changeFamily<Reply>(call: (api: ApiClient) => Promise<Reply>): Promise<Reply> {
     const reply = await this.pastRollback(call);
-    await this.catchUp();
+    await this.catchUp().catch((error: unknown) => {
+      throw error instanceof UnreachableError ? new UnconfirmedError(error) : error;
+    });
     return reply;
   }
 
