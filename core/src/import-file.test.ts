@@ -134,6 +134,14 @@ test("a JSON entry that can't be read is named by its line", async () => {
   });
 });
 
+test('a long JSON file keeps every entry and its line, and one that is cut short is refused', async () => {
+  const notes = Array.from({ length: 3000 }, (_, index) => `${index} ${'🐾'.repeat(index % 90)}`.trim());
+  const text = `[\n${notes.map((note) => JSON.stringify({ type: 'pee', note })).join(',\n')}\n]\n`;
+  const { rows } = await readSheet(fileOf(text), unpaced);
+  expect(rows).toEqual(notes.map((note, index) => ({ line: index + 2, cells: { type: 'pee', note } })));
+  await expect(readSheet(fileOf(text.slice(0, -4)), unpaced)).rejects.toThrow('From line 3000');
+});
+
 test('a file past the limit is refused without being read, and so is one with too many rows', async () => {
   const bytes = vi.fn();
   await expect(readSheet({ name: 'big.csv', size: 60_000_001, bytes }, unpaced)).rejects.toThrow('up to 60 MB');

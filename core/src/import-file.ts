@@ -16,31 +16,33 @@ const NOT_TEXT = 'This file is not UTF-8 text. In your spreadsheet, save it as â
 const MOST_COLUMNS_NAMED = 20;
 const BYTES_PER_STEP = 32 * 1024;
 
-async function decode(bytes: Uint8Array, pace: Pace): Promise<string> {
+async function decode(bytes: Uint8Array, pace: Pace): Promise<string[]> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  let text = '';
+  const pieces: string[] = [];
   for (let start = 0; start < bytes.length; start += BYTES_PER_STEP) {
     const end = start + BYTES_PER_STEP;
     try {
-      text += decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length });
+      pieces.push(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }));
     } catch (cause) {
       throw new Error(NOT_TEXT, { cause });
     }
     await pace(start / bytes.length);
   }
-  return text;
+  return pieces;
 }
 
 export async function readSheet(file: ChosenFile, pace: Pace): Promise<Sheet> {
   if (file.size > MAX_IMPORT_MEGABYTES * 1e6) throw new Error(TOO_LARGE);
-  const text = await decode(await file.bytes(), stageOf(pace, 0, 0.1));
+  const pieces = await decode(await file.bytes(), stageOf(pace, 0, 0.1));
+  const length = pieces.reduce((sum, piece) => sum + piece.length, 0);
   const parsing = stageOf(pace, 0.1, 1);
   const ignored = new Set<string>();
   const rows: SheetRow[] = [];
-  for (const [row, offset] of (isJson(text) ? jsonRows : csvRows)(text, ignored)) {
+  const found = isJson(pieces[0] ?? '') ? jsonRows(pieces, ignored) : csvRows(pieces.join(''), ignored);
+  for (const [row, offset] of found) {
     if (row) rows.push(row);
     if (rows.length > MAX_IMPORT_ROWS) throw new Error(TOO_LARGE);
-    await parsing(offset / text.length);
+    await parsing(offset / length);
   }
   return { rows, ignoredColumns: [...ignored].slice(0, MOST_COLUMNS_NAMED).map(quoted) };
 }

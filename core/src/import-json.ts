@@ -4,6 +4,8 @@ import { type Cells, columnOf, type SheetRow } from './import-sheet';
 
 const FLAT_OBJECT = /([[,]\s*)(\{[^"{}]*(?:"[^"\\]*(?:\\.[^"\\]*)*"[^"{}]*)*\}\s*)/y;
 const END_OF_LIST = /(?:\[\s*)?\]\s*$/y;
+/** How much text is in view at least: far more than an entry, and quick to join, which the whole file is not. */
+const IN_VIEW = 100_000;
 
 function countLineBreaks(text: string): number {
   return text.split('\n').length - 1;
@@ -27,7 +29,7 @@ export function isJson(text: string): boolean {
 }
 
 /** Gives each row with the offset at which it ends, and adds the keys that it skips to `ignored`. */
-export function* jsonRows(text: string, ignored: Set<string>): Generator<[SheetRow, number]> {
+export function* jsonRows(pieces: readonly string[], ignored: Set<string>): Generator<[SheetRow, number]> {
   const columns = new Map<string, Column | undefined>();
 
   function rowOf(line: number, source: string): SheetRow {
@@ -44,9 +46,18 @@ export function* jsonRows(text: string, ignored: Set<string>): Generator<[SheetR
     return { line, cells };
   }
 
+  const unread = [...pieces];
+  let text = unread.shift() ?? '';
+  let passed = 0;
   let offset = text.search(/\S/);
   let line = 1 + countLineBreaks(text.slice(0, offset));
-  while (!matchAt(END_OF_LIST, text, offset)) {
+  for (;;) {
+    while (unread.length > 0 && text.length - offset < IN_VIEW) {
+      text = text.slice(offset) + unread.shift();
+      passed += offset;
+      offset = 0;
+    }
+    if (unread.length === 0 && matchAt(END_OF_LIST, text, offset)) return;
     const [, before, source] = matchAt(FLAT_OBJECT, text, offset) ?? [];
     if (!before || !source) {
       throw new Error(
@@ -55,7 +66,7 @@ export function* jsonRows(text: string, ignored: Set<string>): Generator<[SheetR
     }
     line += countLineBreaks(before);
     offset += before.length + source.length;
-    yield [rowOf(line, source), offset];
+    yield [rowOf(line, source), passed + offset];
     line += countLineBreaks(source);
   }
 }

@@ -22,16 +22,18 @@ export function useLongJob<Result, Input = void>(
   }, [finish]);
 
   const mutation = useMutation({
-    mutationFn: (input: Input) => {
-      let turnStart = performance.now();
-      progress.setState(0);
-      return work(input, async (done) => {
+    mutationFn: async (input: Input) => {
+      let turnStart = -Infinity;
+      const pace: Pace = async (done) => {
         if (performance.now() - turnStart < TURN) return;
         progress.setState(Math.floor(100 * done));
         await new Promise((resume) => setTimeout(resume));
         if (!wanted.current) throw new Error('The screen was closed.');
         turnStart = performance.now();
-      });
+      };
+      // The press that started it has used up the first turn.
+      await pace(0);
+      return work(input, pace);
     },
     gcTime: 0,
   });

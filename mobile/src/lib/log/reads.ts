@@ -119,7 +119,8 @@ export async function findEntry(
   id: string,
   notBefore = -Infinity,
 ): Promise<LoggedEntry | undefined> {
-  let found = storedLog.outbox.unsent.entries.get(id);
+  // An entry on screen has just been read, however old it is.
+  let found = storedLog.outbox.unsent.entries.get(id) ?? storedLog.synced.findInMemory(id);
   await scanSynced(
     storedLog.synced,
     null,

@@ -10,6 +10,8 @@ import { numbersUnder } from './stored-value';
 const CHUNK_KEY = 'entries/';
 export const INDEX_KEY = 'index/';
 const SUMMARIES_PER_PAGE = 32;
+/** Enough for Insights' longest period. Without a limit, a first sync or an export would leave years in memory. */
+const MOST_IN_MEMORY = 64;
 
 function pageOf(chunk: number): number {
   return Math.floor(chunk / SUMMARIES_PER_PAGE);
@@ -20,6 +22,7 @@ export class SyncedEntries {
   /** Rises with every change. */
   revision = 0;
   private readonly summaries = new Map<number, ChunkSummary>();
+  /** The last used comes last. */
   private readonly loaded = new Map<number, Chunk>();
   private readonly changed = new Set<number>();
   private sorted: ChunkSummary[] | null = null;
@@ -44,6 +47,11 @@ export class SyncedEntries {
     return (this.sorted ??= sortNewestFirst(this.summaries.values()));
   }
 
+  findInMemory(id: string): LoggedEntry | undefined {
+    return [...this.loaded.values()].find((chunk) => chunk.has(id))?.get(id);
+  }
+
+  /** The chunks stay in memory at least until the next call. */
   async load(numbers: readonly number[]): Promise<Chunk[]> {
     const missing = numbers.filter((number) => !this.loaded.has(number));
     const texts = missing.length > 0 ? await this.storage.read(missing.map((number) => CHUNK_KEY + number)) : [];
@@ -53,6 +61,7 @@ export class SyncedEntries {
       if (chunk) this.loaded.set(number, chunk);
       else this.lose(number, 'damage');
     });
+    this.makeRoomFor(numbers);
     return numbers.map((number) => this.chunk(number));
   }
 
@@ -104,6 +113,16 @@ export class SyncedEntries {
     const chunk = this.loaded.get(number);
     if (!chunk) throw new Error(`Chunk ${number} of the log was used before it was read`);
     return chunk;
+  }
+
+  private makeRoomFor(numbers: readonly number[]): void {
+    for (const number of numbers) {
+      const chunk = this.chunk(number);
+      this.loaded.delete(number);
+      this.loaded.set(number, chunk);
+    }
+    const stale = [...this.loaded.keys()].slice(0, -Math.max(MOST_IN_MEMORY, numbers.length));
+    for (const number of stale) if (!this.changed.has(number)) this.loaded.delete(number);
   }
 
   private touch(number: number): void {
