@@ -67,7 +67,7 @@ export function ImportScreen(): ReactNode {
       {draft && (
         <ImportQuestions draft={draft} onAnswer={(answers) => reading.mutate({ ...draft, answers, plan: null })} />
       )}
-      {plan && <ImportPreview plan={plan} onImport={() => saving.mutate(plan)} />}
+      {plan && !saving.isPending && <ImportPreview plan={plan} onImport={() => saving.mutate(plan)} />}
       {reading.isPending && <ProgressBar label="Reading the file" progress={reading.progress} />}
       {saving.isPending && <ProgressBar label="Saving the entries" progress={saving.progress} />}
       {saving.isSuccess && (
