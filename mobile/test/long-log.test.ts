@@ -84,3 +84,34 @@ test(
     expect(many.launch.read).toBeLessThan(128 * 1024);
   },
 );
+
+const chunksRead = (phone) => phone.storage.reads.splice(0).filter((key) => key.startsWith('entries/')).length;
+
+test('an old entry that is on screen is edited without reading the time since', async () => {
+  const { world, sam } = await startFamily();
+  const [oldest] = await world.addHistory(sam, 3000);
+  await sam.sync.now();
+  await sam.restart();
+  await sam.log.read({ to: oldest.occurredAt + 1 });
+  chunksRead(sam);
+  await sam.rows.edit({ ids: [oldest.id] }, { note: 'The first day' });
+  expect(chunksRead(sam)).toBe(0);
+  expect(await sam.log.find(oldest.id)).toMatchObject({ note: 'The first day' });
+});
+
+test('a log of years is not kept in memory whole, and what left memory can still be changed', async () => {
+  const { world, sam } = await startFamily({ members: ['Sam'], dogs: ['Biscuit', 'Juno'] });
+  const history = await world.addHistory(sam, 18_000);
+  await sam.sync.now();
+  await sam.log.read();
+  chunksRead(sam);
+  await sam.log.read({ limit: 1000 });
+  expect(chunksRead(sam)).toBeGreaterThan(0);
+
+  await sam.edits.editEntry(history[0].id, { note: 'The first day' });
+  await sam.edits.deleteDog(sam.dogId('Juno'));
+  await sam.sync.now();
+  await sam.restart();
+  const entries = await sam.log.read();
+  expect([entries.length, entries.at(-1).note, sam.state.waiting]).toEqual([9000, 'The first day', 0]);
+});
