@@ -66,7 +66,8 @@ function toApiError(error: FastifyError | ApiError, request: FastifyRequest): Ap
 export function errorHandler(context: Context) {
   return (error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply): void => {
     const { status, code, message, retryAfterSeconds } = toApiError(error, request);
-    if (status >= 500) {
+    const hasHungUp = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (status >= 500 && !hasHungUp) {
       // Only the route and the stack: the address can hold a token, and a database error the values of a row.
       request.log.error({ route: `${request.method} ${request.routeOptions.url}`, stack: error.stack }, message);
     }
