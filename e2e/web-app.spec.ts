@@ -18,11 +18,19 @@ async function releaseNextBuild({ server }, folder) {
   await server.start();
 }
 
-const workerIsSettled = (page) =>
-  page.evaluate(async () => {
-    const registration = await (await navigator.serviceWorker.ready).update();
-    return !registration.installing && !registration.waiting && registration.active.state === 'activated';
+async function workerIsSettled(page) {
+  const state = await page.evaluate(async () => {
+    const { installing, waiting, active } = await (await navigator.serviceWorker.ready).update();
+    return (installing ?? waiting ?? active).state;
   });
+  if (state === 'installed') {
+    // Chromium may hand over only once the old worker is stopped as idle, which a test cannot wait for.
+    const browser = await page.context().newCDPSession(page);
+    await browser.send('ServiceWorker.enable');
+    await browser.send('ServiceWorker.stopAllWorkers');
+  }
+  return state === 'activated';
+}
 
 test('a reload moves one tab to the new build, while an old tab still opens its later screens', async ({ world }) => {
   const [oldTab] = (await world.family()).phones;
