@@ -136,8 +136,6 @@ export const syncReply = z.object({
   ...serverStamp,
 });
 
-export type EntryReply = z.output<typeof entryReply>;
 export type MembershipReply = z.output<typeof membershipReply>;
 export type ErrorReply = z.output<typeof errorReply>;
 export type BatchReply = z.output<typeof batchReply>;
-export type SyncReply = z.output<typeof syncReply>;

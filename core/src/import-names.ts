@@ -5,7 +5,7 @@ import { BEFORE_ANY_EDIT } from './merge';
 import type { Names } from './names';
 import { createdAfter } from './order';
 import { type Dog, NOT_SURE_WHO, type Spot } from './records';
-import { distinctSpots, spotKey } from './spots';
+import { distinctSpots, sortOrderAfter, spotKey } from './spots';
 
 export interface ImportingFamily {
   familyId: string;
@@ -64,6 +64,7 @@ export class ImportNames {
     while (deleted.some((dog) => dog.id === derivedId('dog', key, generation))) generation++;
     const id = this.dogIds.get(key) ?? derivedId('dog', key, generation);
     if (!this.dogIds.has(key) && !dogs.some((dog) => dog.id === id)) {
+      // The last new dog stands for them all: a wrong column can name one in every row.
       const createdAt = createdAfter(this.newDogs.length > 0 ? this.newDogs.slice(-1) : dogs, now);
       this.newDogs.push({
         id,
@@ -87,7 +88,7 @@ export class ImportNames {
     const known = this.spotIds.get(key);
     if (known) return known;
     const { familyId, spots } = this.family;
-    const sortOrder = ((this.newSpots.at(-1) ?? distinctSpots(spots).at(-1))?.sortOrder ?? -1) + 1;
+    const sortOrder = sortOrderAfter(this.newSpots.at(-1) ?? distinctSpots(spots).at(-1));
     const id = derivedId('spot', key);
     this.newSpots.push({ id, familyId, name, sortOrder, updatedAt: BEFORE_ANY_EDIT, deletedAt: null });
     this.spotIds.set(key, id);

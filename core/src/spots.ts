@@ -6,6 +6,11 @@ export function spotKey(name: string): string {
   return name.normalize('NFKC').replace(/\s/g, '').toLowerCase();
 }
 
+/** A new spot goes to the end of the picker. */
+export function sortOrderAfter(last: Spot | undefined): number {
+  return (last?.sortOrder ?? -1) + 1;
+}
+
 /** The spots to choose from, in order, each name once. */
 export function distinctSpots(spots: Iterable<Spot>): Spot[] {
   const inOrder = [...spots]

@@ -4,7 +4,7 @@ import { findEntryProblem, fitToType, needsSpot } from '@potty/core/entry-rules'
 import { revise } from '@potty/core/merge';
 import { createdAfter } from '@potty/core/order';
 import { NOT_SURE_WHO, type Dog, type EntryFacts, type Spot } from '@potty/core/records';
-import { distinctSpots, spotKey } from '@potty/core/spots';
+import { distinctSpots, sortOrderAfter, spotKey } from '@potty/core/spots';
 import type { Household } from './household';
 import type { Log } from './log';
 import { findEntry } from './reads';
@@ -46,7 +46,7 @@ export function spotNamed(storedLog: StoredLog, name: string, newId: () => strin
   const spots = distinctSpots(storedLog.spots());
   const existing = spots.find((spot) => spotKey(spot.name) === spotKey(name));
   if (existing) return existing;
-  const sortOrder = (spots.at(-1)?.sortOrder ?? -1) + 1;
+  const sortOrder = sortOrderAfter(spots.at(-1));
   const familyId = householdOf(storedLog).family.id;
   const record = { id: newId(), familyId, name, sortOrder, updatedAt: now, deletedAt: null };
   storedLog.outbox.add({ kind: 'spot', record });
