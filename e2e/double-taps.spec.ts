@@ -1,17 +1,35 @@
 import { isDeepStrictEqual } from 'node:util';
 import { lookAtScreen, reachControl, Walk } from './support/control-walk';
 import { at } from './support/home';
+import { recordNotifications } from './support/notifications';
 import { stopPhone, TIME_TO_SEE } from './support/stopped-phone';
 import { expect, test } from './support/world';
 
 const GAPS = [60, 180, 300];
 const MOST_WAITS = 20;
 /** The one answer after which there is nothing left to walk. */
-const ENDS_THE_WALK = /^\/settings .+ › button (?!Cancel)/;
+const ENDS_THE_WALK = /› button Leave and erase$/;
+/** Controls far apart, so that a walk which ends early fails. */
+const MUST_REACH = [
+  'Pee accident',
+  'Earlier',
+  'Undo',
+  '# min ago',
+  'Remove',
+  'history-row',
+  'Subscribe',
+  'switch',
+  'Exact time',
+  'Delete part',
+  'Potty round › checkbox',
+  'Leave family',
+];
 const FAMILY = {
   dogs: ['Pup 1', 'Pup 2', 'Pup 3', 'Pup 4', 'Pup 5'],
   entries: [0, 1].map((dog) => ({ type: 'pee', at: at(`08:3${dog}`), dog })),
   serviceWorkers: 'block',
+  // Chromium's own refusal comes after a random second or two, which no stopped clock holds.
+  prepare: recordNotifications({ permission: 'default', answer: 'denied' }),
 };
 
 test('a double tap on any control gives the result of a single tap', async ({ world }) => {
@@ -48,9 +66,7 @@ test('a double tap on any control gives the result of a single tap', async ({ wo
   }
 
   const walked = [...walk.pressed.keys()].join('\n');
-  for (const name of ['Pee accident', 'Earlier', 'Undo', '# min ago', 'Remove', 'history-row', 'Subscribe', 'switch']) {
-    expect(walked).toContain(name);
-  }
+  for (const name of MUST_REACH) expect(walked).toContain(name);
   const saved = ({ serverEntries }) => serverEntries().then((entries) => entries.map(({ type }) => type).sort());
   expect(await saved(families[1])).toEqual(await saved(families[0]));
 });
