@@ -1,7 +1,8 @@
 import { beforeEach, expect, test, vi } from 'vitest';
-import { fileOf, preview, unpaced } from '../test/import-scene';
+import { familyWith, fileOf, preview, unpaced } from '../test/import-scene';
 import { moveToZone } from '../test/reminder-scene';
 import { readSheet } from './import-file';
+import { planImport } from './import-plan';
 
 const CLEAN = `date,time,type,dog,outcome,spot,note
 2026-06-10,07:05,pee,Biscuit,outside,,
@@ -111,13 +112,16 @@ test.each([
   ['UTF-16', Buffer.from(`\uFEFF${CLEAN}`, 'utf16le'), 'not UTF-8'],
   ['JSON that is cut short', '[\n{"type":"pee"},\n{"type":', 'From line 2, this JSON'],
   ['other JSON', '{"entries":[]}', 'not a list of entries'],
-  [
-    'times in the dog column',
-    `date,time,type,dog\n${[...Array(101).keys()].map((i) => `2026-06-10,7:05,pee,${i}`).join('\n')}`,
-    'more than 100 dogs',
-  ],
 ])('a file with %s is refused with the reason', async (_, content, reason) => {
   await expect(preview(content)).rejects.toThrow(reason);
+});
+
+test.each(['dog', 'spot'])('a wrong %s column is refused at its 101st name, not at the last row', async (column) => {
+  const rows = [...Array(1000).keys()].map((i) => `2026-06-10,7:05,pee accident,Name ${i}`);
+  const sheet = await readSheet(fileOf([`date,time,type,${column}`, ...rows].join('\n')), unpaced);
+  Object.defineProperty(sheet.rows[101], 'cells', { get: () => expect.unreachable('It read on') });
+  const planning = planImport(sheet, { dateOrder: 'dayFirst', dogId: 'biscuit' }, familyWith([]), unpaced);
+  await expect(planning).rejects.toThrow(`more than 100 new ${column}s`);
 });
 
 test("a JSON entry that can't be read is named by its line", async () => {

@@ -33,6 +33,14 @@ export function derivedId(...parts: (string | number)[]): string {
   return uuidOf(JSON.stringify(parts), NAMESPACE);
 }
 
+/** More means that the column holds something else. */
+const MOST_NEW_NAMES = 100;
+
+function refuseIfFull(made: readonly unknown[], column: string): void {
+  if (made.length < MOST_NEW_NAMES) return;
+  throw new Error(`This file names more than ${MOST_NEW_NAMES} new ${column}s. Check what its ${column} column holds.`);
+}
+
 /** Letter case and spacing make no other dog, as they make no other spot. */
 const dogKey = spotKey;
 
@@ -64,8 +72,8 @@ export class ImportNames {
     while (deleted.some((dog) => dog.id === derivedId('dog', key, generation))) generation++;
     const id = this.dogIds.get(key) ?? derivedId('dog', key, generation);
     if (!this.dogIds.has(key) && !dogs.some((dog) => dog.id === id)) {
-      // The last new dog stands for them all: a wrong column can name one in every row.
-      const createdAt = createdAfter(this.newDogs.length > 0 ? this.newDogs.slice(-1) : dogs, now);
+      refuseIfFull(this.newDogs, 'dog');
+      const createdAt = createdAfter([...dogs, ...this.newDogs], now);
       this.newDogs.push({
         id,
         familyId,
@@ -87,6 +95,7 @@ export class ImportNames {
     const key = spotKey(name);
     const known = this.spotIds.get(key);
     if (known) return known;
+    refuseIfFull(this.newSpots, 'spot');
     const { familyId, spots } = this.family;
     const sortOrder = sortOrderAfter(this.newSpots.at(-1) ?? distinctSpots(spots).at(-1));
     const id = derivedId('spot', key);

@@ -10,8 +10,6 @@ import { DAY, MINUTE } from './time';
 
 /** How far an entry may have been moved since an earlier import and still be seen. Further off, sync merges the two. */
 const MOVED_AT_MOST = 7 * DAY;
-/** More means that the column holds something else. */
-const MOST_NEW_NAMES = 100;
 
 export interface ImportAnswers {
   dateOrder: DateOrder;
@@ -109,12 +107,6 @@ async function withoutKnown(
   return missing;
 }
 
-function inUse<Named extends { id: string }>(made: Named[], used: Set<string | null>, column: string): Named[] {
-  const needed = made.filter(({ id }) => used.has(id));
-  if (needed.length <= MOST_NEW_NAMES) return needed;
-  throw new Error(`This file would add more than ${MOST_NEW_NAMES} ${column}s. Check what its ${column} column holds.`);
-}
-
 export async function planImport(
   sheet: Sheet,
   { dateOrder, dogId }: ImportAnswers,
@@ -140,8 +132,8 @@ export async function planImport(
   await inTurn(entries, stageOf(pace, 0.98, 1), (entry) => used.add(entry.dogId).add(entry.spotId));
   return {
     entries,
-    dogs: inUse(newDogs, used, 'dog'),
-    spots: inUse(newSpots, used, 'spot'),
+    dogs: newDogs.filter(({ id }) => used.has(id)),
+    spots: newSpots.filter(({ id }) => used.has(id)),
     alreadyThere: inFile.length - entries.length,
     repeats: maker.repeats,
     problems,

@@ -10,16 +10,14 @@ export function fileOf(content: string | Uint8Array, name = 'log.csv') {
   return { name, size: bytes.length, bytes: async () => bytes };
 }
 
-/** What a file would add to a family with Biscuit, a Kitchen and `log`. `lines` has each entry in words, oldest first. */
-export async function preview(content, { log = [], dateOrder = undefined } = {}) {
-  const dogs = [{ id: 'biscuit', name: 'Biscuit', createdAt: 0, deletedAt: null }];
-  const spots = [{ id: 'kitchen', name: 'Kitchen', sortOrder: 0, deletedAt: null }];
-  const namesFor = (added) =>
-    namesOf({ dogs: [...dogs, ...added.dogs], archivedDogs: [], spots: [...spots, ...added.spots], members: [] });
-  const sheet = await readSheet(fileOf(content), unpaced);
-  const { dates } = await questionsAbout(sheet, unpaced);
-  if (!dateOrder && typeof dates !== 'string') return { asks: dates.text };
-  const family = {
+const dogs = [{ id: 'biscuit', name: 'Biscuit', createdAt: 0, deletedAt: null }];
+const spots = [{ id: 'kitchen', name: 'Kitchen', sortOrder: 0, deletedAt: null }];
+const namesFor = (added) =>
+  namesOf({ dogs: [...dogs, ...added.dogs], archivedDogs: [], spots: [...spots, ...added.spots], members: [] });
+
+/** A family with Biscuit, a Kitchen and `log`. */
+export function familyWith(log) {
+  return {
     familyId: 'family',
     memberId: 'sam',
     now: Date.parse('2026-12-31T00:00Z'),
@@ -28,7 +26,14 @@ export async function preview(content, { log = [], dateOrder = undefined } = {})
     names: namesFor({ dogs: [], spots: [] }),
     visitLog: async (_range, take) => take(log),
   };
-  const plan = await planImport(sheet, { dateOrder: dateOrder ?? dates, dogId: 'biscuit' }, family, unpaced);
+}
+
+/** What a file would add to that family. `lines` has each entry in words, oldest first. */
+export async function preview(content, { log = [], dateOrder = undefined } = {}) {
+  const sheet = await readSheet(fileOf(content), unpaced);
+  const { dates } = await questionsAbout(sheet, unpaced);
+  if (!dateOrder && typeof dates !== 'string') return { asks: dates.text };
+  const plan = await planImport(sheet, { dateOrder: dateOrder ?? dates, dogId: 'biscuit' }, familyWith(log), unpaced);
   const names = namesFor(plan);
   const lines = plan.entries
     .toReversed()
