@@ -67,6 +67,17 @@ test('a replacement whose reply is lost does not leave the old link looking good
   await answer(sam, 'Replace');
   await expect(sam.getByRole('alert')).toContainText('an earlier link may have stopped working');
   await expect(sam.getByText('You have a link')).toHaveCount(0);
+
+  await sam.unrouteAll();
+  await sam.reload();
+  await expect(sam.getByText('a link that you saved may not work')).toBeVisible();
+  await button(sam, 'Replace link').click();
+  await answer(sam, 'Replace');
+  await expect(sam.getByTestId('recovery-link')).toBeVisible();
+  await button(sam, 'Back').click();
+  await open(sam, 'Settings');
+  await sam.getByRole('button', { name: /^Recovery link/ }).click();
+  await expect(sam.getByText('You have a link')).toBeVisible();
 });
 
 test("after 30 days of the creator's silence the heir takes the role, and can hand it on", async ({ world }) => {

@@ -31,6 +31,8 @@ export interface Preferences extends ReminderPreferences {
   /** In the links of this phone's iOS widget, and nowhere else. */
   widgetSecret?: string;
   lateRing?: LateRing;
+  /** A new recovery link was asked for and never shown, so the one that the member saved may be dead. */
+  recoveryLinkUnseen?: boolean;
 }
 
 /** The last reminder that Android held back. `dueAt` is on the device's own clock. */
