@@ -173,10 +173,10 @@ export class TestWorld {
   }
 
   /** Puts past entries on the server in the name of the phone's member, ten of each dog in turn. */
-  async addHistory({ state: { dogs }, token }, count) {
+  async addHistory({ state: { dogs }, token }, count, { until = this.time, gap = 30 * MINUTE } = {}) {
     const entries = Array.from({ length: count }, (_, i) => {
       const type = HISTORY_TYPES[i % HISTORY_TYPES.length];
-      const occurredAt = this.time - (count - i) * 30 * MINUTE;
+      const occurredAt = until - (count - i) * gap;
       const outcome = type === 'pee' || type === 'poop' ? 'outside' : 'none';
       const dogId = dogs[Math.floor(i / HISTORY_TYPES.length) % dogs.length].id;
       return { id: this.newId(), dogId, type, outcome, occurredAt, updatedAt: occurredAt };
