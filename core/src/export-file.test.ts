@@ -6,13 +6,16 @@ import { HOUR } from './time';
 
 const names = { dog: () => '@Biscuit', spot: () => 'Kitchen', member: () => 'Zoë' };
 const range = { firstDay: '2026-11-01', lastDay: '2026-11-01' };
-const textOf = (format, log) => exportFile(format, range, [exportRows(format, log, names)]).parts.join('');
+const textOf = (format, log) =>
+  Buffer.concat(exportFile(format, range, [exportRows(format, log, names)]).parts).toString();
 const csvRows = (log) => Papa.parse(textOf('csv', log), { header: true }).data;
 
 test('a range with no entries still has the header, after a byte order mark', () => {
-  expect(exportFile('csv', range, []).parts.join('').trimEnd()).toBe(
-    '\uFEFFdate,time,dog,type,outcome,spot,note,logged_by,occurred_at,id,tap_id',
-  );
+  expect(
+    Buffer.concat(exportFile('csv', range, []).parts)
+      .toString()
+      .trimEnd(),
+  ).toBe('\uFEFFdate,time,dog,type,outcome,spot,note,logged_by,occurred_at,id,tap_id');
 });
 
 test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nmore'])(

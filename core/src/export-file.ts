@@ -15,13 +15,16 @@ export interface DayRange {
   lastDay: string;
 }
 
+/** UTF-8. Kept as text, a CSV is millions of joined pieces, and collecting garbage among them stalls the screen. */
+export type Bytes = Uint8Array<ArrayBuffer>;
+
 export interface ExportFile {
   name: string;
   mimeType: string;
   /** Apple's name for the type. */
   uti: string;
-  /** Its text, in parts small enough to write without holding up the screen. */
-  parts: string[];
+  /** Each is small enough to write without holding up the screen. None is empty. */
+  parts: Bytes[];
 }
 
 export const COLUMNS = [
@@ -67,6 +70,8 @@ export function instantsOf({ firstDay, lastDay }: DayRange): { from: number; to:
   return { from: dayjs(firstDay).valueOf(), to: startOfDay(dayjs(lastDay).valueOf(), 1) };
 }
 
+const bytesOf = (text: string): Bytes => new TextEncoder().encode(text);
+
 const offsetTexts = new Map<number, string>();
 
 /** "2026-11-01T01:06:00-05:00". Formatting each row with dayjs would take a quarter of a long export's time. */
@@ -94,13 +99,14 @@ function rowOf(entry: Entry, names: Names): Row {
 }
 
 /** The rows for one stretch of time. Takes its entries, at least one, in any order. */
-export function exportRows(format: ExportFormat, entries: readonly Entry[], names: Names): string {
-  return FORMATS[format].write([...entries].sort(oldestFirst).map((entry) => rowOf(entry, names)));
+export function exportRows(format: ExportFormat, entries: readonly Entry[], names: Names): Bytes {
+  return bytesOf(FORMATS[format].write([...entries].sort(oldestFirst).map((entry) => rowOf(entry, names))));
 }
 
 /** Takes the `exportRows` of each stretch of `range`, oldest first. */
-export function exportFile(format: ExportFormat, range: DayRange, stretches: readonly string[]): ExportFile {
+export function exportFile(format: ExportFormat, range: DayRange, stretches: readonly Bytes[]): ExportFile {
   const { mimeType, uti, opening, between, closing } = FORMATS[format];
-  const parts = [opening, ...stretches.map((rows, index) => (index > 0 ? between + rows : rows)), closing];
+  const rows = stretches.flatMap((stretch) => [bytesOf(between), stretch]).slice(1);
+  const parts = [bytesOf(opening), ...rows, bytesOf(closing)].filter(({ length }) => length > 0);
   return { name: `potty-log-${range.firstDay}-to-${range.lastDay}.${format}`, mimeType, uti, parts };
 }

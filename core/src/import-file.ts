@@ -39,6 +39,8 @@ export async function readSheet(file: ChosenFile, pace: Pace): Promise<Sheet> {
   const ignored = new Set<string>();
   const rows: SheetRow[] = [];
   const found = isJson(pieces[0] ?? '') ? jsonRows(pieces, ignored) : csvRows(pieces.join(''), ignored);
+  // Joining a long CSV takes a turn of its own.
+  await parsing(0);
   for (const [row, offset] of found) {
     if (row) rows.push(row);
     if (rows.length > MAX_IMPORT_ROWS) throw new Error(TOO_LARGE);

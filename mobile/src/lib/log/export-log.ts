@@ -1,4 +1,5 @@
 import {
+  type Bytes,
   type DayRange,
   exportFile,
   type ExportFile,
@@ -14,7 +15,7 @@ import { visitEntries } from './visit-entries';
 
 export async function exportLog(log: Log, format: ExportFormat, range: DayRange, pace: Pace): Promise<ExportFile> {
   const names = namesOf(log.store.getState());
-  const stretches: string[] = [];
+  const stretches: Bytes[] = [];
   const write = (page: Entry[]): number => stretches.push(exportRows(format, page, names));
   await visitEntries(log, instantsOf(range), write, pace);
   return exportFile(format, range, stretches.reverse());

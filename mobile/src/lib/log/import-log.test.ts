@@ -17,7 +17,7 @@ const SHEET = `date,time,type,dog,spot,by
 2026-06-01,9:00,Meal,Juno`;
 
 const exportOf = async (phone, format = 'csv') =>
-  (await exportLog(phone.log, format, ALL_DAYS, unpaced)).parts.join('');
+  Buffer.concat((await exportLog(phone.log, format, ALL_DAYS, unpaced)).parts).toString();
 const open = (phone, text) => openImport(phone.log, fileOf(text), unpaced);
 
 async function importInto(phone, text) {

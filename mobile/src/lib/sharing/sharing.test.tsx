@@ -47,7 +47,7 @@ test('Export shares a CSV file from the cache, and shows why when the sheet fail
 });
 
 test('an export removes the one before it', async () => {
-  const json = { mimeType: 'application/json', uti: 'public.json', parts: ['[', ']'] };
+  const json = { mimeType: 'application/json', uti: 'public.json', parts: [new TextEncoder().encode('[]')] };
   await shareFile({ ...json, name: 'first.json' }, async () => {});
   await shareFile({ ...json, name: 'second.json' }, async () => {});
   expect(shareAsync.mock.calls.slice(-2).map(([uri]) => new File(uri).exists)).toEqual([false, true]);
