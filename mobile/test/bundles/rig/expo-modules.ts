@@ -26,13 +26,13 @@ function fileSystem({ files }) {
     validatePath() {}
     create() {
       if (this.exists) throw new Error(`${this.uri} already exists`);
-      files.set(this.uri, '');
+      files.set(this.uri, []);
     }
     delete() {
       for (const uri of files.keys()) if (uri.startsWith(this.uri)) files.delete(uri);
     }
-    write(text, options) {
-      files.set(this.uri, (options?.append ? files.get(this.uri) : '') + text);
+    write(textOrBytes, options) {
+      files.set(this.uri, [...(options?.append ? files.get(this.uri) : []), Buffer.from(textOrBytes)]);
     }
   }
   return { FileSystemFile: Entry, FileSystemDirectory: Entry, cacheDirectory: 'file:///cache/' };
@@ -66,7 +66,9 @@ function modulesOf(app) {
     ExpoCamera: app.later({ requestCameraPermissionsAsync: () => GRANTED }),
     ExpoNotificationPermissionsModule: app.later({ getPermissionsAsync: () => GRANTED }),
     FileSystem: fileSystem(device),
-    ExpoSharing: app.later({ shareAsync: (uri) => void device.shared.push({ uri, text: device.files.get(uri) }) }),
+    ExpoSharing: app.later({
+      shareAsync: (uri) => void device.shared.push({ uri, text: Buffer.concat(device.files.get(uri)).toString() }),
+    }),
     ExpoSecureStore: {
       AFTER_FIRST_UNLOCK: 'after first unlock',
       ...app.later({
