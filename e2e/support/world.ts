@@ -6,8 +6,14 @@ import { TestServer } from './test-server';
 /** Longer than the app waits for a paint. */
 const AFTER_PAINT = 100;
 
-/** A 24-hour phone in UTC, so that `world.setTime('2026-06-10T10:00Z')` shows as 10:00. */
-const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-GB', timezoneId: 'UTC' };
+/** A 24-hour phone. */
+const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-GB' };
+
+/** Where it is now between 12:00 and 13:00. These zones' names have the offset's sign reversed. */
+function zoneAtMidday() {
+  const hoursBehind = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+}
 
 /** A server and the phones that use it. */
 class World {
@@ -16,6 +22,8 @@ class World {
   /** Uncaught errors and requests to other hosts. Any of them fails the test. */
   faults = [];
   timeIsSet = false;
+  /** Home differs by day and by night, so a test that sets no time always runs at midday. */
+  timezoneId = zoneAtMidday();
 
   constructor(browser) {
     this.browser = browser;
@@ -25,7 +33,8 @@ class World {
   async phone({ token, path = '/', prepare, ...options } = {}) {
     const localStorage = token ? [{ name: 'puppy-potty-log/token', value: token }] : [];
     const storageState = { cookies: [], origins: [{ origin: this.server.url, localStorage }] };
-    const context = await this.browser.newContext({ ...PHONE, baseURL: this.server.url, storageState, ...options });
+    const settings = { ...PHONE, timezoneId: this.timezoneId, baseURL: this.server.url, storageState };
+    const context = await this.browser.newContext({ ...settings, ...options });
     this.contexts.push(context);
     context.on('weberror', (fault) => this.faults.push(String(fault.error().stack)));
     context.on('request', (request) => {
@@ -59,6 +68,8 @@ class World {
     const jump = new Date(time).getTime() - this.server.now();
     if (!this.timeIsSet && this.contexts.length > 0) throw new Error('Set the time before opening a phone');
     this.timeIsSet = true;
+    // So that '2026-06-10T10:00Z' shows as 10:00.
+    this.timezoneId = 'UTC';
     // A request answered between the two moves would make a phone correct its clock.
     let release;
     this.server.gate = new Promise((resolve) => (release = resolve));
